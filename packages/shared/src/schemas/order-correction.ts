@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { companyFieldsSchema } from './company';
+import { allowBlank, longTextSchema, requiredTextSchema, timestampSchema } from './fields';
+import { MAX_CHILD_ROWS_PER_TABLE } from './limits';
+import {
+  type ChildMetadata,
+  equipmentInstallFieldsSchema,
+  orderPestFieldsSchema,
+  productApplicationFieldsSchema,
+  signatureFieldsSchema,
+} from './order-children';
+import { completionSnapshotSchema } from './order-snapshots';
+
+const rowReference = { id: requiredTextSchema };
+
+/** New values by field. A child entry names its row by `id`; absent fields keep their value. */
+const correctedValuesSchema = z
+  .object({
+    finishedAt: timestampSchema,
+    clientInstructions: allowBlank(longTextSchema),
+    completionSnapshot: completionSnapshotSchema.partial(),
+    issuerSnapshot: companyFieldsSchema.partial(),
+    orderPests: z
+      .array(orderPestFieldsSchema.omit({ pestId: true }).partial().extend(rowReference))
+      .max(MAX_CHILD_ROWS_PER_TABLE),
+    productApplications: z
+      .array(
+        productApplicationFieldsSchema.omit({ productId: true }).partial().extend(rowReference),
+      )
+      .max(MAX_CHILD_ROWS_PER_TABLE),
+    equipmentInstalls: z
+      .array(
+        equipmentInstallFieldsSchema
+          .pick({ quantity: true, location: true, value: true })
+          .partial()
+          .extend(rowReference),
+      )
+      .max(MAX_CHILD_ROWS_PER_TABLE),
+    signatures: z
+      .array(signatureFieldsSchema.pick({ signerName: true }).extend(rowReference))
+      .max(MAX_CHILD_ROWS_PER_TABLE),
+  })
+  .partial()
+  .refine((values) => Object.keys(values).length > 0, 'values must name at least one field');
+
+export const orderCorrectionFieldsSchema = z.object({
+  reason: longTextSchema.min(1),
+  values: correctedValuesSchema,
+});
+
+/** An append-only amendment of a completed order; `updatedAt` is when it was made. */
+export interface OrderCorrection
+  extends z.infer<typeof orderCorrectionFieldsSchema>, ChildMetadata {
+  memberName: string;
+}
