@@ -1,0 +1,34 @@
+import type { Company } from '../schemas/company';
+import { CHILD_TABLES } from '../schemas/order-children';
+import type { ServiceOrder } from '../schemas/service-order';
+import type { Payload } from '../schemas/sync';
+import {
+  buildCompletionSnapshot,
+  buildDefaultInstructions,
+  listOrderServices,
+} from './completion-snapshot';
+import { buildIssuerSnapshot } from './issuer-snapshot';
+import type { RowReader } from './row-set';
+
+/**
+ * The payload of the single operation that finishes `order`. It carries every printed value, so
+ * the server's documents equal the ones that the device issued offline.
+ */
+export function buildFinishPayload(
+  order: ServiceOrder,
+  company: Company,
+  rows: Pick<RowReader, 'getRow'>,
+  finishedAt: string,
+): Payload {
+  return {
+    startedAt: order.startedAt ?? finishedAt,
+    finishedAt,
+    clientInstructions:
+      order.clientInstructions ?? buildDefaultInstructions(listOrderServices(order, rows)),
+    technicianNotes: order.technicianNotes,
+    completionSnapshot: buildCompletionSnapshot(order, rows),
+    issuerSnapshot: buildIssuerSnapshot(company),
+    baseScheduleUpdatedAt: order.scheduleUpdatedAt,
+    ...Object.fromEntries(CHILD_TABLES.map((table) => [table, order[table]])),
+  };
+}

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { companyFieldsSchema } from '../../schemas/company';
+import { timestampSchema } from '../../schemas/fields';
+import { completionSnapshotSchema } from '../../schemas/order-snapshots';
+import {
+  type CompletedOrder,
+  type CompletionConflict,
+  executionFieldsSchema,
+  type ServiceOrder,
+} from '../../schemas/service-order';
+import type { Payload } from '../../schemas/sync';
+import { assignOrder } from '../assign-order';
+import {
+  buildCompletionSnapshot,
+  buildDefaultInstructions,
+  listOrderServices,
+} from '../completion-snapshot';
+import { listMissingFinishRequirements } from '../finish-requirements';
+import { resolveIssuerSnapshot } from '../issuer-snapshot';
+import { assertPhotoCount, parseNestedChildren } from './child-rows';
+import {
+  createAppliedEffect,
+  type OperationContext,
+  type OperationEffect,
+  OperationRejection,
+} from './effects';
+import { holdDisplacedRows } from './held-work';
+import { parseFields } from './payload';
+import { resolveStamp } from './stamps';
+import { createOrderChange } from './target-order';
+
+const finishFieldsSchema = executionFieldsSchema.extend({
+  finishedAt: timestampSchema,
+  completionSnapshot: z.looseObject({}).nullable(),
+  issuerSnapshot: z.looseObject({}).nullable(),
+  /** The `scheduleUpdatedAt` that the finishing device knew. */
+  baseScheduleUpdatedAt: timestampSchema.optional(),
+});
+
+function listCompletionConflicts(
+  order: ServiceOrder,
+  isReassigned: boolean,
+  baseScheduleUpdatedAt: string | undefined,
+): CompletionConflict[] {
+  const conflicts: CompletionConflict[] = [];
+  if (order.cancelledAt) conflicts.push('cancelled');
+  if (order.deletedAt) conflicts.push('deleted');
+  if (isReassigned) conflicts.push('reassigned');
+  const isRescheduled =
+    baseScheduleUpdatedAt !== undefined && baseScheduleUpdatedAt < order.scheduleUpdatedAt;
+  return conflicts.length === 0 && isRescheduled ? ['rescheduled'] : conflicts;
+}
+
+/** Completes `order`. Nested child rows replace the stored ones: they are what the client signed. */
+export function finishOrder(
+  order: ServiceOrder,
+  payload: Payload,
+  context: OperationContext,
+): OperationEffect {
+  const { actor, company, rows } = context;
+  const { completionSnapshot, issuerSnapshot, baseScheduleUpdatedAt, ...execution } = parseFields(
+    finishFieldsSchema,
+    { ...order, ...payload },
+  );
+  const { stamp } = resolveStamp(payload, order.updatedAt, context.now);
+
+  // A former assignee did the work, unless this is the office finishing it for the current one.
+  const knowsCurrentSchedule = baseScheduleUpdatedAt === order.scheduleUpdatedAt;
+  const isReassigned =
+    order.formerTechnicianIds.includes(actor.id) &&
+    (actor.role === 'technician' || !knowsCurrentSchedule);
+  const signedOrder = {
+    ...(isReassigned ? assignOrder(order, actor.id) : order),
+    ...parseNestedChildren(payload, { orderId: order.id, updatedAt: stamp }, order, context),
+  };
+  assertPhotoCount(signedOrder);
+  const missingRequirements = listMissingFinishRequirements(signedOrder);
+  if (missingRequirements.length > 0) {
+    throw new OperationRejection(
+      'finish_incomplete',
+      `finishedAt requires ${missingRequirements.join(' and ')}`,
+    );
+  }
+
+  // A device that sends its snapshot may have printed already, so its empty guidance stays empty.
+  const isPrintable = completionSnapshot !== null && 'clientInstructions' in payload;
+  const defaultInstructions = isPrintable
+    ? null
+    : buildDefaultInstructions(listOrderServices(order, rows));
+  const completedOrder: CompletedOrder = {
+    ...signedOrder,
+    ...execution,
+    startedAt: execution.startedAt ?? order.startedAt ?? execution.finishedAt,
+    clientInstructions: execution.clientInstructions ?? defaultInstructions,
+    completionSnapshot: parseFields(completionSnapshotSchema, {
+      ...buildCompletionSnapshot(signedOrder, rows),
+      ...completionSnapshot,
+    }),
+    issuerSnapshot: resolveIssuerSnapshot(
+      parseFields(companyFieldsSchema, { ...company, ...issuerSnapshot }),
+      company,
+    ),
+    completionConflicts: listCompletionConflicts(order, isReassigned, baseScheduleUpdatedAt),
+    executionUpdatedAt: stamp,
+    deletedAt: null,
+    childTombstones: {},
+    previousVisit: null,
+  };
+  return createAppliedEffect(
+    createOrderChange(completedOrder, stamp),
+    ...holdDisplacedRows(order, completedOrder, context),
+  );
+}

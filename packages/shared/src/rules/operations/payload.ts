@@ -1,0 +1,44 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { z } from 'zod';
+
+import { idSchema } from '../../schemas/fields';
+import type { Payload, SyncOperation } from '../../schemas/sync';
+import { OperationRejection } from './effects';
+
+export function parseFields<Schema extends z.ZodType>(
+  schema: Schema,
+  fields: unknown,
+): z.infer<Schema> {
+  const result = schema.safeParse(fields);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new OperationRejection('invalid_payload', `${issue?.path.join('.')}: ${issue?.message}`);
+}
+
+export function hasAnyField(payload: Payload, schema: z.ZodObject): boolean {
+  return Object.keys(schema.shape).some((field) => field in payload);
+}
+
+/** True when writing `fields` to `row` would change a value. */
+export function hasChangedFields(row: object, fields: object): boolean {
+  return !isDeepEqual(row, { ...row, ...fields });
+}
+
+/** A payload may repeat a protected field's current value, as it does when it is a whole row. */
+export function assertProtectedFields(payload: Payload, protectedValues: Payload): void {
+  for (const [field, value] of Object.entries(protectedValues)) {
+    if (field in payload && !isDeepEqual(payload[field], value)) {
+      throw new OperationRejection('protected_field', `payload cannot change ${field}`);
+    }
+  }
+}
+
+export function assertUpsert({ op, table }: SyncOperation): void {
+  if (op !== 'upsert') throw new OperationRejection('forbidden', `${table} accepts only upsert`);
+}
+
+export function assertRowId(rowId: string): void {
+  if (!idSchema.safeParse(rowId).success) {
+    throw new OperationRejection('invalid_payload', 'the row id must be a UUID');
+  }
+}
