@@ -43,6 +43,7 @@ const correctedValuesSchema = z
   })
   .partial()
   .refine((values) => Object.keys(values).length > 0, 'values must name at least one field');
+export type CorrectedValues = z.infer<typeof correctedValuesSchema>;
 
 export const orderCorrectionFieldsSchema = z.object({
   reason: longTextSchema.min(1),

@@ -1,0 +1,2 @@
+/** A4 and the margin of every document, in PostScript points. */
+export const PAGE_FORMAT = { width: 595, height: 842, margin: 36 } as const;
