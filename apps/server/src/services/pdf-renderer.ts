@@ -1,0 +1,82 @@
+import pLimit from 'p-limit';
+import type { Logger } from 'pino';
+import type { Browser } from 'playwright-core';
+
+import { findChromium } from './find-chromium';
+
+const MAX_CONCURRENT_RENDERS = 2;
+const MAX_QUEUED_RENDERS = 50;
+const RENDER_TIMEOUT_MS = 45_000;
+
+export interface PdfRenderer {
+  /** The page size and margins come from the `@page` rule of `html`. */
+  renderPdf(html: string): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+interface PdfRendererOptions {
+  chromiumPath?: string;
+  logger: Pick<Logger, 'warn'>;
+}
+
+async function launchBrowser(chromiumPath: string | undefined): Promise<Browser> {
+  // Imported on first use: loading playwright-core slows the start and adds resident memory.
+  const { chromium } = await import('playwright-core');
+  return chromium.launch({
+    executablePath: findChromium(chromiumPath),
+    // Hinting snaps glyphs to the screen's pixel grid, which makes letter spacing uneven in print.
+    args: ['--font-render-hinting=none'],
+    // The server's graceful shutdown closes the renderer after the last request.
+    handleSIGINT: false,
+    handleSIGTERM: false,
+    handleSIGHUP: false,
+  });
+}
+
+async function printHtml(browser: Browser, html: string): Promise<Uint8Array> {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  // page.pdf() has no timeout option; closing a hung browser rejects the call.
+  const timeout = setTimeout(() => void browser.close(), RENDER_TIMEOUT_MS);
+  try {
+    await page.setContent(html);
+    return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
+  } finally {
+    await page.close();
+    clearTimeout(timeout);
+  }
+}
+
+/** Launches Chromium on the first render and again after it exits. */
+export function createPdfRenderer({ chromiumPath, logger }: PdfRendererOptions): PdfRenderer {
+  const limitRenders = pLimit(MAX_CONCURRENT_RENDERS);
+  // Serializes launch and close, so that concurrent renders never start two processes.
+  const lockBrowser = pLimit(1);
+  let browser: Browser | undefined;
+
+  function getBrowser(): Promise<Browser> {
+    return lockBrowser(async () => {
+      if (!browser?.isConnected()) browser = await launchBrowser(chromiumPath);
+      return browser;
+    });
+  }
+
+  async function printWithRetry(html: string): Promise<Uint8Array> {
+    const currentBrowser = await getBrowser();
+    try {
+      return await printHtml(currentBrowser, html);
+    } catch (error) {
+      logger.warn({ err: error }, 'PDF render failed; retrying once');
+      return printHtml(await getBrowser(), html);
+    }
+  }
+
+  return {
+    async renderPdf(html) {
+      if (limitRenders.pendingCount >= MAX_QUEUED_RENDERS) {
+        throw new Error(`render queue has reached MAX_QUEUED_RENDERS (${MAX_QUEUED_RENDERS})`);
+      }
+      return limitRenders(printWithRetry, html);
+    },
+    close: () => lockBrowser(async () => browser?.close()),
+  };
+}
