@@ -1,0 +1,3 @@
+import type en from '../en/agenda';
+
+export default {} satisfies typeof en;

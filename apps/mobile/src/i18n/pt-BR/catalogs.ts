@@ -1,0 +1,3 @@
+import type en from '../en/catalogs';
+
+export default {} satisfies typeof en;

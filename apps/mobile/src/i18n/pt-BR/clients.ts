@@ -1,0 +1,3 @@
+import type en from '../en/clients';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/company';
+
+export default {} satisfies typeof en;

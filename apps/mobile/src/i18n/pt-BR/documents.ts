@@ -1,0 +1,3 @@
+import type en from '../en/documents';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/execution';
+
+export default {} satisfies typeof en;

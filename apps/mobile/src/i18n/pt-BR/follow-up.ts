@@ -1,0 +1,3 @@
+import type en from '../en/follow-up';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/navigation';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/stations';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/subscription';
+
+export default {} satisfies typeof en;

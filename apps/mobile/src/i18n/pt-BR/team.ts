@@ -1,0 +1,3 @@
+import type en from '../en/team';
+
+export default {} satisfies typeof en;

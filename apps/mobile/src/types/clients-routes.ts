@@ -1,0 +1,5 @@
+export type ClientsRouteParams = {
+  Clients: { clientId?: string } | undefined;
+  ClientDetail: { clientId: string };
+  ClientImport: undefined;
+};

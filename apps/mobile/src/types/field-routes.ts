@@ -1,0 +1,3 @@
+export type FieldRouteParams = {
+  OrderDetail: { orderId: string };
+};
