@@ -48,10 +48,22 @@ export interface PushResponse {
   serverTime: string;
 }
 
+export type ResetReason = 'role_changed' | 'database_restored';
+
+export interface PullProgress {
+  pulledOrderCount: number;
+  totalOrderCount: number;
+}
+
 export interface PullResponse {
   cursor: string;
+  /** When false, the pages so far add up to one consistent state of the server. */
   hasMore: boolean;
+  /** The cursor is void: this response is the first page of a new first pull. */
   resetRequired: boolean;
+  resetReason: ResetReason | null;
+  /** Set on every page of a first pull except the last. */
+  progress: PullProgress | null;
   serverTime: string;
   publicUrl: string;
   company: Company;
