@@ -1,3 +1,4 @@
+import { COMPANY_HEADER } from '../schemas/protocol';
 import { type AccountApi, createAccountApi } from './account.api';
 import { type AuthApi, createAuthApi } from './auth.api';
 import { type ClientsApi, createClientsApi } from './clients.api';
@@ -22,19 +23,26 @@ export interface SessionApi {
 
 export interface ApiClient {
   auth: AuthApi;
-  /** Binds the token up front, so that one user's queue is never sent under another's session. */
-  createSessionApi(token: string): SessionApi;
+  /**
+   * Binds the token and the company up front, so that a queue is never sent under another user's
+   * session or to another company. Without `companyId`, requests act in the user's current one.
+   */
+  createSessionApi(token: string, companyId?: string): SessionApi;
 }
 
 export function createApiClient(options: HttpOptions): ApiClient {
   const sendRequest = createRequestSender(options);
   return {
     auth: createAuthApi(sendRequest),
-    createSessionApi(token) {
+    createSessionApi(token, companyId) {
       const sendSessionRequest: SendRequest = (config) =>
         sendRequest({
           ...config,
-          headers: { ...(config.headers as object), Authorization: `Bearer ${token}` },
+          headers: {
+            ...(config.headers as object),
+            Authorization: `Bearer ${token}`,
+            [COMPANY_HEADER]: companyId,
+          },
         });
       return {
         account: createAccountApi(sendSessionRequest),

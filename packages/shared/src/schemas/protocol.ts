@@ -4,3 +4,9 @@
  */
 export const PROTOCOL_HEADER = 'suindara-protocol';
 export const PROTOCOL_VERSION = 1;
+
+/**
+ * The id of the company whose data the device holds. A user can leave one company and join
+ * another on a second device; the header keeps the first device's queue out of the new company.
+ */
+export const COMPANY_HEADER = 'suindara-company';

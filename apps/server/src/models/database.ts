@@ -1,0 +1,40 @@
+import pg from 'pg';
+import { Sequelize } from 'sequelize';
+
+import { defineModels, type Models } from './model-registry';
+
+const MAX_POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+const POOL_ACQUIRE_TIMEOUT_MS = 20_000;
+/** Bounds how long a machine that vanished in mid-transaction keeps a company locked. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+export interface Database {
+  sequelize: Sequelize;
+  models: Models;
+}
+
+/** Reads timestamps as ISO strings and bigints as numbers, the types that the shared rows use. */
+function setTypeParsers(connection: pg.Client): void {
+  const { TIMESTAMPTZ, INT8 } = pg.types.builtins;
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  connection.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+  connection.setTypeParser(INT8, Number);
+}
+
+/** Connections open on first use; `sequelize.close()` ends them. */
+export function openDatabase(databaseUrl: string): Database {
+  const sequelize = new Sequelize(databaseUrl, {
+    dialectModule: pg,
+    dialectOptions: {
+      keepAlive: true,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
+    pool: { max: MAX_POOL_SIZE, acquire: POOL_ACQUIRE_TIMEOUT_MS },
+    define: { freezeTableName: true, timestamps: false },
+    hooks: { afterConnect: (connection) => setTypeParsers(connection as pg.Client) },
+    logging: false,
+  });
+  return { sequelize, models: defineModels(sequelize) };
+}

@@ -1,0 +1,43 @@
+import { QueryTypes, type Transaction } from 'sequelize';
+
+import { AppError } from '../errors/app-error';
+import type { CompanyRecord } from '../models/company.model';
+import type { ServerDependencies } from './dependencies';
+
+type LockDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+export interface CompanyLock {
+  transaction: Transaction;
+  /** Its `syncVersion` is already incremented: stamp every changed row with it. */
+  company: CompanyRecord;
+  /** The time at which the lock was acquired. */
+  now: string;
+}
+
+/**
+ * Locks the company row until `transaction` ends, so that syncVersion values commit in ascending
+ * order and a pull cannot skip a row that commits late. Every write to a synced table holds it.
+ */
+export async function lockCompany(
+  { database, clock }: LockDependencies,
+  companyId: string,
+  transaction: Transaction,
+): Promise<CompanyLock> {
+  const [company] = await database.sequelize.query<CompanyRecord>(
+    'UPDATE companies SET "syncVersion" = "syncVersion" + 1 WHERE id = $1 RETURNING *',
+    { type: QueryTypes.SELECT, bind: [companyId], transaction },
+  );
+  if (!company) throw new AppError('company_required', `company ${companyId} does not exist`);
+  return { transaction, company, now: clock.getNow().toISOString() };
+}
+
+/** Runs `callback` in a transaction that holds the company lock. */
+export function withCompanyLock<Result>(
+  dependencies: LockDependencies,
+  companyId: string,
+  callback: (lock: CompanyLock) => Promise<Result>,
+): Promise<Result> {
+  return dependencies.database.sequelize.transaction(async (transaction) =>
+    callback(await lockCompany(dependencies, companyId, transaction)),
+  );
+}
