@@ -1,8 +1,12 @@
 import { findPhoneNumbersInText, type PhoneNumber } from 'libphonenumber-js';
 
-/** The first number in `text`: offices often keep several in one field. */
+const MIN_DIGITS_WITH_AREA_CODE = 10;
+
+/** The first complete number in `text`: offices often keep several in one field. */
 function findPhoneNumber(text: string): PhoneNumber | undefined {
-  return findPhoneNumbersInText(text, 'BR')[0]?.number;
+  return findPhoneNumbersInText(text, 'BR')
+    .map((match) => match.number)
+    .find(({ nationalNumber }) => nationalNumber.length >= MIN_DIGITS_WITH_AREA_CODE);
 }
 
 export function isValidPhone(text: string): boolean {
