@@ -6,3 +6,12 @@ export interface BillingService {
   purchase(): Promise<SubscriptionStatus>;
   restore(): Promise<SubscriptionStatus>;
 }
+
+/** `purchase` rejects with it when the server has no store page configured. */
+export class StorePageMissingError extends Error {
+  override readonly name = 'StorePageMissingError';
+
+  constructor() {
+    super('subscriptionUrl is null: SUBSCRIPTION_URL is not set on the server');
+  }
+}

@@ -1,0 +1,2 @@
+// Metro applies this preset by default; Jest needs it declared.
+module.exports = { presets: ['babel-preset-expo'] };

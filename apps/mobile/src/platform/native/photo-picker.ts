@@ -1,0 +1,43 @@
+import * as ImagePicker from 'expo-image-picker';
+
+import { MAX_PHOTOS_PER_ORDER } from '@suindara/shared/schemas/limits';
+
+import { encodePhotos, LOGO_ENCODING } from '../image-encoding';
+import type { PhotoPicker, PickedPhotos } from '../images';
+import { encodeImage } from './image-resizer';
+
+function encodeAssets(
+  { assets }: ImagePicker.ImagePickerResult,
+  maxCount: number,
+): Promise<PickedPhotos> {
+  return encodePhotos(assets?.map(({ uri }) => uri) ?? [], maxCount, encodeImage);
+}
+
+/** The gallery is the system's photo picker, which needs no permission. */
+export const photoPicker: PhotoPicker = {
+  async pickPhotos(source, maxCount) {
+    if (source === 'gallery') {
+      const result = await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: true,
+        selectionLimit: maxCount,
+      });
+      return encodeAssets(result, maxCount);
+    }
+    const permission = await ImagePicker.requestCameraPermissionsAsync();
+    if (!permission.granted) return 'permissionDenied';
+    return encodeAssets(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }), maxCount);
+  },
+
+  async recoverPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (!result || 'code' in result) return [];
+    return (await encodeAssets(result, MAX_PHOTOS_PER_ORDER)).photos;
+  },
+
+  async pickLogo() {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' });
+    const asset = assets?.[0];
+    return asset ? encodeImage(asset.uri, LOGO_ENCODING) : null;
+  },
+};

@@ -1,0 +1,26 @@
+import type { DocumentService } from '../documents';
+import { DocumentPreview } from './DocumentPreview';
+
+let printFrame: HTMLIFrameElement | undefined;
+
+async function printHtml(html: string): Promise<void> {
+  // Mobile browsers read the frame after `print` returns, so it stays until the next job.
+  printFrame?.remove();
+  const frame = document.createElement('iframe');
+  printFrame = frame;
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  frame.srcdoc = html;
+  await new Promise((resolve) => {
+    frame.addEventListener('load', resolve);
+    document.body.append(frame);
+  });
+  frame.contentWindow?.print();
+}
+
+export const documentService: DocumentService = {
+  marginSource: 'css',
+  renderPdf: null,
+  printHtml,
+  Preview: DocumentPreview,
+};
