@@ -10,6 +10,7 @@ export interface BillingService {
 /** `purchase` rejects with it when the server has no store page configured. */
 export class StorePageMissingError extends Error {
   override readonly name = 'StorePageMissingError';
+  readonly code = 'store_page_missing';
 
   constructor() {
     super('subscriptionUrl is null: SUBSCRIPTION_URL is not set on the server');

@@ -24,6 +24,7 @@ export interface ImageResizer {
 
 export class UnreadableImageError extends Error {
   override readonly name = 'UnreadableImageError';
+  readonly code = 'image_unreadable';
 
   constructor(uri: string, cause: unknown) {
     super(`uri ${uri} cannot be decoded as an image`, { cause });

@@ -1,24 +1,19 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
+import { PAGE_FORMAT } from '@suindara/shared/documents/page-format';
+
 import type { DocumentService } from '../documents';
 import { DocumentPreview } from './DocumentPreview';
 import { consumeCacheFile, writeTemporaryFile } from './temporary-files';
 
-const POINTS_PER_MILLIMETER = 72 / 25.4;
-const A4_SIZE_POINTS = { width: 595, height: 842 };
-const MARGIN_POINTS = 12 * POINTS_PER_MILLIMETER;
-
 async function renderPdf(html: string): Promise<Uint8Array> {
+  const { width, height, margin } = PAGE_FORMAT;
   const { uri } = await printToFileAsync({
     html,
-    ...A4_SIZE_POINTS,
-    margins: {
-      top: MARGIN_POINTS,
-      right: MARGIN_POINTS,
-      bottom: MARGIN_POINTS,
-      left: MARGIN_POINTS,
-    },
+    width,
+    height,
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
     // Android otherwise scales the document's text by the system font size.
     textZoom: 100,
   });
