@@ -5,6 +5,11 @@ import express, { type Express, type Router } from 'express';
 
 import { createClientsRouter } from './api/clients.router';
 import { createDocumentsRouter } from './api/documents.router';
+import { createAuthRouter } from './api/auth.router';
+import { createAccountRouter } from './api/account.router';
+import { createCompaniesRouter } from './api/companies.router';
+import { createInvitesRouter } from './api/invites.router';
+import { createMembersRouter } from './api/members.router';
 import { createHealthRouter } from './api/health.router';
 import { createMediaRouter } from './api/media.router';
 import { handleError, rejectUnknownRoute } from './api/middleware/error-handler';
@@ -20,6 +25,11 @@ const ROUTER_FACTORIES = [
   createSyncRouter,
   createMediaRouter,
   createHealthRouter,
+  createAuthRouter,
+  createAccountRouter,
+  createCompaniesRouter,
+  createInvitesRouter,
+  createMembersRouter,
   createClientsRouter,
   createDocumentsRouter,
   createVerificationRouter,

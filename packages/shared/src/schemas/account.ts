@@ -31,6 +31,7 @@ export const createCompanySchema = companyFieldsSchema
     timeZone: companyFieldsSchema.shape.timeZone.default('America/Sao_Paulo'),
     documentLocale: companyFieldsSchema.shape.documentLocale.default('pt-BR'),
   });
+export type CreateCompanyRequest = z.infer<typeof createCompanySchema>;
 
 export const redeemInviteSchema = z.object({
   code: createCodeSchema('inviteCode', new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`)),
