@@ -36,5 +36,7 @@ export function openDatabase(databaseUrl: string): Database {
     hooks: { afterConnect: (connection) => setTypeParsers(connection as pg.Client) },
     logging: false,
   });
-  return { sequelize, models: defineModels(sequelize) };
+  const models = defineModels(sequelize);
+  models.members.belongsTo(models.users, { as: 'user', foreignKey: 'userId' });
+  return { sequelize, models };
 }
