@@ -65,7 +65,7 @@ export function createPdfRenderer({ chromiumPath, logger }: PdfRendererOptions):
     try {
       return await printHtml(currentBrowser, html);
     } catch (error) {
-      logger.warn({ err: error }, 'PDF render failed; retrying once');
+      logger.warn({ error }, 'PDF render failed; retrying once');
       return printHtml(await getBrowser(), html);
     }
   }

@@ -1,12 +1,6 @@
 import type { ServiceLocation } from '../schemas/client';
-import type { DocumentType } from '../schemas/document';
+import type { DocumentReference } from '../schemas/document';
 import { downloadBytes, type SendRequest } from './http';
-
-export interface DocumentReference {
-  orderId: string;
-  type: DocumentType;
-  revision?: number;
-}
 
 export interface DocumentsApi {
   downloadDocument(reference: DocumentReference): Promise<Uint8Array>;

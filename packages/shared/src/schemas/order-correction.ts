@@ -17,6 +17,7 @@ const rowReference = { id: requiredTextSchema };
 /** New values by field. A child entry names its row by `id`; absent fields keep their value. */
 const correctedValuesSchema = z
   .object({
+    startedAt: timestampSchema,
     finishedAt: timestampSchema,
     clientInstructions: allowBlank(longTextSchema),
     completionSnapshot: completionSnapshotSchema.partial(),
@@ -32,7 +33,7 @@ const correctedValuesSchema = z
     equipmentInstalls: z
       .array(
         equipmentInstallFieldsSchema
-          .pick({ quantity: true, location: true, value: true })
+          .pick({ quantity: true, location: true, value: true, activity: true })
           .partial()
           .extend(rowReference),
       )

@@ -1,0 +1,75 @@
+import { formatDate } from '../../formats/calendar-date';
+import { html, type HtmlContent } from '../../formats/html';
+import { listPestWarranties } from '../../rules/warranty';
+import type { EquipmentInstall, ProductApplication } from '../../schemas/order-children';
+import type { DocumentContext } from '../document-context';
+import {
+  formatAppliedConcentration,
+  formatAppliedQuantity,
+  formatEquipmentName,
+} from '../printed-values';
+import { type Column, renderTableSection } from './table';
+
+export function renderPestSection({ order, locale, texts }: DocumentContext): HtmlContent {
+  const { fields } = texts;
+  return renderTableSection({
+    rows: listPestWarranties(order),
+    columns: [
+      [
+        texts.sections.pests,
+        52,
+        (pest) => html`<b>${pest.pestName}</b> <i>${pest.scientificName}</i>`,
+      ],
+      [fields.warrantyDays, 30, (pest) => texts.formatPeriod(pest.warrantyDays)],
+      [fields.warrantyEndDate, 18, ({ endDate }) => endDate && formatDate(endDate, locale)],
+    ],
+  });
+}
+
+export function renderProductSection(context: DocumentContext, heading: string): HtmlContent {
+  const { fields } = context.texts;
+  const columns: Column<ProductApplication>[] = [
+    [heading, 20, (row) => html`<b>${row.productSnapshot.name}</b>`],
+    [fields.activeIngredient, 17, (row) => row.productSnapshot.activeIngredient],
+    [fields.chemicalGroup, 15, (row) => row.productSnapshot.chemicalGroup],
+    [fields.appliedConcentration, 15, (row) => formatAppliedConcentration(row, context)],
+    [fields.registrationNumber, 15, (row) => row.productSnapshot.registrationNumber],
+    [fields.antidote, 18, (row) => row.productSnapshot.antidote],
+  ];
+  return renderTableSection({
+    rows: context.order.productApplications,
+    columns,
+    listDetails: (row) => [
+      [fields.concentration, row.productSnapshot.concentration],
+      [fields.dilution, row.dilution],
+      [fields.quantity, formatAppliedQuantity(row, context)],
+      [fields.batch, row.batch],
+      [fields.batchExpiry, row.batchExpiry],
+      [fields.area, row.area],
+    ],
+  });
+}
+
+function renderReading({
+  value,
+  equipmentSnapshot: { valueLabel },
+}: EquipmentInstall): HtmlContent {
+  return value && html`<small>${valueLabel && `${valueLabel}:`}</small> ${value}`;
+}
+
+export function renderEquipmentSection(
+  context: DocumentContext,
+  heading: string,
+  rows: EquipmentInstall[],
+): HtmlContent {
+  const { fields } = context.texts;
+  return renderTableSection({
+    rows,
+    columns: [
+      [heading, 25, (row) => html`<b>${formatEquipmentName(row, context)}</b>`],
+      [fields.equipmentCount, 9, (row) => row.quantity],
+      [fields.location, 31, (row) => row.location],
+      [fields.value, 35, renderReading],
+    ],
+  });
+}
