@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'Stations',
+  station: 'Station {{number}}',
+  progress: 'Stations read',
+  noAccess: 'No access',
+  notRead: 'Not read',
+  count: 'Count',
+  reading: 'Reading',
+  edit: 'Edit station {{number}}',
+  changeReading: 'Change the reading of station {{number}}',
+  number: 'Number',
+  numberInUse: 'Station {{number}} already exists at this address',
+  unread_one: '{{count}} station was not read',
+  unread_other: '{{count}} stations were not read',
+  markRest: {
+    action: 'Mark the rest as…',
+    noActivity: 'No activity',
+    group_one: '{{name}}: {{count}} station',
+    group_other: '{{name}}: {{count}} stations',
+  },
+  add: { action: 'Add stations', count: 'How many', firstNumber: 'First number' },
+  retire: {
+    action: 'Retire',
+    title: 'Retire station {{number}}?',
+    message: 'It will not be listed on the next visits. Its readings so far are kept.',
+  },
+};
