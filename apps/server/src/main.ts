@@ -17,7 +17,7 @@ import { createPdfRenderer } from './services/pdf-renderer';
 import { startPeriodicJobs } from './services/periodic-jobs';
 import { readSettings, serverSettingsSchema } from './settings';
 
-const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+const WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 
 async function prepareMediaDirectory(directory: string): Promise<void> {
   try {
