@@ -8,6 +8,7 @@ interface ToneColors {
   /** Text on a fill of `color`. */
   onColor: string;
   tint: string;
+  border: string;
 }
 
 export interface Palette {
@@ -16,6 +17,7 @@ export interface Palette {
     surface: string;
     text: string;
     secondaryText: string;
+    placeholder: string;
     /** The outline of an input, at 3:1 or more. */
     outline: string;
     /** The outline of a control that its label already identifies. */
@@ -46,6 +48,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       surface: '#ffffff',
       text: '#262626',
       secondaryText: '#595959',
+      placeholder: '#707070',
       outline: '#8c8c8c',
       border: '#d9d9d9',
       divider: '#f0f0f0',
@@ -57,11 +60,11 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       inversePrimary: '#91caff',
     },
     tones: {
-      primary: { color: '#0958d9', onColor: '#ffffff', tint: '#e6f4ff' },
-      warning: { color: '#ad4e00', onColor: '#ffffff', tint: '#fff7e6' },
-      success: { color: '#237804', onColor: '#ffffff', tint: '#f6ffed' },
-      error: { color: '#cf1322', onColor: '#ffffff', tint: '#fff1f0' },
-      neutral: { color: '#595959', onColor: '#ffffff', tint: '#f0f0f0' },
+      primary: { color: '#0958d9', onColor: '#ffffff', tint: '#e6f4ff', border: '#91caff' },
+      warning: { color: '#ad4e00', onColor: '#ffffff', tint: '#fff7e6', border: '#ffd591' },
+      success: { color: '#237804', onColor: '#ffffff', tint: '#f6ffed', border: '#b7eb8f' },
+      error: { color: '#cf1322', onColor: '#ffffff', tint: '#fff1f0', border: '#ffa39e' },
+      neutral: { color: '#595959', onColor: '#ffffff', tint: '#f0f0f0', border: '#d9d9d9' },
     },
     shadows: { card: '0 1px 3px rgba(0, 0, 0, 0.08)', raised: '0 6px 20px rgba(0, 0, 0, 0.16)' },
   },
@@ -72,6 +75,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       surface: '#1f1f1f',
       text: '#ffffff',
       secondaryText: '#a6a6a6',
+      placeholder: '#8c8c8c',
       outline: '#8c8c8c',
       border: '#434343',
       divider: '#303030',
@@ -83,11 +87,11 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       inversePrimary: '#0958d9',
     },
     tones: {
-      primary: { color: '#3c9ae8', onColor: '#000000', tint: '#11263c' },
-      warning: { color: '#d87a16', onColor: '#000000', tint: '#2b1d11' },
-      success: { color: '#49aa19', onColor: '#000000', tint: '#162912' },
-      error: { color: '#f37370', onColor: '#000000', tint: '#361417' },
-      neutral: { color: '#a6a6a6', onColor: '#000000', tint: '#303030' },
+      primary: { color: '#3c9ae8', onColor: '#000000', tint: '#11263c', border: '#15395b' },
+      warning: { color: '#d87a16', onColor: '#000000', tint: '#2b1d11', border: '#593815' },
+      success: { color: '#49aa19', onColor: '#000000', tint: '#162912', border: '#274916' },
+      error: { color: '#f37370', onColor: '#000000', tint: '#361417', border: '#58181c' },
+      neutral: { color: '#a6a6a6', onColor: '#000000', tint: '#2a2a2a', border: '#434343' },
     },
     shadows: { card: '0 1px 3px rgba(0, 0, 0, 0.4)', raised: '0 6px 20px rgba(0, 0, 0, 0.6)' },
   },

@@ -12,6 +12,8 @@ export const RADII = {
 
 export const SIZES = {
   touchTarget: 48,
+  primaryActionHeight: 52,
+  fab: 56,
   smallIcon: 16,
   icon: 22,
   desktopHeaderHeight: 52,

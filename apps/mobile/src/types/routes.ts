@@ -44,3 +44,7 @@ export const HEADER_ROUTE_NAMES = [
   'FollowUp',
   'More',
 ] as const;
+
+export function isHeaderRoute(name: string): boolean {
+  return HEADER_ROUTE_NAMES.some((headerName) => headerName === name);
+}

@@ -1,0 +1,98 @@
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePagePadding } from '../../hooks/usePagePadding';
+import { createStyles } from '../../theme/create-styles';
+import { SIZES, SPACING } from '../../theme/metrics';
+
+const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
+
+interface ListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'ListEmptyComponent' | 'ListHeaderComponent'
+> {
+  data: readonly Item[];
+  renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
+  /** `rows` joins ListRow items into one card; `cards` puts a gap between the items. */
+  variant?: 'rows' | 'cards';
+  /** Scrolls with the items, and stays above `emptyState`. */
+  header?: ReactElement | null;
+  emptyState?: ReactElement | null;
+}
+
+/** A virtualized list that fills a Screen with `isScrollable={false}`, with the page's padding. */
+export function List<Item>({
+  variant = 'rows',
+  renderItem,
+  header,
+  emptyState,
+  ...listProps
+}: ListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingHorizontal: usePagePadding(),
+    paddingTop: SPACING.md,
+    paddingBottom: FAB_CLEARANCE + insets.bottom,
+  };
+  const headerView = header && <View style={styles.header}>{header}</View>;
+  const lastIndex = listProps.data.length - 1;
+
+  if (lastIndex < 0) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.emptyContent, padding]}
+      >
+        {headerView}
+        {emptyState}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // Anchoring would keep the previous first item in view when a search or filter changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={padding}
+      ListHeaderComponent={headerView}
+      {...listProps}
+      renderItem={(info) => (
+        <View
+          style={
+            variant === 'cards'
+              ? styles.cardItem
+              : [
+                  styles.rowItem,
+                  info.index === 0 && styles.firstRowItem,
+                  info.index === lastIndex && styles.lastRowItem,
+                ]
+          }
+        >
+          {renderItem(info)}
+        </View>
+      )}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  emptyContent: { flexGrow: 1 },
+  cardItem: { paddingBottom: spacing.md },
+  rowItem: {
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  firstRowItem: {
+    borderTopWidth: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRowItem: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+}));

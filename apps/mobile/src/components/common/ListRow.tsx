@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+
+import type { Tone } from '../../theme/colors';
+import { createStyles } from '../../theme/create-styles';
+import type { IconName } from '../../types/icon';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  description?: string | null;
+  icon?: IconName;
+  /** The tone of `icon`. */
+  tone?: Tone;
+  /** Shown in place of `icon`, such as an Avatar. */
+  leading?: ReactNode;
+  /** Passive content at the end of the row. A row with `onPress` defaults to a chevron. */
+  trailing?: ReactNode;
+  /** Controls at the end of the row, outside the area that `onPress` covers. */
+  actions?: ReactNode;
+  /** Passive content below the description. */
+  children?: ReactNode;
+  isSelected?: boolean;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  onPress,
+  actions,
+  leading = icon && <IconTile icon={icon} tone={tone} />,
+  trailing = onPress && !actions && <Icon name="chevron-right" />,
+  children,
+  isSelected,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const contentStyle = [styles.content, !!actions && styles.contentBeforeActions];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        {!!description && (
+          <Text variant="small" color="secondary">
+            {description}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing && <View>{trailing}</View>}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
+      {onPress ? (
+        <Touchable {...accessibilityProps} onPress={onPress} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View {...accessibilityProps} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selectedRow: { backgroundColor: tones.primary.tint },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    outlineOffset: -spacing.xxs,
+  },
+  contentBeforeActions: { paddingRight: spacing.xs },
+  texts: { flex: 1, gap: spacing.xxs },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '50%',
+    paddingRight: spacing.xs,
+  },
+}));

@@ -1,0 +1,125 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInputKeyPressEvent } from 'react-native';
+
+import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useOptionSearch } from '../../hooks/useOptionSearch';
+import type { Option } from '../../types/option';
+import { Button } from './Button';
+import { NoResultsState } from './NoResultsState';
+import { OptionRow } from './OptionRow';
+import { SearchBar } from './SearchBar';
+import { Sheet } from './Sheet';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const INDEX_STEP_BY_KEY: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
+
+export interface OptionSheetProps<Value> {
+  title: string;
+  /** Memoize a long array: the search caches its work per option object. */
+  options: readonly Option<Value>[];
+  value?: Value | null;
+  onChange: (value: Value) => void;
+  /** Also called after `onChange` and after `createAction`. */
+  onClose: () => void;
+  /** A button below the options. It receives what was typed in the search. */
+  createAction?: { label: string; onPress: (query: string) => void };
+  /** Shown when `options` is empty. */
+  emptyState?: ReactElement;
+}
+
+/** Picks one option. A long list is virtualized and gets a search with arrow key selection. */
+export function OptionSheet<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  createAction,
+  emptyState,
+}: OptionSheetProps<Value>): ReactElement {
+  const isDesktop = useIsDesktop();
+  const listRef = useRef<FlashListRef<Option<Value>>>(null);
+  const [query, setQuery] = useState('');
+  const [highlightedIndex, setHighlightedIndex] = useState(0);
+  const matches = useOptionSearch(options, query);
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+
+  function selectOption(option: Option<Value> | undefined): void {
+    if (!option) return;
+    onChange(option.value);
+    onClose();
+  }
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    setHighlightedIndex(0);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function moveHighlight(event: TextInputKeyPressEvent): void {
+    const index = highlightedIndex + (INDEX_STEP_BY_KEY[event.nativeEvent.key] ?? 0);
+    if (index === highlightedIndex || !matches[index]) return;
+    event.preventDefault();
+    setHighlightedIndex(index);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
+
+  function renderOption(option: Option<Value>, index: number, key?: string): ReactElement {
+    return (
+      <OptionRow
+        key={key}
+        label={option.label}
+        description={option.description}
+        isChecked={option.value === value}
+        isHighlighted={isDesktop && isSearchable && index === highlightedIndex}
+        onPress={() => selectOption(option)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      isPadded={false}
+      isScrollable={!isSearchable}
+      toolbar={
+        isSearchable && (
+          <SearchBar
+            value={query}
+            onChangeText={changeQuery}
+            onKeyPress={moveHighlight}
+            onSubmitEditing={() => isDesktop && selectOption(matches[highlightedIndex])}
+          />
+        )
+      }
+      footer={
+        createAction && (
+          <Button
+            variant="tonal"
+            icon="plus"
+            label={createAction.label}
+            onPress={() => {
+              createAction.onPress(query.trim());
+              onClose();
+            }}
+          />
+        )
+      }
+    >
+      {matches.length === 0 && ((options.length === 0 && emptyState) || <NoResultsState />)}
+      {!isSearchable &&
+        matches.map((option, index) => renderOption(option, index, String(option.value)))}
+      {isSearchable && matches.length > 0 && (
+        <FlashList
+          ref={listRef}
+          data={matches}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => renderOption(item, index)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+
+const ENTER_DURATION_MS = 180;
+const EXIT_DURATION_MS = 120;
+const BACKDROP_OPACITY = 0.5;
+
+interface OverlayProps {
+  /** The dialog's accessible name. */
+  label: string;
+  /** `anchored` leaves the position to the child and does not dim the screen. */
+  placement: 'bottom' | 'center' | 'anchored';
+  /** Setting it to false plays the exit animation and then calls `onHidden`. */
+  isVisible?: boolean;
+  /** Called for a press on the backdrop, Escape and the Android back button. */
+  onDismiss: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** The modal layer under sheets, dialogs and menus. It keeps its child above the keyboard. */
+export function Overlay({
+  label,
+  placement,
+  isVisible = true,
+  onDismiss,
+  onHidden,
+  children,
+}: OverlayProps): ReactElement {
+  const { colors } = useTheme();
+  const window = useWindowDimensions();
+  // The second tap of a double tap on the opening control lands on the backdrop.
+  const hasEntered = useRef(false);
+  const isSliding = placement === 'bottom';
+
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isVisible}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={ENTER_DURATION_MS}
+      animationOutTiming={EXIT_DURATION_MS}
+      backdropTransitionInTiming={ENTER_DURATION_MS}
+      backdropTransitionOutTiming={EXIT_DURATION_MS}
+      backdropOpacity={placement === 'anchored' ? 1 : BACKDROP_OPACITY}
+      // The default backdrop is focusable, so it would be the dialog's first tab stop.
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => hasEntered.current}
+          onResponderRelease={() => onDismiss()}
+          style={[
+            styles.backdrop,
+            placement !== 'anchored' && { backgroundColor: colors.backdrop },
+          ]}
+        />
+      }
+      deviceWidth={window.width}
+      deviceHeight={window.height}
+      useNativeDriver={Platform.OS !== 'web'}
+      statusBarTranslucent
+      onBackButtonPress={() => onDismiss()}
+      onModalShow={() => (hasEntered.current = true)}
+      onModalHide={onHidden}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        {/* The inherited insets are those of a screen, which may end above the tab bar. */}
+        <SafeAreaProvider style={[styles.keyboardArea, styles[placement]]}>
+          {children}
+        </SafeAreaProvider>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  backdrop: { flex: 1 },
+  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+  anchored: {},
+});

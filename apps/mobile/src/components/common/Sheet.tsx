@@ -1,0 +1,154 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { createStyles } from '../../theme/create-styles';
+import { FeedbackHost } from './FeedbackHost';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** Makes a dismissal ask first. */
+  hasUnsavedChanges?: boolean;
+  /** Stays below the title while the content scrolls. */
+  toolbar?: ReactNode;
+  /** Stays above the keyboard while the content scrolls. */
+  footer?: ReactNode;
+  /** When false, the sheet takes its full height, and the children fill it without padding. */
+  isScrollable?: boolean;
+  /** False for ListRow children, which pad themselves. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet on phones and a centered dialog on desktop. It is open while it is mounted. */
+export function Sheet({
+  onClose,
+  hasUnsavedChanges = false,
+  ...panelProps
+}: SheetProps): ReactElement {
+  const isDesktop = useIsDesktop();
+  const confirmDiscard = useConfirmDiscard();
+  const [isVisible, setIsVisible] = useState(true);
+  const { run: dismiss } = useAsyncAction(async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) setIsVisible(false);
+  });
+  useUnloadWarning(hasUnsavedChanges);
+
+  return (
+    <Overlay
+      label={panelProps.title}
+      placement={isDesktop ? 'center' : 'bottom'}
+      isVisible={isVisible}
+      onDismiss={dismiss}
+      onHidden={onClose}
+    >
+      <SheetPanel {...panelProps} onClose={dismiss} />
+      <FeedbackHost />
+    </Overlay>
+  );
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  toolbar,
+  footer,
+  isScrollable = true,
+  isPadded = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const insets = useSafeAreaInsets();
+  const closeButton = (
+    <IconButton
+      icon="close"
+      label={t('actions.close')}
+      onPress={onClose}
+      style={styles.closeButton}
+    />
+  );
+
+  // A browser focuses the dialog's first control. On desktop that should be the first field; on a
+  // phone a focused field would open the keyboard, so the close button comes first.
+  return (
+    <View
+      style={[
+        styles.panel,
+        isDesktop ? styles.dialog : { paddingBottom: insets.bottom },
+        !isScrollable && styles.fullHeight,
+      ]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!isDesktop && closeButton}
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={isPadded ? styles.content : styles.rowContent}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {isDesktop && closeButton}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+  panel: {
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    maxHeight: '80%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: { maxWidth: sizes.dialogMaxWidth, borderRadius: radii.sheet, boxShadow: shadows.raised },
+  fullHeight: { height: '80%' },
+  header: {
+    gap: spacing.xxs,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+    paddingRight: sizes.touchTarget + spacing.md,
+  },
+  closeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
+  rowContent: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  fixedContent: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '../../../hooks/useLocale';
+import { DatePicker } from '../DatePicker';
+import { formatDateText, maskDateText, parseDateText } from './date-time-text';
+import type { FieldProps } from './field-props';
+import { ParsedTextField } from './ParsedTextField';
+
+/** Holds YYYY-MM-DD, or null when blank. */
+export function DateField<Values extends FieldValues, Output>(
+  fieldProps: FieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return (
+    <ParsedTextField
+      {...fieldProps}
+      placeholder={t('fields.datePlaceholder')}
+      maskText={maskDateText}
+      parseText={(text) => parseDateText(text, locale)}
+      formatValue={(value) => formatDateText(value, locale)}
+      pickerIcon="calendar-month-outline"
+      pickerLabel={t('fields.openCalendar')}
+      renderPicker={(pickerProps) => <DatePicker {...pickerProps} />}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { AppForm } from '../../../hooks/useAppForm';
+import type { Tone } from '../../../theme/colors';
+import { Banner } from '../Banner';
+import { PrimaryAction } from '../PrimaryAction';
+
+export interface SubmitActionProps<Input extends FieldValues, Output> {
+  form: AppForm<Input, Output>;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  submitTone?: Tone;
+  /** Disables the form and is shown above the action. */
+  disabledReason?: string | null;
+}
+
+/** A form's primary action, below the error of the last failed submission. */
+export function SubmitAction<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  submitTone,
+  disabledReason,
+}: SubmitActionProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      {errors.root && <Banner tone="error" message={errors.root.message} />}
+      <PrimaryAction
+        label={submitLabel ?? t('actions.save')}
+        tone={submitTone}
+        disabledReason={disabledReason}
+        isLoading={isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { use } from 'react';
+import { type FieldValues, type RefCallBack, useController } from 'react-hook-form';
+import { Platform, type TextInputProps } from 'react-native';
+
+import type { FieldProps } from './field-props';
+import type { FieldFrameProps } from './FieldFrame';
+import { FormBehaviorContext } from './Form';
+
+interface Field<Value> {
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+  onBlur: () => void;
+  /** Lets the form focus the control, and so scroll to it, when it is the first invalid one. */
+  ref: RefCallBack;
+  disabled: boolean;
+  frameProps: FieldFrameProps;
+  /** Makes Enter submit the form in a browser. On a phone the return key closes the keyboard. */
+  submitProps: Pick<TextInputProps, 'onSubmitEditing' | 'blurOnSubmit'>;
+}
+
+/** Connects a field component to its form. */
+export function useField<Value, Values extends FieldValues, Output>({
+  control,
+  name,
+  disabled,
+  label,
+  isOptional,
+  hint,
+  warning,
+}: FieldProps<Values, Output>): Field<Value> {
+  const { field, fieldState } = useController({ control, name });
+  const { submit, isDisabled } = use(FormBehaviorContext);
+  return {
+    value: field.value ?? null,
+    onChange: field.onChange,
+    onBlur: field.onBlur,
+    ref: field.ref,
+    disabled: disabled ?? isDisabled,
+    frameProps: { label, isOptional, hint, warning, error: fieldState.error?.message },
+    submitProps: Platform.OS === 'web' ? { onSubmitEditing: submit, blurOnSubmit: false } : {},
+  };
+}

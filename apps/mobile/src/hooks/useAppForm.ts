@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { translateError } from '../i18n/translate-error';
+import { translateIssue } from '../i18n/translate-issue';
+import { useAsyncAction } from './useAsyncAction';
+
+/** A local save finishes between the two taps of a double tap, so a lock alone is not enough. */
+const DOUBLE_TAP_WINDOW_MS = 600;
+
+interface AppFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<NoInfer<Input>>;
+  /** A rejection becomes the form's `root` error, and the values stay in the fields. */
+  onSubmit: (values: Output) => unknown;
+}
+
+export interface AppForm<Input extends FieldValues, Output = Input> extends UseFormReturn<
+  Input,
+  unknown,
+  Output
+> {
+  submit: () => void;
+}
+
+/** react-hook-form with a zod schema, translated messages and a `submit` that saves once. */
+export function useAppForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: AppFormOptions<Input, Output>): AppForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema, { error: (issue) => translateIssue(issue) }),
+    defaultValues,
+  });
+  const lastSubmission = useRef({ serializedValues: '', finishedAtMs: 0 });
+
+  async function submitValues(values: Output): Promise<void> {
+    const serializedValues = JSON.stringify(values);
+    const isDoubleTap =
+      serializedValues === lastSubmission.current.serializedValues &&
+      performance.now() - lastSubmission.current.finishedAtMs < DOUBLE_TAP_WINDOW_MS;
+    if (isDoubleTap) return;
+
+    try {
+      await onSubmit(values);
+      lastSubmission.current = { serializedValues, finishedAtMs: performance.now() };
+    } catch (error) {
+      form.setError('root', { message: translateError(error) });
+    }
+  }
+
+  const { run: submit } = useAsyncAction(() => form.handleSubmit(submitValues)());
+
+  // Extending the object in place keeps its identity stable for dependency arrays.
+  return Object.assign(form, { submit });
+}

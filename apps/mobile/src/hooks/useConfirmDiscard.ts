@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './useConfirm';
+
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('unsavedChanges.title'),
+      message: t('unsavedChanges.message'),
+      confirmLabel: t('actions.discard'),
+      cancelLabel: t('unsavedChanges.keepEditing'),
+      isDestructive: true,
+    });
+}

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import { createSearchMatcher, normalizeSearchText } from '@suindara/shared/formats/search-text';
+
+import type { Option } from '../types/option';
+
+// Normalizing costs far more than matching, so it happens once per option, not once per keystroke.
+const searchTextByOption = new WeakMap<Option<unknown>, string>();
+
+function getSearchText(option: Option<unknown>): string {
+  let searchText = searchTextByOption.get(option);
+  if (searchText === undefined) {
+    searchText = normalizeSearchText(`${option.label} ${option.description ?? ''}`);
+    searchTextByOption.set(option, searchText);
+  }
+  return searchText;
+}
+
+export function useOptionSearch<Value>(
+  options: readonly Option<Value>[],
+  query: string,
+): readonly Option<Value>[] {
+  return useMemo(() => {
+    if (!query.trim()) return options;
+    const matchesQuery = createSearchMatcher(query);
+    return options.filter((option) => matchesQuery(getSearchText(option)));
+  }, [options, query]);
+}

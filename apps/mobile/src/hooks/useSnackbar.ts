@@ -1,0 +1,5 @@
+import { type SnackbarOptions, useFeedbackActions } from '../providers/FeedbackProvider';
+
+export function useSnackbar(): (message: string, options?: SnackbarOptions) => void {
+  return useFeedbackActions().showSnackbar;
+}

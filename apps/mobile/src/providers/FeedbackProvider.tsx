@@ -1,0 +1,98 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useMemo,
+  useState,
+} from 'react';
+
+export interface SnackbarOptions {
+  action?: { label: string; onPress: () => unknown };
+  isError?: boolean;
+}
+
+export interface SnackbarRequest extends SnackbarOptions {
+  id: number;
+  message: string;
+  dismiss: () => void;
+}
+
+export interface ConfirmOptions {
+  /** A question that names the target: "Delete Padaria Central?". */
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface ConfirmRequest extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+interface FeedbackActions {
+  showSnackbar: (message: string, options?: SnackbarOptions) => void;
+  confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Returns the unregister function. The host that registered last renders the feedback. */
+  registerHost: (hostId: string) => () => void;
+}
+
+interface FeedbackState {
+  snackbar?: SnackbarRequest;
+  confirmation?: ConfirmRequest;
+  activeHostId?: string;
+}
+
+const FeedbackActionsContext = createContext<FeedbackActions | null>(null);
+export const FeedbackStateContext = createContext<FeedbackState>({});
+
+export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
+  const [snackbar, setSnackbar] = useState<SnackbarRequest>();
+  const [confirmations, setConfirmations] = useState<ConfirmRequest[]>([]);
+  const [hostIds, setHostIds] = useState<string[]>([]);
+
+  const [actions] = useState((): FeedbackActions => {
+    let lastSnackbarId = 0;
+    return {
+      showSnackbar(message, options) {
+        const id = ++lastSnackbarId;
+        const dismiss = (): void =>
+          setSnackbar((current) => (current?.id === id ? undefined : current));
+        setSnackbar({ ...options, id, message, dismiss });
+      },
+      confirm: (options) =>
+        new Promise((resolvePromise) => {
+          const request: ConfirmRequest = {
+            ...options,
+            resolve(isConfirmed) {
+              setConfirmations((queue) => queue.filter((queued) => queued !== request));
+              resolvePromise(isConfirmed);
+            },
+          };
+          setConfirmations((queue) => [...queue, request]);
+        }),
+      registerHost(hostId) {
+        setHostIds((ids) => [...ids, hostId]);
+        return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
+      },
+    };
+  });
+
+  const state = useMemo(
+    () => ({ snackbar, confirmation: confirmations[0], activeHostId: hostIds.at(-1) }),
+    [snackbar, confirmations, hostIds],
+  );
+
+  return (
+    <FeedbackActionsContext value={actions}>
+      <FeedbackStateContext value={state}>{children}</FeedbackStateContext>
+    </FeedbackActionsContext>
+  );
+}
+
+export function useFeedbackActions(): FeedbackActions {
+  const actions = use(FeedbackActionsContext);
+  if (!actions) throw new Error('useFeedbackActions was called outside FeedbackProvider');
+  return actions;
+}
