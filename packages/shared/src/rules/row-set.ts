@@ -30,8 +30,12 @@ export class RowSet implements RowReader {
   setRow<Table extends RootTable>(table: Table, row: RootRows[Table]): void {
     this.getTable(table).set(row.id, row);
     if (table === 'serviceOrders') {
-      for (const key of listOrderKeys(row as ServiceOrder)) this.orderIdsByKey.set(key, row.id);
+      for (const key of listOrderKeys(row as ServiceOrder)) this.setOrderKey(key, row.id);
     }
+  }
+
+  setOrderKey(key: string, orderId: string): void {
+    this.orderIdsByKey.set(key, orderId);
   }
 
   private getTable<Table extends RootTable>(table: Table): Map<string, RootRows[Table]> {

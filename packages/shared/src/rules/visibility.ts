@@ -23,7 +23,7 @@ const TECHNICIAN_SCOPES: Record<RootTable, VisibilityScope> = {
   heldWork: 'none',
 };
 
-type Viewer = Pick<Member, 'id' | 'role'>;
+export type Viewer = Pick<Member, 'id' | 'role'>;
 
 export function getVisibilityScope(viewer: Viewer, table: RootTable): VisibilityScope {
   return hasPermission(viewer.role, 'viewAllOrders') ? 'all' : TECHNICIAN_SCOPES[table];

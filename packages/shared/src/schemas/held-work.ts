@@ -27,3 +27,7 @@ export interface HeldWork extends RowMetadata, ExecutionFields, OrderChildren {
   reason: HoldReason;
   completionSnapshot: Partial<CompletionSnapshot> | null;
 }
+
+export function buildHeldWorkId(orderId: string, memberId: string | null): string {
+  return `${orderId}:${memberId ?? 'displaced'}`;
+}

@@ -12,6 +12,12 @@ export const MAX_STATION_NUMBER = 9999;
 export const MAX_OPERATIONS_PER_PUSH = 1000;
 export const MAX_PUSH_BYTES = 5 * 1024 * 1024;
 export const MAX_MEDIA_BYTES = 5 * 1024 * 1024;
+export const MAX_MEDIA_PIXELS = 25_000_000;
+
+/** A page ends with the row that reaches this size. */
+export const MAX_PULL_PAGE_BYTES = 2 * 1024 * 1024;
+export const MAX_PULL_PAGE_ORDERS = 250;
+export const MAX_PULL_PAGE_ROWS = 2500;
 
 export const TRIAL_DAYS = 7;
 /** Days for which field work is still taken after a subscription expires or a member is removed. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Company } from './company';
 import type { HELD_REJECTION_CODES } from './held-work';
+import { MAX_OPERATIONS_PER_PUSH } from './limits';
 import { type RootTable, type RowsByTable, SYNC_TABLES } from './tables';
 
 export const operationIdSchema = z.string().regex(/^[\w:.-]{1,100}$/);
@@ -18,6 +19,14 @@ export const syncOperationSchema = z.object({
 });
 export type SyncOperation = z.infer<typeof syncOperationSchema>;
 export type Payload = SyncOperation['payload'];
+
+/** Operations are validated one by one, so that a malformed one does not fail its batch. */
+export const pushRequestSchema = z.object({
+  ops: z.array(z.unknown()).max(MAX_OPERATIONS_PER_PUSH, {
+    error: ({ input }) =>
+      `ops length ${(input as unknown[]).length} exceeds MAX_OPERATIONS_PER_PUSH (${MAX_OPERATIONS_PER_PUSH})`,
+  }),
+});
 
 export type OperationOutcome = 'applied' | 'superseded' | 'deferred' | 'rejected';
 

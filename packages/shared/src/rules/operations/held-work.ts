@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { HELD_REJECTION_CODES, type HeldWork, type HoldReason } from '../../schemas/held-work';
+import {
+  buildHeldWorkId,
+  HELD_REJECTION_CODES,
+  type HeldWork,
+  type HoldReason,
+} from '../../schemas/held-work';
 import { CHILD_TABLES } from '../../schemas/order-children';
 import { completionSnapshotSchema } from '../../schemas/order-snapshots';
 import { executionFieldsSchema, type ServiceOrder } from '../../schemas/service-order';
@@ -32,7 +37,7 @@ function openHeldWork(
   reason: HoldReason,
   context: OperationContext,
 ): HeldWork {
-  const id = `${orderId}:${memberId ?? 'displaced'}`;
+  const id = buildHeldWorkId(orderId, memberId);
   return {
     id,
     companyId: context.company.id,

@@ -1,9 +1,13 @@
-import { idSchema } from '../../schemas/fields';
+import { z } from 'zod';
+
 import { MAX_CHILD_ROWS_PER_TABLE, MAX_LIST_LENGTH } from '../../schemas/limits';
+import { buildMediaKey } from '../../schemas/media';
 import { CHILD_TABLES } from '../../schemas/order-children';
 import type { Payload, SyncOperation } from '../../schemas/sync';
-import { ROOT_TABLES, type RootTable } from '../../schemas/tables';
+import { ROOT_TABLES, type RootTable, type SyncTable } from '../../schemas/tables';
+import type { RowReader } from '../row-set';
 import { listStrings, REFERENCE_FIELDS } from './references';
+import { isFinishPayload } from './target-order';
 
 const ORDER_KEY_PATTERN = /^[\w./-]{1,100}$/;
 
@@ -15,9 +19,13 @@ export interface ReadSet {
   orderKeys: Set<string>;
 }
 
+function findRootTable(table: SyncTable): RootTable | undefined {
+  return ROOT_TABLES.find((name) => name === table);
+}
+
 function addRowId(readSet: ReadSet, table: RootTable, id: unknown): void {
-  const parsedId = idSchema.safeParse(id);
-  if (parsedId.success) readSet.rowIds[table].add(parsedId.data);
+  if (typeof id === 'string' && z.regexes.guid.test(id))
+    readSet.rowIds[table].add(id.toLowerCase());
 }
 
 function addRowReferences(readSet: ReadSet, row: Payload): void {
@@ -31,28 +39,61 @@ function addRowReferences(readSet: ReadSet, row: Payload): void {
   }
 }
 
-/**
- * Lists the rows that `operations` name; payloads are not validated yet. A Finish also reads the
- * client, services and members of its stored order.
- */
-export function collectReadSet(operations: readonly SyncOperation[]): ReadSet {
-  const readSet: ReadSet = {
+function addChildReferences(readSet: ReadSet, table: SyncTable, row: Payload): void {
+  addRowReferences(readSet, row);
+  if (table === 'signatures' && typeof row.id === 'string') {
+    addRowReferences(readSet, { imagePath: buildMediaKey('signatures', row.id) });
+  }
+}
+
+export function createReadSet(): ReadSet {
+  return {
     rowIds: Object.fromEntries(ROOT_TABLES.map((table) => [table, new Set()])) as ReadSet['rowIds'],
     orderKeys: new Set(),
   };
+}
+
+/** Lists the rows that `operations` name; payloads are not validated yet. */
+export function collectReadSet(operations: readonly SyncOperation[]): ReadSet {
+  const readSet = createReadSet();
   for (const { table, rowId, payload } of operations) {
     // The ids of orderPests and heldWork start with their order's id.
     const [leadingId, trailingId] = rowId.split(':');
-    const rootTable = trailingId ? 'serviceOrders' : ROOT_TABLES.find((name) => name === table);
+    const isKeyedByOrder = table === 'orderPests' || table === 'heldWork';
+    const rootTable = isKeyedByOrder ? 'serviceOrders' : findRootTable(table);
     if (rootTable) addRowId(readSet, rootTable, leadingId);
-    addRowReferences(readSet, { ...payload, id: rootTable ? null : rowId });
+    if (table === 'orderPests') addRowId(readSet, 'pests', trailingId);
+    addChildReferences(readSet, table, { ...payload, id: rootTable ? null : rowId });
     for (const childTable of CHILD_TABLES) {
-      const childRows = payload[childTable];
+      const childRows: unknown = payload[childTable];
       if (!Array.isArray(childRows)) continue;
-      for (const childRow of childRows.slice(0, MAX_CHILD_ROWS_PER_TABLE)) {
-        if (childRow) addRowReferences(readSet, childRow as Payload);
+      for (const childRow of childRows.slice(0, MAX_CHILD_ROWS_PER_TABLE) as (Payload | null)[]) {
+        if (!childRow) continue;
+        addChildReferences(readSet, childTable, childRow);
+        if (childTable === 'orderPests' && typeof childRow.id === 'string') {
+          addRowId(readSet, 'pests', childRow.id.split(':')[1]);
+        }
       }
     }
   }
   return readSet;
+}
+
+/**
+ * Adds what `operation` reads through its stored row: the site, which must match the client, and
+ * for a Finish the client, services and team of the snapshot.
+ */
+export function addStoredReferences(
+  readSet: ReadSet,
+  { table, rowId, payload }: SyncOperation,
+  rows: RowReader,
+): void {
+  const rootTable = findRootTable(table);
+  const storedRow: Payload = { ...(rootTable && rows.getRow(rootTable, rowId)) };
+  const { clientId, clientSiteId, technicianId, assistantIds, serviceTypeIds } = storedRow;
+  addRowId(readSet, 'clientSites', clientSiteId);
+  if (table === 'serviceOrders' && isFinishPayload(payload)) {
+    addRowReferences(readSet, { clientId, technicianId, assistantIds, serviceTypeIds });
+    for (const id of listStrings(storedRow.formerTechnicianIds)) addRowId(readSet, 'members', id);
+  }
 }

@@ -1,0 +1,54 @@
+import type { Viewer } from '../../rules/visibility';
+import {
+  MAX_PULL_PAGE_BYTES,
+  MAX_PULL_PAGE_ORDERS,
+  MAX_PULL_PAGE_ROWS,
+} from '../../schemas/limits';
+import type { PullPosition } from './cursor';
+import type { PullSource, SectionRows } from './pull-source';
+import { listPullSections, type PullSection } from './sections';
+
+export interface Page {
+  sections: (PullSection & SectionRows)[];
+  orderCount: number;
+  /** Null when the version range has been read to its end. */
+  nextPosition: PullPosition | null;
+}
+
+/** Reads sections from `position` on, until a limit of the page is reached. */
+export async function readPage(
+  source: PullSource,
+  viewer: Viewer,
+  sinceVersion: number | null,
+  position: PullPosition,
+): Promise<Page> {
+  const page: Page = { sections: [], orderCount: 0, nextPosition: null };
+  let remainingRowCount = MAX_PULL_PAGE_ROWS;
+  let remainingByteCount = MAX_PULL_PAGE_BYTES;
+
+  for (const [sectionIndex, section] of listPullSections(viewer, sinceVersion === null).entries()) {
+    if (sectionIndex < position.sectionIndex) continue;
+    const hasOrders = section.table === 'serviceOrders' && section.selection !== 'revoked';
+    const maxRowCount = hasOrders
+      ? Math.min(remainingRowCount, MAX_PULL_PAGE_ORDERS - page.orderCount)
+      : remainingRowCount;
+    const rows = await source.readSection({
+      ...section,
+      ...position,
+      lastKey: sectionIndex === position.sectionIndex ? position.lastKey : null,
+      sinceVersion,
+      maxRowCount,
+      maxByteCount: remainingByteCount,
+    });
+    if (!rows) continue;
+
+    page.sections.push({ ...section, ...rows });
+    if (hasOrders) page.orderCount += rows.rowCount;
+    remainingRowCount -= rows.rowCount;
+    remainingByteCount -= rows.byteCount;
+    if (rows.rowCount === maxRowCount || remainingByteCount <= 0) {
+      return { ...page, nextPosition: { ...position, sectionIndex, lastKey: rows.lastKey } };
+    }
+  }
+  return page;
+}

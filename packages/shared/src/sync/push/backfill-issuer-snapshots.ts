@@ -1,0 +1,17 @@
+import { isIssuerComplete, resolveIssuerSnapshot } from '../../rules/issuer-snapshot';
+import type { SyncStore } from '../sync-store';
+import type { WorkingSet } from '../working-set';
+
+/** Gives the company block to the orders that were finished while it blocked the certificate. */
+export async function backfillIssuerSnapshots(
+  workingSet: WorkingSet,
+  store: SyncStore,
+): Promise<void> {
+  const { company } = workingSet;
+  workingSet.addStoredRows(await store.loadRows({ kind: 'ordersWithIncompleteIssuer' }));
+  for (const order of workingSet.listOwnRows('serviceOrders')) {
+    if (!order.issuerSnapshot || isIssuerComplete(order.issuerSnapshot)) continue;
+    const issuerSnapshot = resolveIssuerSnapshot(order.issuerSnapshot, company);
+    workingSet.applyChange({ table: 'serviceOrders', row: { ...order, issuerSnapshot } });
+  }
+}

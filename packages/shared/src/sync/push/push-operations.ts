@@ -1,0 +1,70 @@
+import { applyOperation } from '../../rules/apply-operation';
+import { isIssuerComplete } from '../../rules/issuer-snapshot';
+import { getReadOnlySince } from '../../rules/subscription';
+import type { Member } from '../../schemas/member';
+import type { OperationResult, PushResponse } from '../../schemas/sync';
+import { commitChanges } from '../commit-changes';
+import { reconcileAffectedPlans } from '../reconcile-plans';
+import { refreshPreviousVisits } from '../refresh-previous-visits';
+import type { OperationReceipt, SyncTransaction } from '../sync-store';
+import { WorkingSet } from '../working-set';
+import { backfillIssuerSnapshots } from './backfill-issuer-snapshots';
+import { loadAffectedRows } from './load-affected-rows';
+import { parseOperation } from './parse-operation';
+import { releaseHeldRows } from './release-held-rows';
+
+function buildReplayResult({ operationId: id, outcome }: OperationReceipt): OperationResult {
+  return outcome === 'applied' ? { id, outcome } : { id, outcome, code: 'newer_edit_exists' };
+}
+
+/** Evaluates the unvalidated `inputs` in order, and returns one result for each. */
+export async function pushOperations(
+  inputs: readonly unknown[],
+  actor: Member,
+  transaction: SyncTransaction,
+): Promise<PushResponse> {
+  const { store, now, createDocumentCode } = transaction;
+  const entries = inputs.map(parseOperation);
+  const operations = entries.filter((entry) => 'table' in entry);
+  const storedReceipts = await store.loadReceipts(
+    actor.id,
+    operations.map(({ id }) => id),
+  );
+  const receipts = new Map(storedReceipts.map((receipt) => [receipt.operationId, receipt]));
+  const workingSet = new WorkingSet(transaction.company, actor.id);
+  await loadAffectedRows(
+    operations.filter(({ id }) => !receipts.has(id)),
+    workingSet,
+    store,
+  );
+
+  const readOnlySince = getReadOnlySince(transaction.company, now);
+  const results: OperationResult[] = [];
+  for (const entry of entries) {
+    const receipt = receipts.get(entry.id);
+    if ('outcome' in entry) {
+      results.push(entry);
+    } else if (receipt) {
+      results.push(buildReplayResult(receipt));
+    } else {
+      const { company } = workingSet;
+      const context = { rows: workingSet, company, actor, now, readOnlySince, createDocumentCode };
+      const { changes, outcome, ...details } = applyOperation(entry, context);
+      results.push({ id: entry.id, outcome, ...details });
+      for (const change of changes) workingSet.applyChange(change);
+      if (outcome === 'applied' || outcome === 'superseded') {
+        receipts.set(entry.id, { memberId: actor.id, operationId: entry.id, outcome });
+      }
+      // Inside the loop, because the orders take the first complete block and not a later edit.
+      if (!isIssuerComplete(company) && isIssuerComplete(workingSet.company)) {
+        await backfillIssuerSnapshots(workingSet, store);
+      }
+    }
+  }
+
+  releaseHeldRows(workingSet, actor.id, now);
+  await reconcileAffectedPlans(workingSet, transaction);
+  await refreshPreviousVisits(workingSet, store);
+  await commitChanges(workingSet, transaction, [...receipts.values()].slice(storedReceipts.length));
+  return { results, serverTime: now };
+}

@@ -1,0 +1,39 @@
+import { findChildRow } from '../../rules/operations/child-rows';
+import { buildHeldWorkId, type HeldWork } from '../../schemas/held-work';
+import { CHILD_TABLES } from '../../schemas/order-children';
+import type { WorkingSet } from '../working-set';
+
+function countChildRows(heldWork: HeldWork): number {
+  return CHILD_TABLES.reduce((rowCount, table) => rowCount + heldWork[table].length, 0);
+}
+
+/**
+ * Removes from a member's HeldWork the rows that a retry or a Finish has now put on the order. A
+ * photo takes its `remoteKey` along, because its bytes are not uploaded a second time.
+ */
+export function releaseHeldRows(workingSet: WorkingSet, memberId: string, now: string): void {
+  for (const { row: order, storedRow } of workingSet.listChangedRows('serviceOrders')) {
+    const heldWork = workingSet.getRow('heldWork', buildHeldWorkId(order.id, memberId));
+    if (!heldWork || heldWork.finishedAt) continue;
+
+    const remainingEntries = CHILD_TABLES.map((table) => {
+      const isReleased = (id: string): boolean =>
+        Boolean(findChildRow(order, table, id)) &&
+        !(storedRow && findChildRow(storedRow, table, id));
+      return [table, heldWork[table].filter(({ id }) => !isReleased(id))] as const;
+    });
+    const remainingWork = { ...heldWork, ...Object.fromEntries(remainingEntries), updatedAt: now };
+    if (countChildRows(remainingWork) === countChildRows(heldWork)) continue;
+
+    const isEmpty = countChildRows(remainingWork) === 0 && !heldWork.technicianNotes;
+    const deletedAt = heldWork.deletedAt ?? (isEmpty ? now : null);
+    workingSet.applyChange({ table: 'heldWork', row: { ...remainingWork, deletedAt } });
+
+    const remoteKeysById = new Map(heldWork.photos.map(({ id, remoteKey }) => [id, remoteKey]));
+    const photos = order.photos.map((photo) => ({
+      ...photo,
+      remoteKey: photo.remoteKey ?? remoteKeysById.get(photo.id) ?? null,
+    }));
+    workingSet.applyChange({ table: 'serviceOrders', row: { ...order, photos } });
+  }
+}

@@ -1,0 +1,70 @@
+import type { MediaOwner } from '../rules/media-access';
+import type { ReadSet } from '../rules/operations/read-set';
+import type { Company } from '../schemas/company';
+import type { OperationResult } from '../schemas/sync';
+import type { RowsByTable } from '../schemas/tables';
+
+/** One of the values of `listOrderKeys`. It stays with its order after its row is deleted. */
+export interface OrderKey {
+  key: string;
+  orderId: string;
+}
+
+/** The final outcome of an operation, which a replay returns without evaluating it again. */
+export interface OperationReceipt {
+  memberId: string;
+  operationId: string;
+  outcome: Extract<OperationResult['outcome'], 'applied' | 'superseded'>;
+}
+
+/** Stamped whenever an order of the client is assigned to the technician or leaves them. */
+export interface ClientAssignment {
+  technicianId: string;
+  clientId: string;
+}
+
+/** Everything that one transaction writes. The store stamps it with the next `syncVersion`. */
+export interface ChangeSet {
+  /** Null when no company field changed. */
+  company: Company | null;
+  lastOrderNumber: number;
+  rows: Partial<RowsByTable>;
+  orderKeys: OrderKey[];
+  /** The store keeps the existing owner of a key. */
+  mediaOwners: MediaOwner[];
+  clientAssignments: ClientAssignment[];
+  operationReceipts: OperationReceipt[];
+}
+
+/** Rows of the locked company that a step needs. A store may return more than these. */
+export type RowQuery =
+  | { kind: 'ordersWithIncompleteIssuer' }
+  /** Orders that are neither completed nor cancelled. */
+  | { kind: 'openOrders'; clientIds: string[] }
+  /** The order finished last at each location of the clients. */
+  | { kind: 'lastCompletedOrders'; clientIds: string[] }
+  | { kind: 'clientPlans'; clientIds: string[] }
+  | { kind: 'activePlans'; fromDate: string }
+  /** Deleted orders too. */
+  | { kind: 'planOrders'; planIds: string[]; fromDate: string };
+
+/** A server's storage, inside a transaction that holds the lock of one company. */
+export interface SyncStore {
+  loadReceipts(memberId: string, operationIds: string[]): Promise<OperationReceipt[]>;
+  /**
+   * Finds rows and keys in every company, so that the rules can reject a foreign id. With each
+   * order id it also loads that order's HeldWork.
+   */
+  loadReadSet(readSet: ReadSet): Promise<{ rows: Partial<RowsByTable>; orderKeys: OrderKey[] }>;
+  loadRows(query: RowQuery): Promise<Partial<RowsByTable>>;
+  writeChanges(changeSet: ChangeSet): Promise<void>;
+}
+
+export interface SyncTransaction {
+  store: SyncStore;
+  company: Company;
+  lastOrderNumber: number;
+  now: string;
+  createId: () => string;
+  createDocumentCode: () => string;
+}
