@@ -4,6 +4,7 @@ const SERVER_PATHS = [
   '/clients/*/activity-report',
   '/clients/import-preview',
   '/companies',
+  '/exports',
   '/health',
   '/invites',
   '/logos',

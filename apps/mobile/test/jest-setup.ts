@@ -9,3 +9,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, randomUUID } = jest.requireActual('node:crypto');
+  return { getRandomValues, randomUUID };
+});

@@ -1,13 +1,16 @@
 import type { ComponentType } from 'react';
 
+import type { MarginSource } from '@suindara/shared/documents/page-format';
+
 export interface DocumentPreviewProps {
   html: string;
   accessibilityLabel: string;
 }
 
 export interface DocumentService {
-  /** Who applies the page margins: the HTML's `@page` rule, or the print engine (iOS). */
-  marginSource: 'css' | 'engine';
+  marginSource: MarginSource;
+  /** Whether `Preview` loads FileStore URIs. Otherwise images must be data URIs. */
+  canPreviewFileUris: boolean;
   /** Renders an A4 PDF on the device. Null in a browser, which cannot produce the file. */
   renderPdf: ((html: string) => Promise<Uint8Array>) | null;
   /** Opens the system print dialog. */

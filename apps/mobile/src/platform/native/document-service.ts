@@ -22,6 +22,7 @@ async function renderPdf(html: string): Promise<Uint8Array> {
 
 export const documentService: DocumentService = {
   marginSource: Platform.OS === 'ios' ? 'engine' : 'css',
+  canPreviewFileUris: false,
   renderPdf,
   async printHtml(html) {
     const { uri } = writeTemporaryFile(await renderPdf(html), 'print.pdf');

@@ -15,11 +15,16 @@ async function printHtml(html: string): Promise<void> {
     frame.addEventListener('load', resolve);
     document.body.append(frame);
   });
+  // Chromium names a saved PDF after the title of the top document.
+  const appTitle = document.title;
+  document.title = frame.contentDocument?.title ?? appTitle;
   frame.contentWindow?.print();
+  document.title = appTitle;
 }
 
 export const documentService: DocumentService = {
   marginSource: 'css',
+  canPreviewFileUris: true,
   renderPdf: null,
   printHtml,
   Preview: DocumentPreview,
