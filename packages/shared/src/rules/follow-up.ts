@@ -1,0 +1,146 @@
+import { addDays, addMonths } from '../formats/calendar-date';
+import { getLocalDate } from '../formats/time-zone';
+import type { ServiceOrder } from '../schemas/service-order';
+import { isOpenOrder, isOverdueOrder } from './order-status';
+import type { RowReader } from './row-set';
+
+export const FOLLOW_UP_KINDS = [
+  'notPerformed',
+  'overdue',
+  'warrantyEnding',
+  'cleaningDue',
+] as const;
+export type FollowUpKind = (typeof FOLLOW_UP_KINDS)[number];
+
+const NOTICE_DAYS = 30;
+/** After this the client has presumably hired another company, and the cleaning is not listed. */
+const MAX_CLEANING_DELAY_DAYS = 365;
+const MS_PER_DAY = 86_400_000;
+
+interface FollowUpOrder extends Pick<
+  ServiceOrder,
+  'clientId' | 'clientSiteId' | 'status' | 'scheduledDate' | 'serviceTypeIds' | 'finishedAt'
+> {
+  needsRescheduling: boolean;
+  /** The distinct warranty periods of the order's pests. */
+  warrantyDays: number[];
+  cleaningIntervalMonths: number | null;
+}
+
+export interface FollowUp<Order> {
+  kind: FollowUpKind;
+  order: Order;
+  /** The missed appointment, the last day of the warranty, or the day the cleaning is due. */
+  dueDate: string;
+  /** The services to schedule. */
+  serviceTypeIds: string[];
+}
+
+interface FollowUpContext {
+  today: string;
+  timeZone: string;
+  rows: Pick<RowReader, 'getRow'>;
+}
+
+/** A FollowUpContext with the range of due dates that is listed. */
+interface DueDateWindow extends FollowUpContext {
+  firstCleaningDate: string;
+  lastDate: string;
+}
+
+type Finished<Order> = Order & { finishedAt: string };
+
+function findWarrantyEndDate(
+  { finishedAt, warrantyDays }: Finished<FollowUpOrder>,
+  { today, timeZone, lastDate }: DueDateWindow,
+): string | undefined {
+  // Calendar arithmetic is too slow for a whole history, so an estimate excludes most orders first.
+  const estimatedAgeDays = (Date.parse(today) - Date.parse(finishedAt)) / MS_PER_DAY;
+  return warrantyDays
+    .filter((days) => days > Math.max(0, estimatedAgeDays - 2))
+    .filter((days) => days < estimatedAgeDays + NOTICE_DAYS + 2)
+    .map((days) => addDays(getLocalDate(finishedAt, timeZone), days))
+    .sort()
+    .find((endDate) => endDate >= today && endDate <= lastDate);
+}
+
+function findCleaningDueDate(
+  { finishedAt, cleaningIntervalMonths }: Finished<FollowUpOrder>,
+  { timeZone, firstCleaningDate, lastDate }: DueDateWindow,
+): string | undefined {
+  if (!cleaningIntervalMonths) return undefined;
+  const dueDate = addMonths(getLocalDate(finishedAt, timeZone), cleaningIntervalMonths);
+  return dueDate >= firstCleaningDate && dueDate <= lastDate ? dueDate : undefined;
+}
+
+function isLocationDeleted(order: FollowUpOrder, { rows }: FollowUpContext): boolean {
+  const site = order.clientSiteId ? rows.getRow('clientSites', order.clientSiteId) : undefined;
+  return Boolean(rows.getRow('clients', order.clientId)?.deletedAt ?? site?.deletedAt);
+}
+
+/** Warranties and cleanings at one address. Only the latest execution of each service counts. */
+function listRenewals<Order extends FollowUpOrder>(
+  locationOrders: Order[],
+  dueDateWindow: DueDateWindow,
+): FollowUp<Order>[] {
+  const openOrders = locationOrders.filter(isOpenOrder);
+  const coveredServiceIds = new Set(openOrders.flatMap((order) => order.serviceTypeIds));
+  const newestFirstOrders = locationOrders
+    .filter((order): order is Finished<Order> => order.finishedAt !== null)
+    .sort((left, right) => (left.finishedAt < right.finishedAt ? 1 : -1));
+  const renewals: FollowUp<Order>[] = [];
+
+  for (const order of newestFirstOrders) {
+    const pestControlIds: string[] = [];
+    const cleaningIds: string[] = [];
+    for (const id of order.serviceTypeIds) {
+      if (coveredServiceIds.has(id)) continue;
+      coveredServiceIds.add(id);
+      const service = dueDateWindow.rows.getRow('serviceTypes', id);
+      if (service?.category !== 'cleaning') pestControlIds.push(id);
+      else if (service.cleaningIntervalMonths) cleaningIds.push(id);
+    }
+    if (pestControlIds.length > 0 && openOrders.length === 0) {
+      const dueDate = findWarrantyEndDate(order, dueDateWindow);
+      if (dueDate)
+        renewals.push({ kind: 'warrantyEnding', order, dueDate, serviceTypeIds: pestControlIds });
+    }
+    if (cleaningIds.length > 0) {
+      const dueDate = findCleaningDueDate(order, dueDateWindow);
+      if (dueDate)
+        renewals.push({ kind: 'cleaningDue', order, dueDate, serviceTypeIds: cleaningIds });
+    }
+  }
+  return renewals.filter(({ order }) => !isLocationDeleted(order, dueDateWindow));
+}
+
+/** Everything that the office should schedule or reschedule, earliest due date first. */
+export function listFollowUps<Order extends FollowUpOrder>(
+  orders: readonly Order[],
+  context: FollowUpContext,
+): FollowUp<Order>[] {
+  const { today } = context;
+  const followUps: FollowUp<Order>[] = [];
+  const ordersByLocationId = new Map<string, Order[]>();
+  for (const order of orders) {
+    if (order.needsRescheduling || isOverdueOrder(order, today)) {
+      const { scheduledDate: dueDate, serviceTypeIds } = order;
+      const kind = order.needsRescheduling ? 'notPerformed' : 'overdue';
+      followUps.push({ kind, order, dueDate, serviceTypeIds });
+    }
+    const locationId = order.clientSiteId ?? order.clientId;
+    const locationOrders = ordersByLocationId.get(locationId);
+    if (locationOrders) locationOrders.push(order);
+    else ordersByLocationId.set(locationId, [order]);
+  }
+
+  const dueDateWindow = {
+    ...context,
+    firstCleaningDate: addDays(today, -MAX_CLEANING_DELAY_DAYS),
+    lastDate: addDays(today, NOTICE_DAYS),
+  };
+  for (const locationOrders of ordersByLocationId.values()) {
+    followUps.push(...listRenewals(locationOrders, dueDateWindow));
+  }
+  return followUps.sort((left, right) => Date.parse(left.dueDate) - Date.parse(right.dueDate));
+}
