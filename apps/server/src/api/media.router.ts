@@ -1,7 +1,48 @@
-import { Router } from 'express';
+import { type Request, Router } from 'express';
+import { z } from 'zod';
+
+import { idSchema } from '@suindara/shared/schemas/fields';
+import { MAX_MEDIA_BYTES } from '@suindara/shared/schemas/limits';
+import {
+  buildMediaKey,
+  MEDIA_FORMATS,
+  MEDIA_KINDS,
+  type MediaKind,
+} from '@suindara/shared/schemas/media';
 
 import type { ServerDependencies } from '../services/dependencies';
+import { downloadMedia, uploadMedia } from '../services/media/media-transfer';
+import { getActor, requireMember } from './middleware/authentication';
+import { getBodyBytes, parseBinaryBody } from './middleware/request-body';
+import { parseInput } from './parse-input';
 
-export function createMediaRouter(_dependencies: ServerDependencies): Router {
-  return Router();
+const mediaParametersSchema = z.object({ id: idSchema });
+
+function getMediaKey(kind: MediaKind, request: Request): string {
+  return buildMediaKey(kind, parseInput(mediaParametersSchema, request.params).id);
+}
+
+export function createMediaRouter(dependencies: ServerDependencies): Router {
+  const router = Router();
+
+  for (const kind of MEDIA_KINDS) {
+    router.post(
+      `/${kind}/:id`,
+      requireMember(dependencies, { allowRemoved: true }),
+      parseBinaryBody(MAX_MEDIA_BYTES),
+      async (request, response) => {
+        const mediaKey = getMediaKey(kind, request);
+        await uploadMedia(dependencies, getActor(request).member, mediaKey, getBodyBytes(request));
+        response.json({ remoteKey: mediaKey });
+      },
+    );
+
+    router.get(`/${kind}/:id`, requireMember(dependencies), async (request, response) => {
+      const { member } = getActor(request);
+      const bytes = await downloadMedia(dependencies, member, getMediaKey(kind, request));
+      response.type(MEDIA_FORMATS[kind].mimeType).send(bytes);
+    });
+  }
+
+  return router;
 }

@@ -5,10 +5,12 @@ import { defineInviteModel, type InviteModel } from './invite.model';
 import { defineMemberModel, type MemberModel } from './member.model';
 import { defineSessionModel, type SessionModel } from './session.model';
 import { defineSignInCodeModel, type SignInCodeModel } from './sign-in-code.model';
+import { defineSyncBookkeepingModels, type SyncBookkeepingModels } from './sync-bookkeeping.model';
+import { defineSyncedModels, type SyncedModels } from './synced-tables.model';
 import { defineUserModel, type UserModel } from './user.model';
 
 /** Models by table name. */
-export interface Models {
+export interface Models extends SyncedModels, SyncBookkeepingModels {
   users: UserModel;
   signInCodes: SignInCodeModel;
   sessions: SessionModel;
@@ -25,5 +27,7 @@ export function defineModels(sequelize: Sequelize): Models {
     companies: defineCompanyModel(sequelize),
     members: defineMemberModel(sequelize),
     invites: defineInviteModel(sequelize),
+    ...defineSyncedModels(sequelize),
+    ...defineSyncBookkeepingModels(sequelize),
   };
 }

@@ -1,7 +1,7 @@
 import { type CompanyFields, companyFieldsSchema } from '../schemas/company';
 import type { IssuerSnapshot } from '../schemas/order-snapshots';
 
-const REQUIRED_ISSUER_FIELDS = [
+export const REQUIRED_ISSUER_FIELDS = [
   'repSignaturePath',
   'techSignaturePath',
   'poisonCenterPhone',

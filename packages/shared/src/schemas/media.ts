@@ -1,12 +1,24 @@
 import { z } from 'zod';
 
-export const MEDIA_FORMATS = {
-  photos: { extension: 'jpg', mimeType: 'image/jpeg' },
-  signatures: { extension: 'png', mimeType: 'image/png' },
-  logos: { extension: 'png', mimeType: 'image/png' },
+const JPEG_FORMAT = {
+  extension: 'jpg',
+  mimeType: 'image/jpeg',
+  magicBytes: [0xff, 0xd8, 0xff],
+} as const;
+const PNG_FORMAT = {
+  extension: 'png',
+  mimeType: 'image/png',
+  magicBytes: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
 } as const;
 
-export type MediaKind = keyof typeof MEDIA_FORMATS;
+export const MEDIA_KINDS = ['photos', 'signatures', 'logos'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+export const MEDIA_FORMATS = { photos: JPEG_FORMAT, signatures: PNG_FORMAT, logos: PNG_FORMAT };
+
+export function hasMagicBytes(kind: MediaKind, bytes: Uint8Array): boolean {
+  return MEDIA_FORMATS[kind].magicBytes.every((byte, index) => bytes[index] === byte);
+}
 
 /** The key names a file in rows, in the device's FileStore and in the server's MediaStore. */
 export function buildMediaKey(kind: MediaKind, mediaId: string): string {

@@ -29,6 +29,10 @@ function getResetReason(
   return cursor.role === member.role ? null : 'role_changed';
 }
 
+export function isUpToDate(request: PullRequest, syncVersion: number): boolean {
+  return request.cursor?.sinceVersion === syncVersion && !getResetReason(request, syncVersion);
+}
+
 async function advanceProgress(
   cursor: PullCursor | null,
   page: Page,

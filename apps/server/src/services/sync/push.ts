@@ -1,0 +1,57 @@
+import type { PushResponse } from '@suindara/shared/schemas/sync';
+import { pushOperations } from '@suindara/shared/sync/push/push-operations';
+
+import { toMember } from '../../models/member.model';
+import type { Actor } from '../accounts/sessions';
+import { type CompanyLock, withCompanyLock } from '../company-lock';
+import type { ServerDependencies } from '../dependencies';
+import { createSyncTransaction } from './sync-transaction';
+
+const MAX_PUSH_ATTEMPTS = 5;
+/** SQLSTATE of unique_violation and deadlock_detected. */
+const INSERT_RACE_SQLSTATES: unknown[] = ['23505', '40P01'];
+
+function isInsertRace(error: unknown): boolean {
+  return INSERT_RACE_SQLSTATES.includes((error as { parent?: { code?: string } }).parent?.code);
+}
+
+/**
+ * A role change or removal may commit while the request waits for the lock. Either takes a
+ * version, so the member is unchanged when no version was taken since authentication.
+ */
+async function reloadMember(
+  { database }: ServerDependencies,
+  actor: Actor,
+  { company, transaction }: CompanyLock,
+): Promise<Actor['member']> {
+  if (company.syncVersion === actor.company.syncVersion + 1) return actor.member;
+  const member = await database.models.members.findByPk(actor.member.id, {
+    transaction,
+    rejectOnEmpty: true,
+  });
+  return toMember(member.get());
+}
+
+/**
+ * Runs a push as one transaction. The company lock does not keep another company from inserting
+ * the same id or key meanwhile; the retry then reads that row and rejects only its operation.
+ */
+export async function executePush(
+  dependencies: ServerDependencies,
+  actor: Actor,
+  operations: readonly unknown[],
+): Promise<PushResponse> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await withCompanyLock(dependencies, actor.company.id, async (lock) =>
+        pushOperations(
+          operations,
+          await reloadMember(dependencies, actor, lock),
+          createSyncTransaction(dependencies.database, lock),
+        ),
+      );
+    } catch (error) {
+      if (attemptCount === MAX_PUSH_ATTEMPTS || !isInsertRace(error)) throw error;
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { createDocumentCode } from '@suindara/shared/formats/document-code';
+import type { SyncTransaction } from '@suindara/shared/sync/sync-store';
+
+import { toCompany } from '../../models/company.model';
+import type { Database } from '../../models/database';
+import type { CompanyLock } from '../company-lock';
+import { loadReadSet, loadReceipts, loadRows } from './load-rows';
+import { writeChanges } from './write-changes';
+
+/** Binds the shared sync steps to PostgreSQL. */
+export function createSyncTransaction(
+  database: Database,
+  { transaction, company, now }: CompanyLock,
+): SyncTransaction {
+  const context = { database, transaction };
+  return {
+    store: {
+      loadReceipts: (memberId, operationIds) => loadReceipts(context, memberId, operationIds),
+      loadReadSet: (readSet) => loadReadSet(context, readSet),
+      loadRows: (query) => loadRows(context, company.id, query),
+      writeChanges: (changeSet) => writeChanges(context, company, changeSet),
+    },
+    company: toCompany(company, now),
+    lastOrderNumber: company.lastOrderNumber,
+    now,
+    createId: () => randomUUID(),
+    createDocumentCode: () => createDocumentCode(randomBytes),
+  };
+}

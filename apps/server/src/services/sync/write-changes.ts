@@ -1,0 +1,88 @@
+import { companyFieldsSchema } from '@suindara/shared/schemas/company';
+import { ROOT_TABLES } from '@suindara/shared/schemas/tables';
+import type { ChangeSet } from '@suindara/shared/sync/sync-store';
+
+import type { CompanyRecord } from '../../models/company.model';
+import type { Database } from '../../models/database';
+import type { Models } from '../../models/model-registry';
+import { type BindValue, listColumns, runSql, type SqlContext } from './sql';
+
+interface TableWrite {
+  table: keyof Models;
+  rows: readonly object[];
+  /** The key by which an existing row is replaced, or what to do about an existing row. */
+  onConflict: { replaceBy: string } | 'ignore' | 'fail';
+}
+
+function listTableWrites(changeSet: ChangeSet): TableWrite[] {
+  const writes: TableWrite[] = [
+    ...ROOT_TABLES.map((table) => ({
+      table,
+      rows: changeSet.rows[table] ?? [],
+      onConflict: { replaceBy: 'id, "companyId"' },
+    })),
+    {
+      table: 'clientAssignments',
+      rows: changeSet.clientAssignments,
+      onConflict: { replaceBy: '"clientId", "technicianId"' },
+    },
+    { table: 'orderKeys', rows: changeSet.orderKeys, onConflict: 'fail' },
+    { table: 'mediaOwners', rows: changeSet.mediaOwners, onConflict: 'ignore' },
+    { table: 'operationReceipts', rows: changeSet.operationReceipts, onConflict: 'fail' },
+  ];
+  return writes.filter(({ rows }) => rows.length > 0);
+}
+
+function buildConflictClause({ onConflict }: TableWrite, columns: string[]): string {
+  if (onConflict === 'fail') return '';
+  if (onConflict === 'ignore') return 'ON CONFLICT DO NOTHING';
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  return `ON CONFLICT (${onConflict.replaceBy}) DO UPDATE SET ${assignments.join(', ')}`;
+}
+
+function buildInsert(
+  database: Database,
+  company: CompanyRecord,
+  write: TableWrite,
+  bindValue: BindValue,
+): string {
+  const stampedValues: Record<string, unknown> = {
+    companyId: company.id,
+    syncVersion: company.syncVersion,
+  };
+  const names = listColumns(database, write.table).map(({ name }) => name);
+  const columns = names.map((name) => `"${name}"`);
+  const values = names.map((name) =>
+    name in stampedValues ? bindValue(stampedValues[name]) : `"${name}"`,
+  );
+  return `INSERT INTO "${write.table}" (${columns.join(', ')})
+    SELECT ${values.join(', ')}
+    FROM json_populate_recordset(NULL::"${write.table}", ${bindValue(JSON.stringify(write.rows))})
+    ${buildConflictClause(write, columns)}`;
+}
+
+/** Writes every table in one statement, stamped with the `syncVersion` of the locked `company`. */
+export async function writeChanges(
+  context: SqlContext,
+  company: CompanyRecord,
+  changeSet: ChangeSet,
+): Promise<void> {
+  const { database, transaction } = context;
+  if (changeSet.company) {
+    await database.models.companies.update(
+      { ...companyFieldsSchema.parse(changeSet.company), updatedAt: changeSet.company.updatedAt },
+      { where: { id: company.id }, transaction },
+    );
+  }
+
+  const writes = listTableWrites(changeSet);
+  if (writes.length === 0) return;
+  await runSql(context, (bindValue) => {
+    const inserts = writes.map(
+      (write, index) => `write${index} AS (${buildInsert(database, company, write, bindValue)})`,
+    );
+    return `WITH ${inserts.join(', ')}
+      UPDATE companies SET "lastOrderNumber" = ${bindValue(changeSet.lastOrderNumber)}
+      WHERE id = ${bindValue(company.id)}`;
+  });
+}
