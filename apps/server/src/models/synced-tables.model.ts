@@ -118,16 +118,18 @@ const COLUMNS_BY_TABLE: {
 };
 
 export function defineSyncedModels(sequelize: Sequelize): SyncedModels {
-  const entries = Object.entries(COLUMNS_BY_TABLE).map(([table, columns]) => [
-    table,
-    sequelize.define(table, {
-      id: { type: table === 'heldWork' ? TEXT : UUID, primaryKey: true },
-      companyId: UUID,
-      ...columns,
-      updatedAt: DATE,
-      deletedAt: DATE,
-      syncVersion: BIGINT,
-    }),
-  ]);
+  const entries = Object.entries<Record<string, DataType>>(COLUMNS_BY_TABLE).map(
+    ([table, columns]) => [
+      table,
+      sequelize.define(table, {
+        id: { type: table === 'heldWork' ? TEXT : UUID, primaryKey: true },
+        companyId: UUID,
+        ...columns,
+        updatedAt: DATE,
+        deletedAt: DATE,
+        syncVersion: BIGINT,
+      }),
+    ],
+  );
   return Object.fromEntries(entries) as SyncedModels;
 }

@@ -4,6 +4,7 @@ import { deleteExpiredInvites } from './companies/invites';
 import type { ServerDependencies } from './dependencies';
 import { HOUR_MS, MINUTE_MS } from './durations';
 import { deleteExpiredRateLimits } from './rate-limits';
+import { generatePlanOrders } from './sync/generate-plan-orders';
 
 const JOB_INTERVAL_MS = 10 * MINUTE_MS;
 
@@ -13,6 +14,7 @@ function deleteTemporaryMedia({ mediaStore, clock }: ServerDependencies): Promis
 
 /** Every server process runs every job, so each one is idempotent and safe to run concurrently. */
 const JOBS_BY_NAME: Record<string, (dependencies: ServerDependencies) => Promise<unknown>> = {
+  generatePlanOrders,
   deleteExpiredSignInCodes,
   deleteExpiredSessions,
   deleteExpiredInvites,

@@ -38,7 +38,6 @@ function isManagedByPlan(order: ServiceOrder): boolean {
   return (
     !order.isDetachedFromPlan &&
     order.executionUpdatedAt === null &&
-    order.visitAttempts.length === 0 &&
     CHILD_TABLES.every((table) => order[table].length === 0)
   );
 }

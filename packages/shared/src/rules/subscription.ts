@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { Company, SubscriptionStatus } from '../schemas/company';
 import { GRACE_PERIOD_DAYS } from '../schemas/limits';
 
-type SubscriptionDates = Pick<Company, 'trialEndsAt' | 'subscriptionExpiresAt'>;
+export type SubscriptionDates = Pick<Company, 'trialEndsAt' | 'subscriptionExpiresAt'>;
 
 export function getSubscriptionStatus(company: SubscriptionDates, now: string): SubscriptionStatus {
   if (company.subscriptionExpiresAt && company.subscriptionExpiresAt > now) return 'active';
@@ -21,4 +21,14 @@ export function getReadOnlySince(company: SubscriptionDates, now: string): strin
 
 export function isWithinGracePeriod(periodStart: string, now: string): boolean {
   return dayjs(now).diff(periodStart, 'day', true) <= GRACE_PERIOD_DAYS;
+}
+
+/** Whether a company that is read-only since `readOnlySince` still takes work on an order. */
+export function canContinueOrder(
+  startedAt: string | null | undefined,
+  readOnlySince: string | null,
+  now: string,
+): boolean {
+  if (readOnlySince === null) return true;
+  return (startedAt ?? readOnlySince) < readOnlySince && isWithinGracePeriod(readOnlySince, now);
 }

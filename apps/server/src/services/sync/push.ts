@@ -1,8 +1,9 @@
+import type { Member } from '@suindara/shared/schemas/member';
 import type { PushResponse } from '@suindara/shared/schemas/sync';
 import { pushOperations } from '@suindara/shared/sync/push/push-operations';
 
-import { toMember } from '../../models/member.model';
 import type { Actor } from '../accounts/sessions';
+import { loadMember } from '../companies/members';
 import { type CompanyLock, withCompanyLock } from '../company-lock';
 import type { ServerDependencies } from '../dependencies';
 import { createSyncTransaction } from './sync-transaction';
@@ -20,16 +21,12 @@ function isInsertRace(error: unknown): boolean {
  * version, so the member is unchanged when no version was taken since authentication.
  */
 async function reloadMember(
-  { database }: ServerDependencies,
-  actor: Actor,
-  { company, transaction }: CompanyLock,
-): Promise<Actor['member']> {
-  if (company.syncVersion === actor.company.syncVersion + 1) return actor.member;
-  const member = await database.models.members.findByPk(actor.member.id, {
-    transaction,
-    rejectOnEmpty: true,
-  });
-  return toMember(member.get());
+  dependencies: ServerDependencies,
+  { member, company }: Actor,
+  lock: CompanyLock,
+): Promise<Member> {
+  const isCurrent = lock.company.syncVersion === company.syncVersion + 1;
+  return isCurrent ? member : loadMember(dependencies, lock, member.id);
 }
 
 /**

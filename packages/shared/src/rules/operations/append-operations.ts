@@ -12,7 +12,7 @@ import {
   OperationRejection,
 } from './effects';
 import { assertRowId, assertUpsert, parseFields } from './payload';
-import { resolveStamp } from './stamps';
+import { getLaterStamp, resolveStamp } from './stamps';
 import { assertNotCompleted, createOrderChange, getExecutableOrder } from './target-order';
 
 /** The metadata of a new append-only row, or null when the order already has `rowId`. */
@@ -55,8 +55,13 @@ export function appendVisitAttempt(
   const startedAt =
     order.startedAt && order.startedAt > attempt.attemptedAt ? order.startedAt : null;
   const visitAttempts = [...order.visitAttempts, attempt];
+  // The stamp supersedes a Start from before the attempt that arrives after it.
+  const executionUpdatedAt = getLaterStamp(metadata.updatedAt, order.executionUpdatedAt);
   return createAppliedEffect(
-    createOrderChange({ ...order, startedAt, visitAttempts }, metadata.updatedAt),
+    createOrderChange(
+      { ...order, startedAt, executionUpdatedAt, visitAttempts },
+      metadata.updatedAt,
+    ),
   );
 }
 

@@ -1,11 +1,11 @@
 import { timestampSchema } from '../../schemas/fields';
 import { CHILD_TABLES } from '../../schemas/order-children';
-import { scheduleFieldsSchema } from '../../schemas/service-order';
+import { scheduleFieldsSchema, type ServiceOrder } from '../../schemas/service-order';
 import type { SyncOperation } from '../../schemas/sync';
 import type { SyncTable } from '../../schemas/tables';
-import { isWithinGracePeriod } from '../subscription';
+import { canContinueOrder } from '../subscription';
 import type { OperationContext } from './effects';
-import { hasAnyField } from './payload';
+import { hasChangedFields } from './payload';
 import { getTargetOrderId, isFinishPayload } from './target-order';
 
 const FIELD_WORK_TABLES: readonly SyncTable[] = [
@@ -14,14 +14,24 @@ const FIELD_WORK_TABLES: readonly SyncTable[] = [
   'monitoringStations',
 ];
 
-function isFieldWork({ table, op, payload }: SyncOperation): boolean {
+function isFieldWork({ table, op, payload }: SyncOperation, order: ServiceOrder): boolean {
   if (table !== 'serviceOrders') return FIELD_WORK_TABLES.includes(table);
-  const isScheduleEdit =
-    op === 'delete' ||
-    Boolean(payload.deletedAt) ||
-    payload.status === 'cancelled' ||
-    hasAnyField(payload, scheduleFieldsSchema);
-  return (op === 'upsert' && isFinishPayload(payload)) || !isScheduleEdit;
+  if (op === 'delete') return false;
+  if (isFinishPayload(payload)) return true;
+  // A whole row repeats the schedule fields, so only a changed value makes it a schedule edit.
+  const { data: schedule } = scheduleFieldsSchema.safeParse({ ...order, ...payload });
+  const changesCancellation = payload.status === (order.cancelledAt ? 'scheduled' : 'cancelled');
+  return (
+    !payload.deletedAt && !changesCancellation && !hasChangedFields(order, schedule ?? payload)
+  );
+}
+
+/** A pushed `status` without `startedAt` starts the order at the time of the edit. */
+function getPushedStartTime({ table, payload }: SyncOperation): string | undefined {
+  if (table !== 'serviceOrders') return undefined;
+  const isStarted = payload.status === 'in_progress' || payload.status === 'completed';
+  const startedAt = payload.startedAt ?? payload.finishedAt ?? (isStarted && payload.updatedAt);
+  return timestampSchema.safeParse(startedAt).data;
 }
 
 /** A read-only company defers everything but recent work on orders started before the expiry. */
@@ -31,9 +41,7 @@ export function isOperationDeferred(
 ): boolean {
   // A removed member's device erases its queue, so that work is held instead.
   if (readOnlySince === null || !actor.active) return false;
-  if (!isFieldWork(operation) || !isWithinGracePeriod(readOnlySince, now)) return true;
   const order = rows.getRow('serviceOrders', getTargetOrderId(operation, rows) ?? '');
-  const startedAt =
-    order && (order.startedAt ?? timestampSchema.safeParse(operation.payload.startedAt).data);
-  return !startedAt || startedAt >= readOnlySince;
+  if (!order || !isFieldWork(operation, order)) return true;
+  return !canContinueOrder(order.startedAt ?? getPushedStartTime(operation), readOnlySince, now);
 }

@@ -40,6 +40,7 @@ export async function pushOperations(
 
   const readOnlySince = getReadOnlySince(transaction.company, now);
   const results: OperationResult[] = [];
+  const newReceipts: OperationReceipt[] = [];
   for (const entry of entries) {
     const receipt = receipts.get(entry.id);
     if ('outcome' in entry) {
@@ -53,7 +54,9 @@ export async function pushOperations(
       results.push({ id: entry.id, outcome, ...details });
       for (const change of changes) workingSet.applyChange(change);
       if (outcome === 'applied' || outcome === 'superseded') {
-        receipts.set(entry.id, { memberId: actor.id, operationId: entry.id, outcome });
+        const newReceipt = { memberId: actor.id, operationId: entry.id, outcome };
+        receipts.set(entry.id, newReceipt);
+        newReceipts.push(newReceipt);
       }
       // Inside the loop, because the orders take the first complete block and not a later edit.
       if (!isIssuerComplete(company) && isIssuerComplete(workingSet.company)) {
@@ -65,6 +68,6 @@ export async function pushOperations(
   releaseHeldRows(workingSet, actor.id, now);
   await reconcileAffectedPlans(workingSet, transaction);
   await refreshPreviousVisits(workingSet, store);
-  await commitChanges(workingSet, transaction, [...receipts.values()].slice(storedReceipts.length));
+  await commitChanges(workingSet, transaction, newReceipts);
   return { results, serverTime: now };
 }
