@@ -81,9 +81,10 @@ function listIssuerFields(issuer: IssuerSnapshot, language: DocumentLanguage): P
 
 /** Every correctable value of `order`, as the documents print it. */
 function listPrintedFields(order: CompletedOrder, language: DocumentLanguage): PrintedField[] {
-  const { fields, formatPeriod } = language.texts;
+  const { fields, sections, formatPeriod } = language.texts;
   const { clientName, clientDocument, address, serviceNames, teamNames } = order.completionSnapshot;
   const { timeZone } = order.issuerSnapshot;
+  const pestNames = order.orderPests.map((pest) => pest.pestName);
   const orderTexts = {
     clientName,
     clientDocument,
@@ -96,11 +97,12 @@ function listPrintedFields(order: CompletedOrder, language: DocumentLanguage): P
   };
   return [
     ...labelFields(fields, orderTexts, { id: order.id }),
-    ...order.orderPests.flatMap(({ id, pestName, scientificName, warrantyDays }) =>
+    { key: 'orderPests', label: sections.pests, text: pestNames.join(', ') },
+    ...order.orderPests.flatMap(({ pestId, pestName, warrantyDays }) =>
       labelFields(
         fields,
-        { pestName, scientificName, warrantyDays: formatPeriod(warrantyDays) },
-        { id, name: pestName },
+        { warrantyDays: formatPeriod(warrantyDays) },
+        { id: pestId, name: pestName },
       ),
     ),
     ...order.productApplications.flatMap((row) => listProductFields(row, language)),

@@ -1,3 +1,4 @@
+import { buildOrderPestId } from '../schemas/order-children';
 import type { CorrectedValues } from '../schemas/order-correction';
 import type { ServiceOrder } from '../schemas/service-order';
 
@@ -11,14 +12,20 @@ function correctRows<Row extends { id: string }>(
 
 export function applyCorrectedValues<Order extends ServiceOrder>(
   order: Order,
-  values: CorrectedValues,
+  { targetPests, ...values }: CorrectedValues,
 ): Order {
+  const orderPests = targetPests?.map((pest) => ({
+    ...pest,
+    id: buildOrderPestId(order.id, pest.pestId),
+    orderId: order.id,
+    updatedAt: order.updatedAt,
+  }));
   return {
     ...order,
     ...values,
     completionSnapshot: { ...order.completionSnapshot, ...values.completionSnapshot },
     issuerSnapshot: { ...order.issuerSnapshot, ...values.issuerSnapshot },
-    orderPests: correctRows(order.orderPests, values.orderPests),
+    orderPests: orderPests ?? order.orderPests,
     productApplications: correctRows(order.productApplications, values.productApplications),
     equipmentInstalls: correctRows(order.equipmentInstalls, values.equipmentInstalls),
     signatures: correctRows(order.signatures, values.signatures),

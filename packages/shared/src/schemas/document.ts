@@ -15,4 +15,4 @@ export const documentReferenceSchema = z.object({
 });
 export type DocumentReference = z.infer<typeof documentReferenceSchema>;
 
-export const documentRecipientSchema = z.object({ email: emailSchema });
+export const documentMailSchema = documentReferenceSchema.extend({ email: emailSchema });

@@ -12,6 +12,9 @@ import {
 } from './order-children';
 import { completionSnapshotSchema } from './order-snapshots';
 
+/** The child tables whose rows a correction patches by `id`. */
+export const PATCHED_TABLES = ['productApplications', 'equipmentInstalls', 'signatures'] as const;
+
 const rowReference = { id: requiredTextSchema };
 
 /** New values by field. A child entry names its row by `id`; absent fields keep their value. */
@@ -22,9 +25,8 @@ const correctedValuesSchema = z
     clientInstructions: allowBlank(longTextSchema),
     completionSnapshot: completionSnapshotSchema.partial(),
     issuerSnapshot: companyFieldsSchema.partial(),
-    orderPests: z
-      .array(orderPestFieldsSchema.omit({ pestId: true }).partial().extend(rowReference))
-      .max(MAX_CHILD_ROWS_PER_TABLE),
+    /** Replaces the whole list, so that a forgotten pest can be added. */
+    targetPests: z.array(orderPestFieldsSchema).max(MAX_CHILD_ROWS_PER_TABLE),
     productApplications: z
       .array(
         productApplicationFieldsSchema.omit({ productId: true }).partial().extend(rowReference),

@@ -36,8 +36,6 @@ export const EN_TEXTS: DocumentTexts = {
     nextCleaningDate: 'Next cleaning',
     clientInstructions: 'Guidance',
     technicianNotes: 'Technician’s notes',
-    pestName: 'Pest',
-    scientificName: 'Scientific name',
     warrantyDays: 'Technical assistance period',
     warrantyEndDate: 'Valid until',
     productName: 'Product',
@@ -116,10 +114,16 @@ export const EN_TEXTS: DocumentTexts = {
     code: 'Verification code',
     hint: 'Check its authenticity with the QR code or at',
   },
+  coverMessage: {
+    formatText: (documentName, date, companyName) =>
+      `Hello! Here is the ${documentName} of the service that ${companyName} performed on ${date}.`,
+    verificationHint: 'Check its authenticity at',
+  },
   changes: {
     previousValue: 'from',
     newValue: 'to',
     blank: 'blank',
+    issuerUpdateReason: 'Company data updated.',
     previousImage: 'previous image',
     newImage: 'new image',
   },

@@ -36,8 +36,6 @@ export const PT_BR_TEXTS = {
     nextCleaningDate: 'Próxima limpeza',
     clientInstructions: 'Orientações',
     technicianNotes: 'Observações do técnico',
-    pestName: 'Praga',
-    scientificName: 'Nome científico',
     warrantyDays: 'Prazo de assistência técnica',
     warrantyEndDate: 'Válido até',
     productName: 'Produto',
@@ -116,10 +114,16 @@ export const PT_BR_TEXTS = {
     code: 'Código de verificação',
     hint: 'Confira a autenticidade pelo QR code ou em',
   },
+  coverMessage: {
+    formatText: (documentName: string, date: string, companyName: string): string =>
+      `Olá! Segue o ${documentName} do serviço realizado em ${date} por ${companyName}.`,
+    verificationHint: 'Confira a autenticidade em',
+  },
   changes: {
     previousValue: 'de',
     newValue: 'para',
     blank: 'em branco',
+    issuerUpdateReason: 'Atualização dos dados da empresa.',
     previousImage: 'imagem anterior',
     newImage: 'nova imagem',
   },
