@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+import type { RootState } from '../store/app-store';
+
+export const useAppSelector = useSelector.withTypes<RootState>();

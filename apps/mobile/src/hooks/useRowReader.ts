@@ -1,0 +1,8 @@
+import { selectRowReader } from '../store/row-selectors';
+import type { RowLookup } from '../sync/view/row-overlay';
+import { useAppSelector } from './useAppSelector';
+
+/** Looks up any row except an order. The reference changes whenever one of those rows does. */
+export function useRowReader(): RowLookup {
+  return useAppSelector(selectRowReader);
+}

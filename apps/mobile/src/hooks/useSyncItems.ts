@@ -1,0 +1,6 @@
+import { selectSyncItems, type SyncItem } from '../store/sync-items';
+import { useAppSelector } from './useAppSelector';
+
+export function useSyncItems(): SyncItem[] {
+  return useAppSelector(selectSyncItems);
+}

@@ -1,0 +1,6 @@
+import { selectSyncStatus, type SyncStatus } from '../store/sync-status';
+import { useAppSelector } from './useAppSelector';
+
+export function useSyncStatus(): SyncStatus {
+  return useAppSelector(selectSyncStatus);
+}

@@ -1,0 +1,94 @@
+import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
+import type { RootRow } from '@suindara/shared/schemas/tables';
+
+import type { KeyValueStore } from '../platform/storage';
+import { JsonStore } from './json-store';
+import type { IndexJournal, LocalDatabase } from './local-database';
+import { type DatabaseOwner, getDatabaseNamespace, SINGLETON_ID } from './namespaces';
+import { getIndexShardId } from './order-index';
+import { summarizeOrder } from './order-summary';
+import type { ResidentTable } from './records';
+import { getTableShardId, updateShards } from './shards';
+
+interface RowUpdate<Row> {
+  rows: readonly Row[];
+  removedIds: readonly string[];
+  generation: string;
+}
+
+export function writePulledRows(
+  database: LocalDatabase,
+  table: ResidentTable,
+  { rows, removedIds, generation }: RowUpdate<RootRow>,
+): Promise<void> {
+  const rowIds = [...removedIds, ...rows.map((row) => row.id)];
+  return updateShards(
+    database.tables[table],
+    { shardIds: rowIds.map(getTableShardId), rowIds, rows, generation },
+    (row) => getTableShardId(row.id),
+  );
+}
+
+export async function readPulledOrders(
+  database: LocalDatabase,
+  orderIds: readonly string[],
+): Promise<ServiceOrder[]> {
+  return (await database.orders.readRecords(orderIds)).flatMap(([, order]) => order ?? []);
+}
+
+async function completeJournal(
+  database: LocalDatabase,
+  { orderIds, shardIds, generation }: IndexJournal,
+  orders: readonly ServiceOrder[],
+): Promise<void> {
+  const rows = orders.map(summarizeOrder);
+  await updateShards(
+    database.orderIndex,
+    { shardIds, rowIds: orderIds, rows, generation },
+    getIndexShardId,
+  );
+  await database.indexJournals.removeRecords([SINGLETON_ID]);
+}
+
+/**
+ * An order and its index entry have different keys. The journal, written first, names both, so
+ * that `repairOrderIndex` can make them agree after a kill between the two writes.
+ */
+export async function writePulledOrders(
+  database: LocalDatabase,
+  { rows, removedIds, generation }: RowUpdate<ServiceOrder>,
+): Promise<void> {
+  const entries = new Map<string, ServiceOrder | null>(removedIds.map((id) => [id, null]));
+  for (const order of rows) entries.set(order.id, order);
+  const orderIds = [...entries.keys()];
+  const previousOrders = await readPulledOrders(database, orderIds);
+  const shardIds = [...new Set([...previousOrders, ...rows].map(getIndexShardId))];
+  if (shardIds.length === 0) return;
+
+  const journal = { orderIds, shardIds, generation };
+  await database.indexJournals.writeRecords([[SINGLETON_ID, journal]]);
+  await database.orders.writeRecords([...entries]);
+  await completeJournal(database, journal, rows);
+}
+
+/** The caller holds the `sync` lock, so a journal that exists belongs to an interrupted write. */
+export async function repairOrderIndex(database: LocalDatabase): Promise<void> {
+  await database.indexJournals.refreshRecords([SINGLETON_ID]);
+  const journal = database.indexJournals.records.get(SINGLETON_ID);
+  if (!journal) return;
+  await completeJournal(database, journal, await readPulledOrders(database, journal.orderIds));
+}
+
+/** Erases what a first pull can bring back. The database must be closed. */
+export async function erasePulledRows(
+  keyValueStore: KeyValueStore,
+  owner: DatabaseOwner,
+): Promise<void> {
+  // The cursor goes first: rows without a cursor are swept, a cursor without rows would hide them.
+  for (const name of ['pulled/checkpoint', 'pulled']) {
+    await new JsonStore(
+      keyValueStore,
+      `${getDatabaseNamespace(owner)}/${name}/`,
+    ).removeAllEntries();
+  }
+}

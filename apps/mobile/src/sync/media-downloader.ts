@@ -1,0 +1,39 @@
+import { ApiError } from '@suindara/shared/api/api-error';
+import type { MediaApi } from '@suindara/shared/api/media.api';
+
+import type { MediaFiles } from '../storage/media-files';
+
+export class MediaDownloader {
+  private readonly api: MediaApi;
+  private readonly files: MediaFiles;
+  private readonly downloadsByMediaKey = new Map<string, Promise<string | null>>();
+
+  constructor(api: MediaApi, files: MediaFiles) {
+    this.api = api;
+    this.files = files;
+  }
+
+  /** The file's URI, after downloading it if need be; null when the server cannot provide it. */
+  async fetchFileUri(mediaKey: string): Promise<string | null> {
+    const uri = await this.files.getFileUri(mediaKey);
+    if (uri) return uri;
+    let download = this.downloadsByMediaKey.get(mediaKey);
+    if (!download) {
+      download = this.downloadFile(mediaKey).finally(() =>
+        this.downloadsByMediaKey.delete(mediaKey),
+      );
+      this.downloadsByMediaKey.set(mediaKey, download);
+    }
+    return download;
+  }
+
+  private async downloadFile(mediaKey: string): Promise<string | null> {
+    try {
+      await this.files.writeFile(mediaKey, await this.api.downloadMedia(mediaKey));
+    } catch (error) {
+      if (error instanceof ApiError) return null;
+      throw error;
+    }
+    return this.files.getFileUri(mediaKey);
+  }
+}

@@ -1,0 +1,55 @@
+import type { LocalDatabase } from '../storage/local-database';
+import type { QueuedOperation } from '../storage/records';
+
+/** The server has not taken the operation yet, and it is pushed without the user's help. */
+export function isWaiting({ state }: Pick<QueuedOperation, 'state'>): boolean {
+  return state === 'pending' || state === 'deferred';
+}
+
+/** The server did not apply the operation. It stays listed until the user retries or discards it. */
+export function isRefused({ state }: Pick<QueuedOperation, 'state'>): boolean {
+  return state === 'rejected' || state === 'superseded';
+}
+
+/** Operations that two tabs saved without seeing each other's tie, and their ids decide. */
+export function sortQueue(records: ReadonlyMap<string, QueuedOperation>): QueuedOperation[] {
+  return [...records.values()].sort(
+    (left, right) =>
+      left.sequence - right.sequence || (left.operation.id < right.operation.id ? -1 : 1),
+  );
+}
+
+/** Picks up what another tab stored, even one that was closed before it could announce it. */
+export async function reloadQueue(database: LocalDatabase): Promise<void> {
+  // A file passes from its operation to an upload record, so the operations are read first.
+  await database.operations.loadAllRecords();
+  await database.uploads.loadAllRecords();
+}
+
+export function retryOperation(database: LocalDatabase, operationId: string): Promise<void> {
+  return database.runExclusive('queue', async () => {
+    const item = database.operations.records.get(operationId);
+    if (item?.state !== 'rejected') return;
+    await database.operations.writeRecords([[operationId, { ...item, state: 'pending' }]]);
+  });
+}
+
+/** An applied operation is past discarding: the server has it. */
+export function discardOperation(database: LocalDatabase, operationId: string): Promise<void> {
+  return database.runExclusive('queue', async () => {
+    if (database.operations.records.get(operationId)?.state === 'applied') return;
+    await database.operations.removeRecords([operationId]);
+  });
+}
+
+export function retryUpload(database: LocalDatabase, mediaKey: string): Promise<void> {
+  return database.runExclusive('queue', async () => {
+    const upload = database.uploads.records.get(mediaKey);
+    if (!upload) return;
+    await database.uploads.writeRecords([[mediaKey, { ...upload, state: 'pending', attempts: 0 }]]);
+  });
+}
+
+export function discardUpload(database: LocalDatabase, mediaKey: string): Promise<void> {
+  return database.runExclusive('queue', () => database.uploads.removeRecords([mediaKey]));
+}

@@ -1,0 +1,43 @@
+import { hasErrorCode } from '@suindara/shared/api/api-error';
+
+import { downloadCompanyMedia } from './steps/download-company-media';
+import { dropAppliedOperations } from './steps/drop-applied-operations';
+import { evictMedia } from './steps/evict-media';
+import { handOverUnsentWork } from './steps/hand-over-unsent-work';
+import { pullPage } from './steps/pull-page';
+import { listPushableItems, pushOperations } from './steps/push-operations';
+import { reloadStoredState } from './steps/reload-stored-state';
+import { sweepStaleRows } from './steps/sweep-stale-rows';
+import { updateRetainedOrders } from './steps/update-retained-orders';
+import { uploadNextFile } from './steps/upload-next-file';
+import type { SyncContext } from './sync-context';
+
+async function runSteps(context: SyncContext): Promise<boolean> {
+  await reloadStoredState(context);
+  await pushOperations(context, listPushableItems(context.getWorkingSet()));
+  const isCaughtUp = await pullPage(context);
+  if (isCaughtUp) {
+    await sweepStaleRows(context);
+    await updateRetainedOrders(context);
+    await dropAppliedOperations(context);
+    await evictMedia(context);
+  }
+  await downloadCompanyMedia(context);
+  const hasAttemptedUpload = await uploadNextFile(context);
+  return !isCaughtUp || hasAttemptedUpload || listPushableItems(context.getWorkingSet()).length > 0;
+}
+
+/**
+ * Pushes the queue, pulls one page and uploads one file. Returns whether another pass has work.
+ * It rejects with `member_removed` only after the unsent work has been handed over.
+ */
+export function runSyncPass(context: SyncContext): Promise<boolean> {
+  return context.database.runExclusive('sync', async () => {
+    try {
+      return await runSteps(context);
+    } catch (error) {
+      if (hasErrorCode(error, 'member_removed')) await handOverUnsentWork(context);
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,83 @@
+import isDeepEqual from 'fast-deep-equal';
+
+import { MAX_OPERATIONS_PER_PUSH } from '@suindara/shared/schemas/limits';
+import type { OperationResult, SyncOperation } from '@suindara/shared/schemas/sync';
+
+import type { LocalDatabase } from '../../storage/local-database';
+import type { QueuedOperation, QueuedUpload } from '../../storage/records';
+import { isWaiting } from '../queue';
+import type { SyncContext } from '../sync-context';
+import type { WorkingSet } from '../view/working-set';
+
+/** Far below the server's limit, so that a batch fits the request timeout on a weak connection. */
+const MAX_BATCH_CHARACTERS = 500_000;
+
+/** While the company is read-only, deferred operations travel only along with new ones. */
+export function listPushableItems({ queue, company }: WorkingSet): QueuedOperation[] {
+  const waitingItems = queue.filter(isWaiting);
+  const isBlocked =
+    company?.subscriptionStatus === 'expired' &&
+    waitingItems.every((item) => item.state === 'deferred');
+  return isBlocked ? [] : waitingItems;
+}
+
+/** Removes the next batch from the start of `operations`. */
+function takeBatch(operations: SyncOperation[]): SyncOperation[] {
+  let operationCount = 0;
+  let characterCount = 0;
+  for (const operation of operations.slice(0, MAX_OPERATIONS_PER_PUSH)) {
+    characterCount += JSON.stringify(operation).length;
+    if (operationCount > 0 && characterCount > MAX_BATCH_CHARACTERS) break;
+    operationCount++;
+  }
+  return operations.splice(0, operationCount);
+}
+
+function applyResult(item: QueuedOperation, result: OperationResult): QueuedOperation {
+  return {
+    ...item,
+    state: result.outcome,
+    attempts: item.attempts + (result.outcome === 'rejected' ? 1 : 0),
+    lastError: result.code ?? null,
+    isHeld: result.isHeld ?? false,
+  };
+}
+
+/** Also for a refused operation, because a Finish that the server took may nest the same row. */
+function listUploads(item: QueuedOperation): QueuedUpload[] {
+  const { createdAt, subject } = item;
+  return (isWaiting(item) ? [] : item.mediaKeys).map((mediaKey) => ({
+    mediaKey,
+    createdAt,
+    subject,
+    state: 'pending',
+    attempts: 0,
+    lastError: null,
+  }));
+}
+
+async function storeResults(database: LocalDatabase, results: OperationResult[]): Promise<void> {
+  const changedItems = results.flatMap((result) => {
+    // The user may have discarded the operation during the request.
+    const item = database.operations.records.get(result.id);
+    const answeredItem = item && applyResult(item, result);
+    return answeredItem && !isDeepEqual(answeredItem, item) ? [answeredItem] : [];
+  });
+  // Uploads first: after a kill in between, the operations are pushed and answered again.
+  await database.uploads.writeRecords(
+    changedItems.flatMap(listUploads).map((upload) => [upload.mediaKey, upload]),
+  );
+  await database.operations.writeRecords(changedItems.map((item) => [item.operation.id, item]));
+}
+
+/** Sends the operations in order, and stores each outcome. */
+export async function pushOperations(
+  { api, database }: SyncContext,
+  items: readonly QueuedOperation[],
+): Promise<void> {
+  const operations = items.map((item) => item.operation);
+  while (operations.length > 0) {
+    const { results } = await api.sync.pushOperations(takeBatch(operations));
+    await database.runExclusive('queue', () => storeResults(database, results));
+  }
+}

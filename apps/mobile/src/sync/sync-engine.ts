@@ -1,0 +1,166 @@
+import { hasPermission } from '@suindara/shared/rules/permissions';
+import type { Member } from '@suindara/shared/schemas/member';
+
+import type { AppServices } from '../platform/app-services';
+import { LocalDatabase } from '../storage/local-database';
+import { MediaFiles } from '../storage/media-files';
+import type { DatabaseOwner } from '../storage/namespaces';
+import { repairOrderIndex } from '../storage/pulled-rows';
+import { MediaDownloader } from './media-downloader';
+import { runSyncPass } from './run-sync-pass';
+import { ServerClock } from './server-clock';
+import { getUploadDelayMs } from './steps/upload-next-file';
+import type { SyncContext } from './sync-context';
+import { SyncScheduler } from './sync-scheduler';
+import { classifyError, type SyncState } from './sync-state';
+import { createWorkingSetBuilder } from './view/build-working-set';
+import { OrderLoader } from './view/order-loader';
+import type { WorkingSet } from './view/working-set';
+
+const SYNC_INTERVAL_MS = 60_000;
+/** An office screen in the foreground follows the technicians' work by polling. */
+const LIVE_SYNC_INTERVAL_MS = 3000;
+
+export type EngineServices = Pick<
+  AppServices,
+  'api' | 'clock' | 'connectivity' | 'fileStore' | 'instances' | 'keyValueStore' | 'random'
+>;
+
+interface EngineSession extends DatabaseOwner {
+  token: string;
+  member: Member;
+}
+
+interface EngineListener {
+  onWorkingSetChange: (workingSet: WorkingSet) => void;
+  onStateChange: (state: SyncState) => void;
+  /** Called when a read that no caller awaits has failed. */
+  onReadError: (error: unknown) => void;
+}
+
+/** Keeps one user's copy of one company in step with the server, and reports what changes. */
+export class SyncEngine {
+  readonly context: SyncContext;
+  private readonly services: EngineServices;
+  private readonly scheduler: SyncScheduler;
+  private readonly buildWorkingSet: () => WorkingSet;
+  private workingSet: WorkingSet;
+  private listener: EngineListener | null = null;
+  private unsubscribeFromConnectivity: (() => void) | null = null;
+  private isInForeground = true;
+  private isRequestedByUser = false;
+
+  private constructor(services: EngineServices, session: EngineSession, database: LocalDatabase) {
+    const api = services.api.createSessionApi(session.token, session.companyId);
+    const mediaFiles = new MediaFiles(services.fileStore, session);
+    const getWorkingSet = (): WorkingSet => this.workingSet;
+    this.services = services;
+    this.buildWorkingSet = createWorkingSetBuilder(database, session.member);
+    this.workingSet = this.buildWorkingSet();
+    this.scheduler = new SyncScheduler({
+      runPass: () => runSyncPass(this.context),
+      getIdleDelayMs: () => this.getIdleDelayMs(),
+      onChange: () => this.listener?.onStateChange(this.getState()),
+    });
+    this.context = {
+      api,
+      clock: new ServerClock(services.clock, database),
+      database,
+      mediaDownloader: new MediaDownloader(api.media, mediaFiles),
+      mediaFiles,
+      orderLoader: new OrderLoader(database, getWorkingSet),
+      random: services.random,
+      uploadFailureTimes: new Map(),
+      getWorkingSet,
+      isOnline: () => this.scheduler.isOnline,
+    };
+  }
+
+  /** Reads the stored data; it sends no request. Rejects with a StorageError. */
+  static async open(services: EngineServices, session: EngineSession): Promise<SyncEngine> {
+    const database = new LocalDatabase(services, session);
+    try {
+      await database.load();
+      const engine = new SyncEngine(services, session, database);
+      await engine.context.orderLoader.loadQueuedOrders();
+      return engine;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  start(listener: EngineListener): void {
+    const { database, orderLoader } = this.context;
+    const publishWorkingSet = (): void => {
+      this.workingSet = this.buildWorkingSet();
+      listener.onWorkingSetChange(this.workingSet);
+      orderLoader.loadQueuedOrders().catch(listener.onReadError);
+    };
+    this.listener = listener;
+    database.setListener({ onChange: publishWorkingSet, onReadError: listener.onReadError });
+    publishWorkingSet();
+    if (database.indexJournals.records.size > 0) {
+      // Every pass repairs the index and reports a failure, but an offline device runs none.
+      void Promise.allSettled([database.runExclusive('sync', () => repairOrderIndex(database))]);
+    }
+    this.unsubscribeFromConnectivity = this.services.connectivity.subscribe((isOnline) =>
+      this.scheduler.setOnline(isOnline),
+    );
+    this.requestSync();
+  }
+
+  requestSync(): void {
+    this.scheduler.requestSync();
+  }
+
+  /** Ignores the connectivity state and every backoff. It never rejects: the state has the error. */
+  async syncNow(): Promise<void> {
+    this.context.uploadFailureTimes.clear();
+    this.isRequestedByUser = true;
+    await this.scheduler.runSync();
+    this.isRequestedByUser = false;
+  }
+
+  setForeground(isInForeground: boolean): void {
+    if (isInForeground === this.isInForeground) return;
+    this.isInForeground = isInForeground;
+    this.listener?.onStateChange(this.getState());
+    if (isInForeground) this.requestSync();
+    // Only the displayed time of the last sync depends on this write.
+    else void Promise.allSettled([this.context.clock.storeSample()]);
+  }
+
+  async close(): Promise<void> {
+    this.listener = null;
+    this.scheduler.stop();
+    this.unsubscribeFromConnectivity?.();
+    await this.context.database.close();
+  }
+
+  private getIdleDelayMs(): number {
+    const isLive =
+      this.isInForeground && hasPermission(this.workingSet.member.role, 'viewAllOrders');
+    return Math.min(isLive ? LIVE_SYNC_INTERVAL_MS : SYNC_INTERVAL_MS, this.getNextUploadDelayMs());
+  }
+
+  private getNextUploadDelayMs(): number {
+    const uploads = [...this.workingSet.uploads.values()];
+    return Math.min(...uploads.map((upload) => getUploadDelayMs(this.context, upload)));
+  }
+
+  private getState(): SyncState {
+    const { clock, database } = this.context;
+    const hasTransfers =
+      database.getCheckpoint()?.hasMore !== false ||
+      this.workingSet.queue.some(({ state }) => state === 'pending' || state === 'applied') ||
+      this.getNextUploadDelayMs() === 0;
+    return {
+      isOnline: this.scheduler.isOnline,
+      isSyncing: this.scheduler.isRunning() && (this.isRequestedByUser || hasTransfers),
+      lastSyncedAt: clock.getLastSyncedAt(),
+      isClockWrong: clock.isDeviceClockWrong(),
+      ...classifyError(this.scheduler.error),
+    };
+  }
+}

@@ -1,0 +1,120 @@
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import isDeepEqual from 'fast-deep-equal';
+
+import { RowSet } from '@suindara/shared/rules/row-set';
+import type { Company } from '@suindara/shared/schemas/company';
+import type { Member } from '@suindara/shared/schemas/member';
+import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
+import type { RootRow } from '@suindara/shared/schemas/tables';
+
+import type { LocalDatabase } from '../../storage/local-database';
+import { type OrderSummary, summarizeOrder } from '../../storage/order-summary';
+import { type QueuedOperation, RESIDENT_TABLES, type ResidentTable } from '../../storage/records';
+import type { Shard } from '../../storage/shards';
+import { isRefused, sortQueue } from '../queue';
+import { RowOverlay } from './row-overlay';
+import { createRowLookup, type Tables, type WorkingSet } from './working-set';
+
+type Entries<Value> = (readonly [id: string, value: Value])[];
+
+const EMPTY_MAP: ReadonlyMap<string, never> = new Map<string, never>();
+
+const getSummary = weakMapMemoize(summarizeOrder);
+
+function mapTables<Value>(getValue: (table: ResidentTable) => Value): Record<ResidentTable, Value> {
+  const entries = RESIDENT_TABLES.map((table) => [table, getValue(table)]);
+  return Object.fromEntries(entries) as Record<ResidentTable, Value>;
+}
+
+function joinShards(shards: ReadonlyMap<string, Shard<RootRow>>): ReadonlyMap<string, RootRow> {
+  const rows = new Map<string, RootRow>();
+  for (const shard of shards.values()) for (const { row } of shard) rows.set(row.id, row);
+  return rows;
+}
+
+/** The function lays `entries` over `base`, and returns its previous map for equal arguments. */
+function createMapMerger<Value>(): (
+  entries: Entries<Value>,
+  base?: ReadonlyMap<string, Value>,
+) => ReadonlyMap<string, Value> {
+  const stabilizeEntries = lruMemoize((entries: Entries<Value>) => entries, isDeepEqual);
+  const mergeEntries = lruMemoize((entries: Entries<Value>, base: ReadonlyMap<string, Value>) =>
+    entries.length > 0 ? new Map([...base, ...entries]) : base,
+  );
+  return (entries, base = EMPTY_MAP) => mergeEntries(stabilizeEntries(entries), base);
+}
+
+function replayQueue(
+  database: LocalDatabase,
+  confirmed: { tables: Tables; company: Company; member: Member },
+  queue: readonly QueuedOperation[],
+): RowOverlay {
+  const confirmedOrders = database.orders.records;
+  const rows = createRowLookup(confirmed.tables, { confirmedOrders, localOrders: EMPTY_MAP });
+  const overlay = new RowOverlay(rows, confirmed.company, confirmed.member);
+  for (const { order, clientRows } of database.retainedOrders.records.values()) {
+    overlay.applyChanges([
+      { table: 'serviceOrders', row: order },
+      ...clientRows.filter(({ table, row }) => !rows.getRow(table, row.id)),
+    ]);
+  }
+  for (const item of queue) {
+    const { orderId } = item.subject;
+    const isOrderLoading = orderId !== null && !confirmedOrders.has(orderId);
+    if (!isRefused(item) && !isOrderLoading) overlay.replayOperation(item.operation);
+  }
+  return overlay;
+}
+
+/** `signInMember` stands for the member until the members table has been pulled. */
+export function createWorkingSetBuilder(
+  database: LocalDatabase,
+  signInMember: Member,
+): () => WorkingSet {
+  const getQueue = lruMemoize(sortQueue);
+  const shardJoiners = mapTables(() => lruMemoize(joinShards));
+  const tableMergers = mapTables(createMapMerger<RootRow>);
+  const mergeOrders = createMapMerger<ServiceOrder>();
+  const mergeSummaries = createMapMerger<OrderSummary>();
+  const stabilizeCompany = lruMemoize((company: Company | null) => company, isDeepEqual);
+  const stabilizeTables = lruMemoize(
+    (tables: Tables) => tables,
+    (left: Tables, right: Tables) => RESIDENT_TABLES.every((table) => left[table] === right[table]),
+  );
+
+  return () => {
+    const checkpoint = database.getCheckpoint();
+    const queue = getQueue(database.operations.records);
+    const tables = mapTables((table) =>
+      shardJoiners[table](database.tables[table].records),
+    ) as Tables;
+    const member = tables.members.get(signInMember.id) ?? signInMember;
+    const company = stabilizeCompany(checkpoint?.company ?? null);
+    const overlay = company ? replayQueue(database, { tables, company, member }, queue) : null;
+    const changedRows = overlay?.changedRows ?? new RowSet();
+    const localOrders = changedRows.listRows('serviceOrders');
+    return {
+      company: overlay?.company ?? null,
+      member,
+      publicUrl: checkpoint?.publicUrl ?? '',
+      historyProgress: checkpoint?.progress ?? null,
+      tables: stabilizeTables(
+        mapTables((table) =>
+          tableMergers[table](
+            changedRows.listRows(table).map((row) => [row.id, row]),
+            tables[table],
+          ),
+        ) as Tables,
+      ),
+      confirmedOrders: database.orders.records,
+      localOrders: mergeOrders(localOrders.map((order) => [order.id, order])),
+      localSummaries: mergeSummaries(localOrders.map((order) => [order.id, getSummary(order)])),
+      indexShardIds: database.orderIndex.shardIds,
+      indexShards: database.orderIndex.records,
+      retainedOrders: database.retainedOrders.records,
+      queue,
+      uploads: database.uploads.records,
+      values: database.values.records,
+    };
+  };
+}
