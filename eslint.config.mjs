@@ -22,7 +22,7 @@ const LAYERS_BY_SOURCE_DIRECTORY = {
     ['theme', 'i18n', 'config', 'types'],
   ],
   'apps/server/src': [['api'], ['services'], ['models'], ['migrations'], ['errors']],
-  'packages/shared/src': [['api'], ['documents'], ['rules'], ['schemas', 'formats']],
+  'packages/shared/src': [['api', 'sync'], ['documents'], ['rules'], ['schemas', 'formats']],
 };
 
 const layerZones = Object.entries(LAYERS_BY_SOURCE_DIRECTORY).flatMap(
