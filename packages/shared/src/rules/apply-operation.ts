@@ -63,13 +63,13 @@ export function applyOperation(
   } catch (error) {
     if (!(error instanceof OperationRejection)) throw error;
     if (isDeferred && !PERMANENT_REJECTION_CODES.includes(error.code)) return DEFERRED_EFFECT;
-    const heldWork = holdRejectedWork(operation, error.code, context);
+    const heldChanges = holdRejectedWork(operation, error.code, context);
     return {
       outcome: 'rejected',
       code: error.code,
       message: error.message,
-      ...(heldWork && { isHeld: true }),
-      changes: heldWork ? [{ table: 'heldWork', row: heldWork }] : [],
+      ...(heldChanges && { isHeld: true }),
+      changes: heldChanges ?? [],
     };
   }
 }

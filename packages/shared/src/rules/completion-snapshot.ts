@@ -1,4 +1,5 @@
 import type { ServiceType } from '../schemas/catalog';
+import { longTextSchema } from '../schemas/fields';
 import { MAX_LONG_TEXT_LENGTH } from '../schemas/limits';
 import type { CompletionSnapshot } from '../schemas/order-snapshots';
 import type { ScheduleFields } from '../schemas/service-order';
@@ -15,7 +16,8 @@ export function listOrderServices(
 
 export function buildDefaultInstructions(services: readonly ServiceType[]): string | null {
   const paragraphs = new Set(services.flatMap((service) => service.defaultInstructions ?? []));
-  return [...paragraphs].join('\n').slice(0, MAX_LONG_TEXT_LENGTH) || null;
+  // Parsing drops the half of a surrogate pair that the cut may leave.
+  return longTextSchema.parse([...paragraphs].join('\n').slice(0, MAX_LONG_TEXT_LENGTH)) || null;
 }
 
 export function buildCompletionSnapshot(

@@ -32,6 +32,11 @@ export function allowBlank(
 
 export const idSchema = z.guid().toLowerCase();
 
+/** The test of `idSchema`, without the cost of building an error. */
+export function isUuid(value: unknown): value is string {
+  return typeof value === 'string' && z.regexes.guid.test(value);
+}
+
 export const emailSchema = shortTextSchema.toLowerCase().min(1).pipe(z.email());
 
 /** A calendar date, YYYY-MM-DD, with no time zone. */
@@ -43,8 +48,8 @@ export const timeSchema = z.iso.time().overwrite((time) => time.slice(0, 'HH:mm'
 /** An instant, normalized to UTC with milliseconds so that string order is time order. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(SUPPORTED_YEAR, { abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(SUPPORTED_YEAR);
 
 /** A decimal string greater than zero, with a decimal point. */
 export const positiveDecimalSchema = z.stringFormat(

@@ -2,6 +2,7 @@ import type { RowMetadata } from './fields';
 import type { OrderChildren } from './order-children';
 import type { CompletionSnapshot } from './order-snapshots';
 import type { ExecutionFields } from './service-order';
+import type { VisitAttempt } from './visit-attempt';
 
 /** Rejection codes for which valid field work is stored for the office. */
 export const HELD_REJECTION_CODES = [
@@ -26,6 +27,7 @@ export interface HeldWork extends RowMetadata, ExecutionFields, OrderChildren {
   memberId: string | null;
   reason: HoldReason;
   completionSnapshot: Partial<CompletionSnapshot> | null;
+  visitAttempts: VisitAttempt[];
 }
 
 export function buildHeldWorkId(orderId: string, memberId: string | null): string {

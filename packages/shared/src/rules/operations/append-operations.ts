@@ -1,9 +1,9 @@
 import { MAX_LIST_LENGTH } from '../../schemas/limits';
-import { CHILD_TABLES, type ChildMetadata } from '../../schemas/order-children';
-import { orderCorrectionFieldsSchema } from '../../schemas/order-correction';
+import type { ChildMetadata } from '../../schemas/order-children';
+import { orderCorrectionFieldsSchema, PATCHED_TABLES } from '../../schemas/order-correction';
 import type { ServiceOrder } from '../../schemas/service-order';
 import type { SyncOperation } from '../../schemas/sync';
-import { visitAttemptFieldsSchema } from '../../schemas/visit-attempt';
+import { type VisitAttempt, visitAttemptFieldsSchema } from '../../schemas/visit-attempt';
 import { findChildRow } from './child-rows';
 import {
   createAppliedEffect,
@@ -11,29 +11,46 @@ import {
   type OperationEffect,
   OperationRejection,
 } from './effects';
-import { assertRowId, assertUpsert, parseFields } from './payload';
+import { assertProtectedFields, assertRowId, assertUpsert, parseFields } from './payload';
 import { getLaterStamp, resolveStamp } from './stamps';
 import { assertNotCompleted, createOrderChange, getExecutableOrder } from './target-order';
 
-/** The metadata of a new append-only row, or null when the order already has `rowId`. */
+/** The metadata of a new append-only row, or null when `rows` already has `rowId`. */
 function prepareAppend(
-  table: 'visitAttempts' | 'orderCorrections',
-  order: ServiceOrder,
+  rows: readonly ChildMetadata[],
+  orderId: string,
   operation: SyncOperation,
   context: OperationContext,
 ): (ChildMetadata & { memberName: string }) | null {
-  const { rowId, payload } = operation;
+  const { table, rowId, payload } = operation;
   assertUpsert(operation);
   assertRowId(rowId);
-  if (order[table].some((row) => row.id === rowId)) return null;
-  if (order[table].length >= MAX_LIST_LENGTH) {
+  assertProtectedFields(payload, { id: rowId, companyId: context.company.id });
+  if (rows.some((row) => row.id === rowId)) return null;
+  if (rows.length >= MAX_LIST_LENGTH) {
     throw new OperationRejection(
       'row_limit_exceeded',
       `${table} length has reached MAX_LIST_LENGTH (${MAX_LIST_LENGTH})`,
     );
   }
   const { stamp } = resolveStamp(payload, null, context.now);
-  return { id: rowId, orderId: order.id, updatedAt: stamp, memberName: context.actor.name };
+  return { id: rowId, orderId, updatedAt: stamp, memberName: context.actor.name };
+}
+
+/** Returns null when `order` already has the attempt. */
+export function parseVisitAttempt(
+  order: Pick<ServiceOrder, 'id' | 'visitAttempts'> & Partial<ServiceOrder>,
+  operation: SyncOperation,
+  context: OperationContext,
+): VisitAttempt | null {
+  const metadata = prepareAppend(order.visitAttempts, order.id, operation, context);
+  if (!metadata) return null;
+  const { scheduledDate, scheduledTime } = order;
+  const defaults = { notes: null, attemptedAt: metadata.updatedAt, scheduledDate, scheduledTime };
+  return {
+    ...metadata,
+    ...parseFields(visitAttemptFieldsSchema, { ...defaults, ...operation.payload }),
+  };
 }
 
 export function appendVisitAttempt(
@@ -41,26 +58,20 @@ export function appendVisitAttempt(
   context: OperationContext,
 ): OperationEffect {
   const order = getExecutableOrder(operation, context);
-  const metadata = prepareAppend('visitAttempts', order, operation, context);
-  if (!metadata) return createAppliedEffect();
+  const attempt = parseVisitAttempt(order, operation, context);
+  if (!attempt) return createAppliedEffect();
   assertNotCompleted(order);
 
-  const { scheduledDate, scheduledTime } = order;
-  const defaults = { notes: null, attemptedAt: metadata.updatedAt, scheduledDate, scheduledTime };
-  const attempt = {
-    ...metadata,
-    ...parseFields(visitAttemptFieldsSchema, { ...defaults, ...operation.payload }),
-  };
   // The attempt ends the visit that it describes, but not one that was started after it.
   const startedAt =
     order.startedAt && order.startedAt > attempt.attemptedAt ? order.startedAt : null;
   const visitAttempts = [...order.visitAttempts, attempt];
   // The stamp supersedes a Start from before the attempt that arrives after it.
-  const executionUpdatedAt = getLaterStamp(metadata.updatedAt, order.executionUpdatedAt);
+  const executionUpdatedAt = getLaterStamp(attempt.updatedAt, order.executionUpdatedAt);
   return createAppliedEffect(
     createOrderChange(
       { ...order, startedAt, executionUpdatedAt, visitAttempts },
-      metadata.updatedAt,
+      attempt.updatedAt,
     ),
   );
 }
@@ -70,7 +81,7 @@ export function appendOrderCorrection(
   context: OperationContext,
 ): OperationEffect {
   const order = getExecutableOrder(operation, context);
-  const metadata = prepareAppend('orderCorrections', order, operation, context);
+  const metadata = prepareAppend(order.orderCorrections, order.id, operation, context);
   if (!metadata) return createAppliedEffect();
   if (!order.finishedAt) {
     throw new OperationRejection('order_not_completed', `order ${order.id} is not completed`);
@@ -80,11 +91,8 @@ export function appendOrderCorrection(
     ...metadata,
     ...parseFields(orderCorrectionFieldsSchema, operation.payload),
   };
-  for (const table of CHILD_TABLES) {
-    if (
-      table !== 'photos' &&
-      correction.values[table]?.some(({ id }) => !findChildRow(order, table, id))
-    ) {
+  for (const table of PATCHED_TABLES) {
+    if (correction.values[table]?.some(({ id }) => !findChildRow(order, table, id))) {
       throw new OperationRejection(
         'reference_not_found',
         `values.${table} names a row that the order lacks`,

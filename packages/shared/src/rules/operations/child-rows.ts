@@ -87,6 +87,14 @@ const CHILD_PARSERS: { [Table in ChildTable]: ChildParser<ChildRows[Table]> } = 
   },
 };
 
+/** A field that is copied from the row that an id names, and is outdated once that id changes. */
+const COPIED_FIELDS = [
+  ['productId', 'productSnapshot'],
+  ['productId', 'appliedConcentration'],
+  ['equipmentTypeId', 'equipmentSnapshot'],
+  ['stationId', 'stationNumber'],
+] as const;
+
 const nestedRowsSchema = z.array(
   z.looseObject({ id: z.string().toLowerCase().optional(), pestId: z.string().optional() }),
 );
@@ -155,12 +163,21 @@ export function parseChildRow(
   children: OrderChildren,
   context: OperationContext,
 ): ChildRow {
-  assertProtectedFields(payload, { orderId: metadata.orderId, companyId: context.company.id });
-  if (table !== 'orderPests') {
-    assertRowId(metadata.id);
-    assertKeyAvailable(metadata.id, metadata.orderId, context);
+  const { id, orderId } = metadata;
+  assertProtectedFields(payload, { id, orderId, companyId: context.company.id });
+  if (payload.remoteKey && table === 'photos') {
+    assertProtectedFields(payload, { remoteKey: buildMediaKey('photos', id) });
   }
-  const currentFields: Payload = { ...findChildRow(children, table, metadata.id) };
+  if (table !== 'orderPests') {
+    assertRowId(id);
+    assertKeyAvailable(id, orderId, context);
+  }
+  const currentFields: Payload = { ...findChildRow(children, table, id) };
+  for (const [idField, copiedField] of COPIED_FIELDS) {
+    if (idField in payload && payload[idField] !== currentFields[idField]) {
+      delete currentFields[copiedField];
+    }
+  }
   // Only an upload sets remoteKey, and a device's copy of it may be out of date.
   const fields = { ...currentFields, ...payload, remoteKey: currentFields.remoteKey };
   return CHILD_PARSERS[table](fields, metadata, context);

@@ -5,7 +5,7 @@ import type { SyncOperation } from '../../schemas/sync';
 import type { SyncTable } from '../../schemas/tables';
 import { canContinueOrder } from '../subscription';
 import type { OperationContext } from './effects';
-import { hasChangedFields } from './payload';
+import { hasEditedFields } from './payload';
 import { getTargetOrderId, isFinishPayload } from './target-order';
 
 const FIELD_WORK_TABLES: readonly SyncTable[] = [
@@ -19,10 +19,11 @@ function isFieldWork({ table, op, payload }: SyncOperation, order: ServiceOrder)
   if (op === 'delete') return false;
   if (isFinishPayload(payload)) return true;
   // A whole row repeats the schedule fields, so only a changed value makes it a schedule edit.
-  const { data: schedule } = scheduleFieldsSchema.safeParse({ ...order, ...payload });
   const changesCancellation = payload.status === (order.cancelledAt ? 'scheduled' : 'cancelled');
   return (
-    !payload.deletedAt && !changesCancellation && !hasChangedFields(order, schedule ?? payload)
+    !payload.deletedAt &&
+    !changesCancellation &&
+    !hasEditedFields(order, payload, scheduleFieldsSchema)
   );
 }
 

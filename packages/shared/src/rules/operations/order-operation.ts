@@ -1,8 +1,5 @@
-import { z } from 'zod';
-
 import {
   executionFieldsSchema,
-  ORDER_STATUSES,
   orderIdentitySchema,
   scheduleFieldsSchema,
   type ServiceOrder,
@@ -19,6 +16,7 @@ import {
   SUPERSEDED_EFFECT,
 } from './effects';
 import { finishOrder } from './finish-order';
+import { normalizeOrderPayload } from './order-payload';
 import {
   assertProtectedFields,
   assertRowId,
@@ -26,7 +24,7 @@ import {
   hasChangedFields,
   parseFields,
 } from './payload';
-import { assertKeyAvailable, assertReferences, findOwnRow } from './references';
+import { assertKeyAvailable, assertReferences, findOwnRow, listStrings } from './references';
 import { resolveStamp } from './stamps';
 import {
   assertNotCompleted,
@@ -35,31 +33,14 @@ import {
   isFinishPayload,
 } from './target-order';
 
-const statusFieldSchema = z.object({ status: z.enum(ORDER_STATUSES).optional() });
-
-/** Status is derived, so a pushed `status` or a delete is rewritten as the matching timestamp. */
-function normalizePayload(
-  { op, payload }: SyncOperation,
-  order: ServiceOrder | undefined,
-  now: string,
-): Payload {
-  const { stamp } = resolveStamp(payload, order?.updatedAt, now);
-  if (op === 'delete') return { updatedAt: stamp, deletedAt: stamp };
-  switch (parseFields(statusFieldSchema, payload).status) {
-    case 'scheduled':
-      return order?.cancelledAt
-        ? { cancelledAt: null, cancellationReason: null, ...payload }
-        : payload;
-    case 'in_progress':
-      return { ...payload, startedAt: payload.startedAt ?? order?.startedAt ?? stamp };
-    case 'completed':
-      return { ...payload, finishedAt: payload.finishedAt ?? stamp };
-    case 'cancelled':
-      return { ...payload, cancelledAt: payload.cancelledAt ?? order?.cancelledAt ?? stamp };
-    case undefined:
-      return payload;
-  }
-}
+const PROTECTED_ORDER_FIELDS = [
+  'id',
+  'companyId',
+  'documentCode',
+  'servicePlanId',
+  'planOccurrenceDate',
+  'orderCorrections',
+] as const;
 
 function assertCanSchedule({ actor }: OperationContext): void {
   if (!hasPermission(actor.role, 'scheduleOrders')) {
@@ -68,27 +49,18 @@ function assertCanSchedule({ actor }: OperationContext): void {
 }
 
 function assertProtectedOrderFields(payload: Payload, order: ServiceOrder): void {
-  const {
-    id,
-    companyId,
-    number,
-    documentCode,
-    formerTechnicianIds,
-    servicePlanId,
-    planOccurrenceDate,
-    orderCorrections,
-  } = order;
-  assertProtectedFields(payload, {
-    id,
-    companyId,
-    documentCode,
-    servicePlanId,
-    planOccurrenceDate,
-    orderCorrections,
-  });
-  // A device that has not pulled yet still knows the order by null or by its temporary number.
+  assertProtectedFields(
+    payload,
+    Object.fromEntries(PROTECTED_ORDER_FIELDS.map((field) => [field, order[field]])),
+  );
+  // A device that has not pulled yet still knows the order by null or by its temporary number,
+  // and knows only some of its assignees.
+  const { number, technicianId, formerTechnicianIds } = order;
   if (typeof payload.number === 'number') assertProtectedFields(payload, { number });
-  if (!isFinishPayload(payload)) assertProtectedFields(payload, { formerTechnicianIds });
+  const assigneeIds = [technicianId, ...formerTechnicianIds];
+  if (listStrings(payload.formerTechnicianIds).some((id) => !assigneeIds.includes(id))) {
+    assertProtectedFields(payload, { formerTechnicianIds });
+  }
 }
 
 function createOrderFromPayload(
@@ -106,8 +78,8 @@ function createOrderFromPayload(
   assertKeyAvailable(identity.documentCode, id, context);
   const address = findOwnRow('clients', payload.clientId, context)?.address;
   const schedule = parseFields(scheduleFieldsSchema, { ...SCHEDULE_DEFAULTS, address, ...payload });
-  assertReferences(schedule, undefined, context);
   const { stamp } = resolveStamp(payload, null, context.now);
+  assertReferences(schedule, undefined, stamp, context);
   return createOrder({ id, companyId: context.company.id, ...identity }, schedule, stamp);
 }
 
@@ -123,24 +95,22 @@ function updateSchedule(
     ...parseFields(scheduleFieldsSchema, { ...order, ...payload }),
     deletedAt: order.deletedAt ?? (payload.deletedAt ? stamp : null),
   };
-  const isRepeatedWithExecution =
-    hasAnyField(payload, executionFieldsSchema) && !hasChangedFields(order, fields);
-  if (isRepeatedWithExecution) return order;
+  const isChanged = hasChangedFields(order, fields);
+  if (!isChanged && hasAnyField(payload, executionFieldsSchema)) return order;
   assertCanSchedule(context);
-  assertReferences(fields, order, context);
+  assertReferences(fields, order, stamp, context);
   if (isStale) return null;
   return {
     ...assignOrder(order, fields.technicianId),
     ...fields,
     scheduleUpdatedAt: stamp,
-    isDetachedFromPlan: order.servicePlanId !== null,
+    isDetachedFromPlan: order.isDetachedFromPlan || (isChanged && order.servicePlanId !== null),
   };
 }
 
 /** Returns null when a newer edit of the execution fields exists. */
 function updateExecution(order: ServiceOrder, payload: Payload, now: string): ServiceOrder | null {
-  const startedAt = payload.startedAt ?? order.startedAt;
-  const fields = parseFields(executionFieldsSchema, { ...order, ...payload, startedAt });
+  const fields = parseFields(executionFieldsSchema, { ...order, ...payload });
   if (!hasChangedFields(order, fields)) return order;
   const { stamp, isStale } = resolveStamp(payload, order.executionUpdatedAt, now);
   return isStale ? null : { ...order, ...fields, executionUpdatedAt: stamp };
@@ -151,7 +121,7 @@ export function applyOrderOperation(
   context: OperationContext,
 ): OperationEffect {
   const storedOrder = findOwnRow('serviceOrders', operation.rowId, context);
-  const payload = normalizePayload(operation, storedOrder, context.now);
+  const payload = normalizeOrderPayload(operation, storedOrder, context);
   const isCreation = !storedOrder && hasAnyField(payload, scheduleFieldsSchema);
   const order = isCreation
     ? createOrderFromPayload(operation.rowId, payload, context)

@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { z } from 'zod';
 
-import { idSchema } from '../../schemas/fields';
+import { isUuid } from '../../schemas/fields';
 import type { Payload, SyncOperation } from '../../schemas/sync';
 import { OperationRejection } from './effects';
 
@@ -24,10 +24,27 @@ export function hasChangedFields(row: object, fields: object): boolean {
   return !isDeepEqual(row, { ...row, ...fields });
 }
 
+/** True when `payload` gives a field of `schema` another value than `row` has, valid or not. */
+export function hasEditedFields(row: object, payload: Payload, schema: z.ZodObject): boolean {
+  const { data: fields } = schema.safeParse({ ...row, ...payload });
+  return !fields || hasChangedFields(row, fields);
+}
+
+export function omitFields(payload: Payload, schema: z.ZodObject): Payload {
+  return Object.fromEntries(Object.entries(payload).filter(([field]) => !(field in schema.shape)));
+}
+
+/** Ids are case-insensitive. */
+function isSameValue(value: unknown, otherValue: unknown): boolean {
+  return typeof value === 'string' && typeof otherValue === 'string'
+    ? value.toLowerCase() === otherValue.toLowerCase()
+    : isDeepEqual(value, otherValue);
+}
+
 /** A payload may repeat a protected field's current value, as it does when it is a whole row. */
 export function assertProtectedFields(payload: Payload, protectedValues: Payload): void {
   for (const [field, value] of Object.entries(protectedValues)) {
-    if (field in payload && !isDeepEqual(payload[field], value)) {
+    if (field in payload && !isSameValue(value, payload[field])) {
       throw new OperationRejection('protected_field', `payload cannot change ${field}`);
     }
   }
@@ -38,7 +55,7 @@ export function assertUpsert({ op, table }: SyncOperation): void {
 }
 
 export function assertRowId(rowId: string): void {
-  if (!idSchema.safeParse(rowId).success) {
+  if (!isUuid(rowId)) {
     throw new OperationRejection('invalid_payload', 'the row id must be a UUID');
   }
 }

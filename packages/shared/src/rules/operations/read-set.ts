@@ -1,5 +1,4 @@
-import { z } from 'zod';
-
+import { isUuid } from '../../schemas/fields';
 import { MAX_CHILD_ROWS_PER_TABLE, MAX_LIST_LENGTH } from '../../schemas/limits';
 import { buildMediaKey } from '../../schemas/media';
 import { CHILD_TABLES } from '../../schemas/order-children';
@@ -24,8 +23,7 @@ function findRootTable(table: SyncTable): RootTable | undefined {
 }
 
 function addRowId(readSet: ReadSet, table: RootTable, id: unknown): void {
-  if (typeof id === 'string' && z.regexes.guid.test(id))
-    readSet.rowIds[table].add(id.toLowerCase());
+  if (isUuid(id)) readSet.rowIds[table].add(id.toLowerCase());
 }
 
 function addRowReferences(readSet: ReadSet, row: Payload): void {

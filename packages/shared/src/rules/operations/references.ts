@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 
 import type { ServiceOrder } from '../../schemas/service-order';
 import type { Payload } from '../../schemas/sync';
-import type { RootRows, RootTable } from '../../schemas/tables';
+import type { RootRow, RootRows, RootTable } from '../../schemas/tables';
 import { type OperationContext, OperationRejection } from './effects';
 
 /** The table that each foreign key field points to, in any row. */
@@ -38,10 +38,16 @@ export function findOwnRow<Table extends RootTable>(
   return row;
 }
 
+/** An edit made offline before the member was removed still stands. */
+function isAssignable(row: RootRow, stamp: string): boolean {
+  return !('removedAt' in row) || row.removedAt === null || stamp < row.removedAt;
+}
+
 /** Requires a target for each foreign key of `fields` that differs from `currentRow`. */
 export function assertReferences(
   fields: Payload,
   currentRow: object | undefined,
+  stamp: string,
   context: OperationContext,
 ): void {
   const currentFields: Payload = { ...currentRow };
@@ -49,7 +55,7 @@ export function assertReferences(
     if (isDeepEqual(fields[field], currentFields[field])) continue;
     for (const id of listStrings(fields[field])) {
       const row = findOwnRow(table, id, context);
-      if (!row || (field === 'technicianId' && 'active' in row && !row.active)) {
+      if (!row || (field === 'technicianId' && !isAssignable(row, stamp))) {
         throw new OperationRejection(
           'reference_not_found',
           `${field} ${id} matches no active row of ${table}`,

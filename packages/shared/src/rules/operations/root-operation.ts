@@ -104,15 +104,16 @@ export function upsertRootRow(
   const identity = { id: rowId, companyId: context.company.id };
   assertRowId(rowId);
   assertProtectedFields(payload, identity);
+  // Technicians receive these rows by client, so a moved row would stay on their devices.
+  if (currentRow && 'clientId' in currentRow && table !== 'servicePlans') {
+    assertProtectedFields(payload, { clientId: currentRow.clientId });
+  }
   const { schema, defaults } = TABLE_DEFINITIONS[table];
   const fields = parseFields(schema, { ...defaults, ...currentRow, ...payload });
-  assertReferences(fields, currentRow, context);
-  if (table === 'monitoringStations') {
-    for (const station of [currentRow ?? fields, fields])
-      assertStationAccess(station, payload, context);
-  }
-
   const { stamp, isStale } = resolveStamp(payload, currentRow?.updatedAt, context.now);
+  assertReferences(fields, currentRow, stamp, context);
+  if (table === 'monitoringStations') assertStationAccess(fields, payload, context);
+
   if (isStale) return SUPERSEDED_EFFECT;
   const deletedAt = currentRow?.deletedAt ?? (payload.deletedAt ? stamp : null);
   const row = { ...identity, ...fields, deletedAt, updatedAt: stamp };

@@ -4,11 +4,7 @@ import { timestampSchema } from '../../schemas/fields';
 import type { Payload } from '../../schemas/sync';
 import { parseFields } from './payload';
 
-const stampFieldsSchema = z.object({
-  updatedAt: timestampSchema.nullish(),
-  scheduleUpdatedAt: timestampSchema.nullish(),
-  executionUpdatedAt: timestampSchema.nullish(),
-});
+const stampFieldSchema = z.object({ updatedAt: timestampSchema.nullish() });
 
 export function getLaterStamp(stamp: string, otherStamp: string | null | undefined): string {
   return otherStamp && otherStamp > stamp ? otherStamp : stamp;
@@ -23,9 +19,8 @@ export function resolveStamp(
   currentStamp: string | null | undefined,
   now: string,
 ): { stamp: string; isStale: boolean } {
-  const fields = parseFields(stampFieldsSchema, payload);
-  const payloadStamp = fields.updatedAt ?? fields.executionUpdatedAt ?? fields.scheduleUpdatedAt;
+  const { updatedAt } = parseFields(stampFieldSchema, payload);
   const ceiling = getLaterStamp(now, currentStamp);
-  const stamp = payloadStamp && payloadStamp < ceiling ? payloadStamp : ceiling;
+  const stamp = updatedAt && updatedAt < ceiling ? updatedAt : ceiling;
   return { stamp, isStale: getLaterStamp(stamp, currentStamp) !== stamp };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '../../schemas/fields';
+import { dateSchema, idSchema, isUuid } from '../../schemas/fields';
 import { ROLES } from '../../schemas/member';
 import { operationIdSchema } from '../../schemas/sync';
 import { listPullSections } from './sections';
@@ -33,9 +33,7 @@ const cursorSchema = z
     const sections = listPullSections({ id: memberId, role }, sinceVersion === null);
     const table = sections[position.sectionIndex]?.table;
     if (!table) return false;
-    return (
-      !position.lastKey || table === 'heldWork' || idSchema.safeParse(position.lastKey.id).success
-    );
+    return !position.lastKey || table === 'heldWork' || isUuid(position.lastKey.id);
   });
 export type PullCursor = z.infer<typeof cursorSchema>;
 

@@ -25,7 +25,10 @@ export function releaseHeldRows(workingSet: WorkingSet, memberId: string, now: s
     const remainingWork = { ...heldWork, ...Object.fromEntries(remainingEntries), updatedAt: now };
     if (countChildRows(remainingWork) === countChildRows(heldWork)) continue;
 
-    const isEmpty = countChildRows(remainingWork) === 0 && !heldWork.technicianNotes;
+    const isEmpty =
+      countChildRows(remainingWork) + heldWork.visitAttempts.length === 0 &&
+      !heldWork.technicianNotes &&
+      !heldWork.clientInstructions;
     const deletedAt = heldWork.deletedAt ?? (isEmpty ? now : null);
     workingSet.applyChange({ table: 'heldWork', row: { ...remainingWork, deletedAt } });
 
