@@ -9,10 +9,10 @@ import { signInUser } from '@suindara/server/src/services/accounts/accounts';
 import {
   getSubscription,
   setSubscriptionDates,
-  type SubscriptionDates,
 } from '@suindara/server/src/services/companies/subscription';
 import type { ServerDependencies } from '@suindara/server/src/services/dependencies';
 import { addDuration, DAY_MS } from '@suindara/server/src/services/durations';
+import type { SubscriptionDates } from '@suindara/shared/rules/subscription';
 import { requestCodeSchema } from '@suindara/shared/schemas/account';
 import type { SubscriptionStatus } from '@suindara/shared/schemas/company';
 import { TRIAL_DAYS } from '@suindara/shared/schemas/limits';

@@ -84,5 +84,5 @@ export function readSettings<Settings>(
     const name = String(path[0]);
     return `${name} is ${values[name] ? 'invalid' : 'missing'}: it ${message}.`;
   });
-  throw new CommandError(lines.join('\n'));
+  throw new CommandError([...new Set(lines)].join('\n'));
 }

@@ -6,6 +6,7 @@ import type { Member, User } from '@suindara/shared/schemas/member';
 
 import { AppError } from '../../errors/app-error';
 import type { CompanyRecord } from '../../models/company.model';
+import type { Database } from '../../models/database';
 import { type MemberRecord, toMember } from '../../models/member.model';
 import type { ServerDependencies } from '../dependencies';
 import { addDuration, DAY_MS, HOUR_MS } from '../durations';
@@ -108,6 +109,11 @@ export async function revokeSession(
   { tokenHash }: Session,
 ): Promise<void> {
   await database.models.sessions.destroy({ where: { tokenHash } });
+}
+
+/** Returns the number of sessions revoked. */
+export function revokeUserSessions({ models }: Database, userId: string): Promise<number> {
+  return models.sessions.destroy({ where: { userId } });
 }
 
 export async function deleteExpiredSessions({

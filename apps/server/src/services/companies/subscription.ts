@@ -1,12 +1,10 @@
-import { getSubscriptionStatus } from '@suindara/shared/rules/subscription';
+import { getSubscriptionStatus, type SubscriptionDates } from '@suindara/shared/rules/subscription';
 import type { Subscription } from '@suindara/shared/schemas/account';
 import type { Company } from '@suindara/shared/schemas/company';
 
 import { toCompany } from '../../models/company.model';
 import { withCompanyLock } from '../company-lock';
 import type { ServerDependencies } from '../dependencies';
-
-export type SubscriptionDates = Pick<Company, 'trialEndsAt' | 'subscriptionExpiresAt'>;
 
 export function getSubscription(
   { config, clock }: ServerDependencies,
