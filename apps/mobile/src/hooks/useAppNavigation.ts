@@ -1,7 +1,13 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { isTabRoute, type RouteName, type RouteParams, TABS_ROUTE_NAME } from '../types/routes';
+import {
+  isHeaderRoute,
+  isTabRoute,
+  type RouteName,
+  type RouteParams,
+  TABS_ROUTE_NAME,
+} from '../types/routes';
 
 type OpenRoute = <Name extends RouteName>(
   name: Name,
@@ -28,7 +34,7 @@ export function useAppNavigation<
       navigation.dispatch(
         isTabRoute(name)
           ? CommonActions.navigate(TABS_ROUTE_NAME, { screen: name, params }, { pop: true })
-          : CommonActions.navigate(name, params),
+          : CommonActions.navigate(name, params, { pop: isHeaderRoute(name) }),
       );
     }
     function replace(name: RouteName, params?: object): void {

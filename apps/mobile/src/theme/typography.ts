@@ -15,3 +15,14 @@ export const TYPOGRAPHY = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** For text in bars that do not scroll, which would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
+/** Sign-in and invite codes, which people read out and copy one character at a time. */
+export const CODE_TEXT_STYLE: TextStyle = {
+  fontSize: TYPOGRAPHY.display.fontSize,
+  fontWeight: TYPOGRAPHY.display.fontWeight,
+  letterSpacing: 6,
+  textAlign: 'center',
+};

@@ -6,5 +6,7 @@ export type AccountRouteParams = {
   SyncStatus: undefined;
   Team: undefined;
   Subscription: undefined;
+  SignIn: undefined;
+  UpdateRequired: undefined;
   NotFound: undefined;
 };

@@ -6,13 +6,11 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { createStyles } from '../../theme/create-styles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { isHeaderRoute, isTabRoute } from '../../types/routes';
 import { IconButton } from './IconButton';
 import { DetailPaneContext } from './SplitView';
 import { Text } from './Text';
-
-/** The header does not scroll, so unbounded text would leave no room for the content. */
-const MAX_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -46,7 +44,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
           role="heading"
           variant="title"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}
         </Text>
@@ -55,7 +53,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
             variant="small"
             color="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
           </Text>

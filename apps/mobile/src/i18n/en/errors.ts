@@ -51,9 +51,12 @@ const serverErrors = {
 export default {
   codes: {
     ...serverErrors,
-    read_only: 'Not saved. The company is read-only until the subscription is renewed.',
     storage_full: 'Not saved: this device is out of space. Free up some space and try again.',
     storage_unreadable: 'The data on this device could not be read. Nothing was erased.',
+    storage_too_new:
+      'A newer version of Suindara saved the data on this device. Update the app to open it.',
+    store_page_missing: 'Subscribing is not available on this server yet. Contact support.',
+    image_unreadable: 'This file could not be read as an image. Choose another one.',
   },
   retryAfter_one: 'Too many tries. Try again in {{count}} minute.',
   retryAfter_other: 'Too many tries. Try again in {{count}} minutes.',

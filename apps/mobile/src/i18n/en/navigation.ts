@@ -1,1 +1,59 @@
-export default {};
+export default {
+  mainNavigation: 'Main navigation',
+  search: 'Search',
+  titles: {
+    Agenda: 'Agenda',
+    Orders: 'Orders',
+    Clients: 'Clients',
+    More: 'More',
+    WeekBoard: 'Week board',
+    FollowUp: 'Follow-up',
+    ServiceCatalog: 'Services',
+    PestCatalog: 'Pests',
+    ProductCatalog: 'Products',
+    EquipmentCatalog: 'Equipment types',
+    CompanySettings: 'Company settings',
+    Team: 'Team',
+    Subscription: 'Subscription',
+    Export: 'Export',
+    SyncStatus: 'Sync status',
+    Account: 'Account',
+    Privacy: 'Privacy',
+  },
+  descriptions: {
+    WeekBoard: 'Who goes where, day by day',
+    FollowUp: 'Overdue visits, warranties and cleanings due',
+    ServiceCatalog: 'What you offer, with guidance for clients',
+    PestCatalog: 'Targets and their warranty periods',
+    ProductCatalog: 'Label data printed on certificates',
+    EquipmentCatalog: 'Bait stations, traps and tanks',
+    CompanySettings: 'Licenses, technical manager, signatures',
+    Team: 'Members, roles and invites',
+    Export: 'CSV files for a date range',
+    Account: 'Name, language, theme and sign-out',
+    Privacy: 'What is stored and who sees it',
+  },
+  groups: {
+    planning: 'Planning',
+    company: 'Company',
+    catalogs: 'Catalogs',
+  },
+  notFound: {
+    title: 'Page not found',
+    hint: 'The link may be incomplete or out of date.',
+  },
+  crash: {
+    title: 'This screen could not be shown',
+    hint: 'Everything you saved is still on this device.',
+  },
+  update: {
+    screenTitle: 'App update',
+    title: 'Update Suindara to sync',
+    storeHint:
+      'Install the new version from the app store. You can keep working meanwhile: your changes stay on this device and are sent after the update.',
+    browserHint:
+      'Reload the page to get the new version. Your changes stay on this device and are sent after the update.',
+    reload: 'Reload',
+    upToDate: 'Suindara is up to date',
+  },
+};

@@ -1,1 +1,111 @@
-export default {};
+export default {
+  title: 'Sync status',
+  syncNow: 'Sync now',
+  lastSync: 'Last sync: {{time}}',
+  neverSynced: 'Not synced yet',
+  pendingCount_one: '{{count}} pending',
+  pendingCount_other: '{{count, number}} pending',
+  historyCount: '{{loadedCount, number}} of {{totalCount, number}}',
+  phases: {
+    failed_one: '{{count}} change needs attention',
+    failed_other: '{{count, number}} changes need attention',
+    offline: 'Offline',
+    paused: 'Sync is paused',
+    superseded_one: '{{count}} of your edits was replaced',
+    superseded_other: '{{count, number}} of your edits were replaced',
+    sending: 'Sending',
+    downloading: 'Downloading history',
+    synced: 'Everything is synced',
+  },
+  hints: {
+    failed:
+      'The items marked in red did not go through. They stay here until you retry or discard them, and hold nothing else back.',
+    offline:
+      'Keep working. Everything is saved on this device and sent when the connection returns.',
+    paused: 'What you saved stays on this device, and sync resumes by itself.',
+    superseded:
+      'Someone changed the same record after you did. Check it, and edit it again if needed.',
+    sending: 'Your changes are on their way to the server.',
+    downloading: 'Current orders are ready to use. Older ones are still arriving.',
+    synced: 'Nothing is waiting on this device. Each change is sent as soon as you save it.',
+  },
+  banners: {
+    sessionExpired: 'Session ended. Sign in again to sync',
+    appOutdated: 'Update Suindara to sync',
+    readOnly: 'Read-only: no active subscription',
+    trialEnding_one: 'Last day of the free trial',
+    trialEnding_other: 'The free trial ends in {{count}} days',
+    clockWrong: 'This device’s clock is wrong',
+    storage_full: 'This device is out of space',
+    storage_unreadable: 'Some data could not be read',
+    storage_too_new: 'This data needs a newer app',
+  },
+  clockAdvice:
+    'Suindara uses the server’s time meanwhile. Turn on automatic date and time in the device’s settings.',
+  readOnlyHelp: {
+    title: 'The company is read-only',
+    message:
+      'The trial or subscription has ended. You can still view orders and share documents. Editing returns for everyone as soon as an administrator subscribes.',
+  },
+  storage: {
+    openFailed: 'Could not open your data',
+    advice: {
+      storage_full:
+        'Nothing new can be saved. Delete videos or apps that you do not use, but do not uninstall Suindara or clear its data.',
+      storage_unreadable:
+        'Some records may be missing from your screens. The server still has everything that was synced.',
+      storage_too_new: 'Update Suindara, or reload the page in a browser.',
+    },
+    redownload: 'Download again',
+    redownloadTitle: 'Download the company’s data again?',
+    redownloadMessage:
+      'The copy on this device is replaced with the server’s, which needs an internet connection. Unsent changes are kept.',
+  },
+  firstSync: {
+    title: 'Getting ready',
+    hint: 'Downloading the company’s data. After this, Suindara works offline.',
+  },
+  states: {
+    pending: 'Waiting to send',
+    deferred: 'On hold',
+    superseded: 'Replaced',
+    rejected: 'Refused',
+    failed: 'Upload failed',
+  },
+  changes: {
+    orderScheduled: 'Order schedule',
+    orderStarted: 'Service started',
+    orderNotes: 'Service notes',
+    orderFinished: 'Service finished',
+    orderCancelled: 'Order cancelled',
+    serviceOrders: 'Order',
+    companies: 'Company settings',
+    members: 'Team member',
+    serviceTypes: 'Catalog service',
+    pests: 'Catalog pest',
+    products: 'Catalog product',
+    equipmentTypes: 'Equipment type',
+    clients: 'Client',
+    clientSites: 'Client address',
+    monitoringStations: 'Station',
+    servicePlans: 'Recurring plan',
+    heldWork: 'Field work kept for review',
+    orderPests: 'Target pest',
+    productApplications: 'Applied product',
+    equipmentInstalls: 'Equipment reading',
+    photos: 'Photo',
+    signatures: 'Client signature',
+    visitAttempts: 'Visit not performed',
+    orderCorrections: 'Document correction',
+    photoFile: 'Photo file',
+    signatureFile: 'Signature image',
+    logoFile: 'Company logo',
+  },
+  deletion: 'Removal: {{change}}',
+  held: 'Your work was kept for the office to review.',
+  discard: {
+    title: 'Discard “{{change}}”?',
+    message: 'This exists only on this device and will be lost for good.',
+    heldMessage: 'It leaves this device. The office keeps its copy.',
+  },
+};

@@ -47,9 +47,12 @@ export default {
     duplicate_id: 'Este item já existe.',
     row_limit_exceeded: 'Esta OS não comporta mais registros deste tipo.',
     newer_edit_exists: 'Alguém fez uma alteração mais recente, e ela foi mantida.',
-    read_only: 'Não foi salvo. A empresa fica em somente leitura até a assinatura ser renovada.',
     storage_full: 'Não foi salvo: o aparelho está sem espaço. Libere espaço e tente de novo.',
     storage_unreadable: 'Não foi possível ler os dados deste aparelho. Nada foi apagado.',
+    storage_too_new:
+      'Os dados deste aparelho são de uma versão mais nova do Suindara. Atualize o aplicativo para abri-los.',
+    store_page_missing: 'Ainda não é possível assinar por este servidor. Fale com o suporte.',
+    image_unreadable: 'Não foi possível ler este arquivo como imagem. Escolha outro.',
   },
   retryAfter_one: 'Muitas tentativas. Tente de novo em {{count}} minuto.',
   retryAfter_other: 'Muitas tentativas. Tente de novo em {{count}} minutos.',

@@ -1,3 +1,60 @@
 import type en from '../en/team';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Equipe',
+  members_one: '{{count}} pessoa',
+  members_other: '{{count}} pessoas',
+  self: '{{name}} (você)',
+  memberOptions: 'Opções de {{name}}',
+  lastAdmin: 'Antes, dê a função de administrador a outra pessoa',
+  role: 'Função',
+  roleDescriptions: {
+    technician: 'Vê e executa apenas as próprias ordens',
+    attendant: 'Cadastra clientes, agenda e acompanha todas as ordens',
+    admin: 'Também cuida da equipe, dos catálogos, dos dados da empresa e da assinatura',
+  },
+  changeRole: 'Mudar função',
+  roleChanged: 'Nova função de {{name}}: {{role}}',
+  selfDemotion: {
+    title: 'Deixar de ser administrador?',
+    message: 'Só outro administrador poderá devolver essa função a você.',
+  },
+  openInvites: 'Convites em aberto',
+  noInvites: 'Nenhum convite em aberto',
+  noInvitesHint: 'Convide alguém para gerar o código de entrada.',
+  invite: {
+    action: 'Convidar',
+    roleTitle: 'Novo convite',
+    roleHint: 'Escolha a função de quem vai usá-lo.',
+    create: 'Gerar código',
+    codeTitle: 'Código do convite',
+    summary: '{{role}} · até {{date}}',
+    instructions:
+      'O código vale uma única vez. A pessoa entra com o próprio e-mail e escolhe “Entrar com código”.',
+    copy: 'Copiar código',
+    copied: 'Código copiado',
+    share: 'Compartilhar convite',
+    sendByWhatsApp: 'Enviar por WhatsApp',
+    message:
+      'Entre na equipe de {{company}} no Suindara. Abra o aplicativo ou {{url}}, entre com o seu e-mail e escolha “Entrar com código”. Seu código é {{code}}, válido até {{date}}.',
+  },
+  revoke: {
+    label: 'Revogar convite {{code}}',
+    title: 'Revogar o convite {{code}}?',
+    message: 'Ninguém mais poderá entrar com este código.',
+    confirm: 'Revogar',
+  },
+  removal: {
+    action: 'Remover da equipe',
+    title: 'Remover {{name}}?',
+    message: 'O acesso termina na hora. As ordens concluídas e seus documentos ficam como estão.',
+    openOrders_one: '{{count}} OS em aberto',
+    openOrders_other: '{{count}} OS em aberto',
+    plans_one: '{{count}} plano recorrente',
+    plans_other: '{{count}} planos recorrentes',
+    workloadHint: 'Escolha quem assume, para nenhuma visita ficar sem atendimento.',
+    successor: 'Transferir para',
+    noSuccessor: 'Ninguém por enquanto',
+    done: '{{name}} não faz mais parte da equipe',
+  },
+} satisfies typeof en;

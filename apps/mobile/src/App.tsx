@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SessionSwitch } from './navigation/SessionSwitch';
+import type { AppServices } from './platform/app-services';
+import { type AppSlots, AppSlotsContext } from './providers/app-slots';
+import { DataProvider } from './providers/DataProvider';
+import { FeedbackProvider } from './providers/FeedbackProvider';
+import { PreferencesProvider } from './providers/PreferencesProvider';
+import { ThemeProvider } from './providers/ThemeProvider';
+import { AppFrame } from './components/common/AppFrame';
+
+interface AppProps {
+  services: AppServices;
+  slots?: AppSlots;
+}
+
+export function App({ services, slots }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DataProvider services={services}>
+          <PreferencesProvider store={services.keyValueStore}>
+            <ThemeProvider>
+              <FeedbackProvider>
+                <AppSlotsContext value={slots}>
+                  <AppFrame>
+                    <SessionSwitch />
+                  </AppFrame>
+                </AppSlotsContext>
+              </FeedbackProvider>
+            </ThemeProvider>
+          </PreferencesProvider>
+        </DataProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

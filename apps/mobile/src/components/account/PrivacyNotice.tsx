@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme/create-styles';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+
+const TOPICS = ['user', 'company', 'device', 'access', 'tracking', 'deletion'] as const;
+
+export function PrivacyNotice(): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'privacy' });
+  const styles = useStyles();
+  return (
+    // The text has no control, so it takes focus itself to be scrollable from the keyboard.
+    <View tabIndex={0} style={styles.notice}>
+      {TOPICS.map((topic) => (
+        <Section key={topic} title={t(`${topic}.title`)}>
+          <Text color="secondary">{t(`${topic}.text`)}</Text>
+        </Section>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ notice: { gap: spacing.lg } }));

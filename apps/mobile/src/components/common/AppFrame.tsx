@@ -1,0 +1,26 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { createStyles } from '../../theme/create-styles';
+import { ErrorBoundary } from './ErrorBoundary';
+import { FeedbackHost } from './FeedbackHost';
+
+/**
+ * The root view. It avoids the keyboard for every screen, because KeyboardAvoidingView needs no
+ * offset only when it starts at the top of the window.
+ */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <View style={styles.frame}>
+        <ErrorBoundary>{children}</ErrorBoundary>
+        <FeedbackHost />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+}));

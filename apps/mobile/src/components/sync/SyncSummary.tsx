@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatInstant } from '../../hooks/useFormatInstant';
+import { useLastSyncedAt } from '../../hooks/useLastSyncedAt';
+import { useRedownloadAction } from '../../hooks/useRedownloadAction';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { translateErrorCode } from '../../i18n/translate-error';
+import { Banner } from '../common/Banner';
+import { ProgressBar } from '../common/ProgressBar';
+import { StatusCard } from '../common/StatusCard';
+import { Text } from '../common/Text';
+import { describeSyncStatus } from './describe-sync-status';
+
+/** The overall state, then each condition that the user can act on. */
+export function SyncSummary(): ReactElement {
+  const { t } = useTranslation('sync');
+  const formatInstant = useFormatInstant();
+  const redownloadAction = useRedownloadAction();
+  const lastSyncedAt = useLastSyncedAt();
+  const status = useSyncStatus();
+  const { historyProgress, errorCode, storageErrorCode } = status;
+  const { phase, tone, icon, summary } = describeSyncStatus(status, t);
+
+  return (
+    <>
+      <StatusCard
+        icon={icon}
+        tone={tone}
+        title={summary}
+        description={
+          lastSyncedAt ? t('lastSync', { time: formatInstant(lastSyncedAt) }) : t('neverSynced')
+        }
+      >
+        {!!historyProgress?.totalCount && (
+          <ProgressBar
+            label={t('phases.downloading')}
+            progress={historyProgress.loadedCount / historyProgress.totalCount}
+          />
+        )}
+        <Text variant="small" color="secondary">
+          {t(`hints.${phase}`)}
+        </Text>
+      </StatusCard>
+      {status.isOnline && errorCode && (
+        <Banner tone="warning" message={translateErrorCode(errorCode)} />
+      )}
+      {storageErrorCode && (
+        <Banner
+          tone="error"
+          title={t(`banners.${storageErrorCode}`)}
+          message={t(`storage.advice.${storageErrorCode}`)}
+          action={storageErrorCode === 'storage_unreadable' ? redownloadAction : undefined}
+        />
+      )}
+      {status.isClockWrong && (
+        <Banner
+          tone="warning"
+          icon="clock-alert-outline"
+          title={t('banners.clockWrong')}
+          message={t('clockAdvice')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AccountMenu } from '../components/account/AccountMenu';
+import { OwlMark } from '../components/common/OwlMark';
+import { Text } from '../components/common/Text';
+import { Touchable } from '../components/common/Touchable';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useMember } from '../hooks/useMember';
+import { createStyles } from '../theme/create-styles';
+import {
+  HEADER_ROUTE_NAMES,
+  isHeaderRoute,
+  TAB_ROUTE_NAMES,
+  TABS_ROUTE_NAME,
+} from '../types/routes';
+import { canOpenRoute } from './routes/routes';
+
+const MARK_SIZE = 32;
+
+/** The destination nearest to the top of the stack. */
+function getActiveDestination({ routes }: NavigationState): string | undefined {
+  return routes
+    .map((route) =>
+      route.name === TABS_ROUTE_NAME
+        ? (getFocusedRouteNameFromRoute(route) ?? TAB_ROUTE_NAMES[0])
+        : route.name,
+    )
+    .filter(isHeaderRoute)
+    .at(-1);
+}
+
+export function DesktopHeader({ state }: { state: NavigationState }): ReactElement {
+  const { t } = useTranslation(['navigation', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { navigate } = useAppNavigation();
+  const { role } = useMember();
+  const activeName = getActiveDestination(state);
+
+  return (
+    <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
+      <View style={styles.brand}>
+        <OwlMark size={MARK_SIZE} />
+        <Text variant="heading">{t('common:appName')}</Text>
+      </View>
+      <ScrollView
+        horizontal
+        role="tablist"
+        aria-label={t('mainNavigation')}
+        showsHorizontalScrollIndicator={false}
+      >
+        {HEADER_ROUTE_NAMES.filter((name) => canOpenRoute(role, name)).map((name) => (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={name === activeName}
+            onPress={() => navigate(name)}
+            style={[styles.destination, name === activeName && styles.activeDestination]}
+          >
+            <Text variant="label" color={name === activeName ? 'primary' : 'secondary'}>
+              {t(`titles.${name}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+      <AccountMenu />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones, spacing, sizes }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xxl,
+    paddingRight: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: spacing.lg },
+  destination: {
+    justifyContent: 'center',
+    minHeight: sizes.desktopHeaderHeight,
+    paddingHorizontal: spacing.card,
+    paddingTop: spacing.xxs,
+    borderBottomWidth: spacing.xxs,
+    borderBottomColor: 'transparent',
+    outlineOffset: -spacing.xxs,
+  },
+  activeDestination: { borderBottomColor: tones.primary.color },
+}));

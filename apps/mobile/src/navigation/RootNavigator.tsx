@@ -1,0 +1,79 @@
+import { NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, memo, type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { StatusBanners } from '../components/sync/StatusBanners';
+import { useIsDesktop } from '../hooks/useIsDesktop';
+import { createNavigationTheme } from '../theme/library-themes';
+import { useTheme } from '../theme/theme';
+import { TABS_ROUTE_NAME } from '../types/routes';
+import { DesktopHeader } from './DesktopHeader';
+import { LINKING } from './linking';
+import { renderGuardedScreen } from './RouteGuard';
+import { STACK_ROUTES } from './routes/routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const HOME_STATE = { routes: [{ name: TABS_ROUTE_NAME }] };
+
+interface RootNavigatorProps {
+  /** True after a sign-out, when the URL is still the one that the previous session left. */
+  ignoresInitialUrl: boolean;
+  onReady: () => void;
+}
+
+export function RootNavigator({ ignoresInitialUrl, onReady }: RootNavigatorProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={LINKING}
+      initialState={ignoresInitialUrl ? HOME_STATE : undefined}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
+      }}
+      onReady={onReady}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}
+
+const RootStack = memo(function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
+      screenLayout={renderGuardedScreen}
+    >
+      <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+      {STACK_ROUTES.map(({ name, screen }) => (
+        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+});
+
+function RootLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement {
+  const isDesktop = useIsDesktop();
+  // Each nested provider measures the insets that the bars above it have left.
+  return (
+    <>
+      {isDesktop && <DesktopHeader state={state} />}
+      <SafeAreaProvider role="main">
+        <StatusBanners />
+        <SafeAreaProvider>{children}</SafeAreaProvider>
+      </SafeAreaProvider>
+    </>
+  );
+}

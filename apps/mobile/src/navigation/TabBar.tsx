@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../components/common/Icon';
+import { Text } from '../components/common/Text';
+import { Touchable } from '../components/common/Touchable';
+import { useMember } from '../hooks/useMember';
+import { createStyles } from '../theme/create-styles';
+import { DESTINATION_ICONS } from '../theme/destination-icons';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
+import { TAB_ROUTE_NAMES } from '../types/routes';
+import { canOpenRoute } from './routes/routes';
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: Omit<BottomTabBarProps, 'descriptors'>): ReactElement {
+  const { t } = useTranslation('navigation');
+  const styles = useStyles();
+  const { role } = useMember();
+  const activeName = state.routes[state.index]?.name;
+
+  return (
+    <View
+      role="tablist"
+      aria-label={t('mainNavigation')}
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {TAB_ROUTE_NAMES.filter((name) => canOpenRoute(role, name)).map((name) => {
+        const isActive = name === activeName;
+        const color = isActive ? 'primary' : 'secondary';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isActive}
+            // Returning to a tab keeps its parameters; pressing the active tab resets them.
+            onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+              <Icon name={DESTINATION_ICONS[name]} color={color} />
+            </View>
+            <Text
+              variant="captionStrong"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {t(`titles.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones, spacing, radii }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    outlineOffset: -spacing.xxs,
+  },
+  indicator: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+  },
+  activeIndicator: { backgroundColor: tones.primary.tint },
+}));
