@@ -5,7 +5,6 @@ import { useRows } from './useRows';
 export function useIsLastAdmin(member: Member): boolean {
   const members = useRows('members');
   return (
-    member.role === 'admin' &&
-    !members.some(({ id, role, active }) => active && role === 'admin' && id !== member.id)
+    member.role === 'admin' && !members.some(({ id, role }) => role === 'admin' && id !== member.id)
   );
 }

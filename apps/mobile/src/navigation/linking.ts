@@ -1,4 +1,9 @@
-import type { LinkingOptions, ParamListBase, PathConfigMap } from '@react-navigation/native';
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+  PathConfigMap,
+} from '@react-navigation/native';
 
 import { TABS_ROUTE_NAME } from '../types/routes';
 import type { RouteDefinition } from './routes/route-definition';
@@ -8,7 +13,9 @@ function mapRoutePaths(routes: RouteDefinition[]): PathConfigMap<ParamListBase> 
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 }
 
-export const LINKING: LinkingOptions<ParamListBase> = {
+type RootStackParams = { [TABS_ROUTE_NAME]: NavigatorScreenParams<ParamListBase> };
+
+export const LINKING: LinkingOptions<RootStackParams> = {
   prefixes: ['suindara://'],
   config: {
     // Puts the tabs below a screen that a link opens, so that Back has somewhere to go.

@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +18,7 @@ interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
   'ListEmptyComponent' | 'ListHeaderComponent'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   data: readonly Item[];
   renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
   /** `rows` joins ListRow items into one card; `cards` puts a gap between the items. */

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use, useEffect } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +33,7 @@ export interface ScreenProps {
   width?: keyof typeof MAX_WIDTHS;
   /** When false, the children fill the screen without padding and scroll themselves. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -47,6 +48,7 @@ export function Screen({
   addAction,
   width = 'form',
   isScrollable = true,
+  scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -80,6 +82,7 @@ export function Screen({
       <View style={styles.body}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.scrollContent,

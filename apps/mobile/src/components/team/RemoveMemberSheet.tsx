@@ -33,7 +33,7 @@ export function RemoveMemberSheet({ member, onClose }: RemoveMemberSheetProps): 
   const isReadOnly = useIsReadOnly();
   const { orderCount, planCount, isLoading, reassignWorkload } = useMemberWorkload(member.id);
   const successorOptions = useRows('members')
-    .filter(({ id, active }) => active && id !== member.id)
+    .filter(({ id }) => id !== member.id)
     .map(({ id, name, role }) => ({
       value: id,
       label: name,

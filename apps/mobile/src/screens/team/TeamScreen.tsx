@@ -34,7 +34,7 @@ export function TeamScreen(): ReactElement {
   const api = useSessionApi();
   const isReadOnly = useIsReadOnly();
   const offlineReason = useOfflineReason();
-  const members = useRows('members').filter(({ active }) => active);
+  const members = useRows('members');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 
