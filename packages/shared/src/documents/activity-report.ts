@@ -15,7 +15,7 @@ import { renderLetterhead } from './parts/letterhead';
 import { renderPage } from './parts/page';
 import { renderTableSection } from './parts/table';
 import { buildDocumentName, type PrintableDocument } from './printable-document';
-import { formatEquipmentName } from './printed-values';
+import { formatEquipmentName, splitVisitDate } from './printed-values';
 import { ACTIVITY_STYLES } from './styles/activity-styles';
 import { type DocumentLanguage, getDocumentLanguage } from './texts/document-texts';
 
@@ -32,9 +32,7 @@ function renderVisitGrid(
 ): Html {
   const headerCells = visits.map(
     ({ date }) =>
-      html`<th>
-        ${formatDate(date, locale, 'dayMonth').replace(' de ', ' ')}<br />${date.slice(0, 4)}
-      </th>`,
+      html`<th>${splitVisitDate(date, locale).map((line) => html`<div>${line}</div>`)}</th>`,
   );
   return html`<table class="visit-grid">
     <thead>

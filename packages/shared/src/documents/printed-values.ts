@@ -40,3 +40,8 @@ export function formatEquipmentName(
 ): string {
   return stationNumber ? texts.formatStation(name, stationNumber) : name;
 }
+
+/** The lines of a date in a narrow column: day, month and year. */
+export function splitVisitDate(date: string, locale: Locale): string[] {
+  return [date.slice(-2), ...formatDate(date, locale, 'monthYear').split(' ')];
+}

@@ -8,7 +8,7 @@ export type DocumentRequirement =
   'completedOrder' | 'clientSignature' | 'product' | RequiredIssuerField;
 
 /** The optional company fields that RDC 622/2022 asks for: articles 19 and 20. */
-const REGULATED_ISSUER_FIELDS = {
+export const REGULATED_ISSUER_FIELDS = {
   certificate: [
     'legalName',
     'address',

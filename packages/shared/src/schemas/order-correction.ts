@@ -41,7 +41,7 @@ const correctedValuesSchema = z
       )
       .max(MAX_CHILD_ROWS_PER_TABLE),
     signatures: z
-      .array(signatureFieldsSchema.pick({ signerName: true }).extend(rowReference))
+      .array(signatureFieldsSchema.pick({ signerName: true }).partial().extend(rowReference))
       .max(MAX_CHILD_ROWS_PER_TABLE),
   })
   .partial()

@@ -1,7 +1,7 @@
 export const ACTIVITY_STYLES = `
 section:last-child { break-inside: avoid; }
 .visit-grid th, .visit-grid td { padding: 0.08rem; text-align: center; vertical-align: middle; }
-.visit-grid th { padding: 0.36rem 0; font-size: 0.82rem; vertical-align: bottom; white-space: nowrap; }
+.visit-grid th { padding: 0.36rem 0; font-size: 0.82rem; vertical-align: bottom; line-height: 1.15; }
 .visit-grid tr > :first-child { width: 36%; padding: 0 0.6rem 0 0; text-align: left; }
 .visit-grid tr > td, .visit-grid th { border: 0; }
 .cell { display: block; height: 1.45rem; font-size: 0.94rem; line-height: 1.45rem; }

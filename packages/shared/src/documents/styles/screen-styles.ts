@@ -6,7 +6,7 @@ export const SCREEN_STYLES = `
   body { background: #fff; }
 }
 @media screen and (min-width: 641px) {
-  :root { padding: 24px; }
+  :root { padding: 12px 24px 24px; }
   body { max-width: ${PAGE_FORMAT.width}pt; margin: auto; padding: ${PAGE_FORMAT.margin}pt; box-shadow: 0 1px 6px #0003; }
 }
 @media screen and (max-width: 640px) {

@@ -1,0 +1,48 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildActivityTrend, TREND_VISIT_COUNT } from '@suindara/shared/rules/activity-trend';
+import { isCompletedOrder } from '@suindara/shared/rules/order-status';
+import type { ServiceLocation } from '@suindara/shared/schemas/client';
+
+import { useOrders } from '../../hooks/useOrders';
+import { useOrderSummaries } from '../../hooks/useOrderSummaries';
+import { useRow } from '../../hooks/useRow';
+import { Card } from '../common/Card';
+import { Section } from '../common/Section';
+import { ActivityChart } from './trend/ActivityChart';
+import { ActivityHeatMap } from './trend/ActivityHeatMap';
+import { ActivityReportButton } from './trend/ActivityReportButton';
+
+/** Renders nothing for a location without station readings. */
+export function ActivityTrend(location: ServiceLocation): ReactElement | null {
+  const { t } = useTranslation('documents');
+  const { clientId, clientSiteId } = location;
+  const site = useRow('clientSites', clientSiteId);
+  const { summaries } = useOrderSummaries({ clientId, statuses: ['completed'] });
+  const orderIds = useMemo(
+    () =>
+      summaries
+        .filter((summary) => summary.hasStationReadings && summary.clientSiteId === clientSiteId)
+        .sort((left, right) => (left.finishedAt ?? '').localeCompare(right.finishedAt ?? ''))
+        .slice(-TREND_VISIT_COUNT)
+        .map(({ id }) => id),
+    [summaries, clientSiteId],
+  );
+  const { orders } = useOrders(orderIds);
+  const trend = useMemo(() => buildActivityTrend(orders.filter(isCompletedOrder)), [orders]);
+  if (!trend) return null;
+
+  return (
+    <Section
+      title={site ? `${t('trend.title')} · ${site.name}` : t('trend.title')}
+      description={t('trend.description', { count: trend.visits.length })}
+      action={<ActivityReportButton trend={trend} location={location} />}
+    >
+      <Card>
+        <ActivityChart trend={trend} />
+        <ActivityHeatMap trend={trend} />
+      </Card>
+    </Section>
+  );
+}

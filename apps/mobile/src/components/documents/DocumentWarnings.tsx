@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
+import { getCurrentRevision } from '@suindara/shared/rules/corrections';
+import { listMissingRegulatedItems } from '@suindara/shared/rules/document-requirements';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { createStyles } from '../../theme/create-styles';
+import { Banner } from '../common/Banner';
+import type { OrderDocument } from './useOrderDocument';
+
+interface DocumentWarningsProps extends OrderDocument {
+  /** Absent where the list of missing items is already in view. */
+  onShowMissingItems?: () => void;
+}
+
+/** What the user should know before handing the document over. */
+export function DocumentWarnings({
+  order,
+  type,
+  revision,
+  images,
+  onShowMissingItems,
+}: DocumentWarningsProps): ReactElement | null {
+  const { t } = useTranslation('documents');
+  const styles = useStyles();
+  const { setParams } = useAppNavigation<'Documents'>();
+  const isOutdated = revision < getCurrentRevision(order);
+  const missingItems =
+    onShowMissingItems && !isOutdated ? listMissingRegulatedItems(type, order) : [];
+  const missingPhotoCount = listUnavailableMediaKeys(images ?? {}, 'photos').length;
+  const lacksLogo = listUnavailableMediaKeys(images ?? {}, 'logos').length > 0;
+  if (!isOutdated && !lacksLogo && missingItems.length + missingPhotoCount === 0) return null;
+
+  return (
+    <View style={styles.list}>
+      {isOutdated && (
+        <Banner
+          tone="warning"
+          icon="history"
+          title={t('revisions.outdated')}
+          action={{
+            label: t('revisions.showCurrent'),
+            onPress: () => setParams({ revision: undefined }),
+          }}
+        />
+      )}
+      {onShowMissingItems && missingItems.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('regulated.title', { count: missingItems.length })}
+          action={{ label: t('regulated.show'), onPress: onShowMissingItems }}
+        />
+      )}
+      {missingPhotoCount > 0 && (
+        <Banner tone="warning" message={t('media.photos', { count: missingPhotoCount })} />
+      )}
+      {lacksLogo && <Banner tone="warning" message={t('media.logo')} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ list: { gap: spacing.sm } }));

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatInstant, joinValues } from '@suindara/shared/documents/printed-values';
+import { getCurrentRevision } from '@suindara/shared/rules/corrections';
+
+import { useLocale } from '../../hooks/useLocale';
+import { OptionRow } from '../common/OptionRow';
+import { RowGroup } from '../common/RowGroup';
+import type { OrderDocument } from './useOrderDocument';
+
+interface RevisionListProps extends Pick<OrderDocument, 'storedOrder' | 'revision'> {
+  /** Receives undefined for the current revision, so that the selection follows later ones. */
+  onSelect: (revision: number | undefined) => void;
+}
+
+export function RevisionList({
+  storedOrder,
+  revision: selectedRevision,
+  onSelect,
+}: RevisionListProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const locale = useLocale();
+  const { timeZone } = storedOrder.issuerSnapshot;
+  const descriptions = [
+    t('revisions.originalHint'),
+    ...storedOrder.orderCorrections.map(
+      ({ reason, updatedAt, memberName }) =>
+        `${reason}\n${joinValues(formatInstant(updatedAt, timeZone, locale), memberName)}`,
+    ),
+  ];
+  const rows = descriptions.map((description, revision) => {
+    const isCurrent = revision === getCurrentRevision(storedOrder);
+    const name = revision === 0 ? t('revisions.original') : t('revisions.revision', { revision });
+    return (
+      <OptionRow
+        key={revision}
+        label={isCurrent ? t('revisions.current', { name }) : name}
+        description={description}
+        isChecked={revision === selectedRevision}
+        onPress={() => onSelect(isCurrent ? undefined : revision)}
+      />
+    );
+  });
+  return (
+    <View role="radiogroup" aria-label={t('revisions.title')}>
+      <RowGroup>{rows.reverse()}</RowGroup>
+    </View>
+  );
+}

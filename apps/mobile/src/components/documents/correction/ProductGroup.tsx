@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { computeAppliedConcentration } from '@suindara/shared/formats/concentration';
+import type { CorrectionDraft } from '@suindara/shared/rules/correction-draft';
+import { getExecutionDate } from '@suindara/shared/rules/warranty';
+import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
+import { QUANTITY_UNITS } from '@suindara/shared/schemas/order-children';
+
+import { ChoiceField } from '../../common/form/ChoiceField';
+import { FieldRow } from '../../common/form/FieldRow';
+import { TextField } from '../../common/form/TextField';
+import { BatchExpiryField } from '../../execution/products/BatchExpiryField';
+import { useDocumentLanguage } from '../useDocumentLanguage';
+import { FieldGroup } from './FieldGroup';
+import { useDraftValue } from './useDraftValue';
+
+const LABEL_FIELDS = [
+  'activeIngredient',
+  'chemicalGroup',
+  'registrationNumber',
+  'antidote',
+] as const;
+
+interface ProductGroupProps {
+  index: number;
+  order: CompletedOrder;
+}
+
+export function ProductGroup({ index, order }: ProductGroupProps): ReactElement {
+  const { t } = useTranslation('execution');
+  const { fields } = useDocumentLanguage().texts;
+  const { getValues, setValue } = useFormContext<CorrectionDraft>();
+  const path = `productApplications.${index}` as const;
+  const { productSnapshot, batch, batchExpiry } = useDraftValue(path);
+
+  /** The recorded concentration of use is void once either of its factors changes. */
+  function proposeConcentration(): void {
+    const concentration = computeAppliedConcentration(
+      getValues(`${path}.productSnapshot.concentration`),
+      getValues(`${path}.dilution`),
+      order.issuerSnapshot.documentLocale,
+    );
+    setValue(`${path}.appliedConcentration`, concentration);
+  }
+
+  return (
+    <FieldGroup
+      title={productSnapshot.name || fields.productName}
+      summary={t('products.batchSummary', { batch, batchExpiry })}
+      names={[path]}
+    >
+      <FieldRow>
+        <TextField name={`${path}.batch`} kind="code" label={fields.batch} />
+        <BatchExpiryField name={`${path}.batchExpiry`} applicationDate={getExecutionDate(order)} />
+      </FieldRow>
+      <TextField name={`${path}.quantity`} kind="decimal" label={fields.quantity} />
+      <ChoiceField
+        name={`${path}.unit`}
+        label={t('products.unit')}
+        options={QUANTITY_UNITS.map((value) => ({ value, label: t(`products.units.${value}`) }))}
+      />
+      <FieldRow>
+        <TextField
+          name={`${path}.dilution`}
+          label={fields.dilution}
+          onChangeText={proposeConcentration}
+        />
+        <TextField
+          name={`${path}.appliedConcentration`}
+          label={fields.appliedConcentration}
+          isOptional
+        />
+      </FieldRow>
+      <TextField name={`${path}.area`} label={fields.area} />
+      <TextField name={`${path}.productSnapshot.name`} label={fields.productName} />
+      <TextField
+        name={`${path}.productSnapshot.concentration`}
+        label={fields.concentration}
+        onChangeText={proposeConcentration}
+      />
+      {LABEL_FIELDS.map((field) => (
+        <TextField key={field} name={`${path}.productSnapshot.${field}`} label={fields[field]} />
+      ))}
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { formatQuantity } from '@suindara/shared/formats/quantity';
+import {
+  type CorrectionDraft,
+  correctionDraftSchema,
+  diffCorrectionDraft,
+} from '@suindara/shared/rules/correction-draft';
+import { getExecutionDate } from '@suindara/shared/rules/warranty';
+import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
+
+import { type AppForm, useAppForm } from '../../../hooks/useAppForm';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLocale } from '../../../hooks/useLocale';
+import { useRowReader } from '../../../hooks/useRowReader';
+import { createQuantitySchema } from '../../execution/products/quantity-schema';
+import { useSaveCorrection } from './useSaveCorrection';
+
+export function useCorrectionForm(order: CompletedOrder): AppForm<CorrectionDraft> {
+  const { t } = useTranslation('documents');
+  const locale = useLocale();
+  const { goBack } = useAppNavigation();
+  const rows = useRowReader();
+  const saveCorrection = useSaveCorrection();
+  const productSchema = correctionDraftSchema.shape.productApplications.element.extend({
+    quantity: createQuantitySchema(locale),
+  });
+
+  const form: AppForm<CorrectionDraft> = useAppForm({
+    schema: correctionDraftSchema.extend({ productApplications: z.array(productSchema) }),
+    defaultValues: {
+      ...order,
+      reason: '',
+      executionDate: getExecutionDate(order),
+      productApplications: order.productApplications.map((row) => ({
+        ...row,
+        quantity: formatQuantity(row.quantity, locale),
+      })),
+    },
+    async onSubmit(draft) {
+      const values = diffCorrectionDraft(order, draft, rows);
+      if (!values) form.setError('root', { message: t('correction.unchanged') });
+      else if (await saveCorrection(order, draft.reason, values)) goBack();
+    },
+  });
+  return form;
+}

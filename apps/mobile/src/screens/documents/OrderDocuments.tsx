@@ -1,0 +1,113 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { formatOrderNumber } from '@suindara/shared/formats/order-number';
+import { DOCUMENT_TYPES } from '@suindara/shared/schemas/document';
+
+import { ChoiceChips } from '../../components/common/ChoiceChips';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { Sheet } from '../../components/common/Sheet';
+import { DocumentActions } from '../../components/documents/DocumentActions';
+import { DocumentPreview } from '../../components/documents/DocumentPreview';
+import { DocumentRecordPanel } from '../../components/documents/DocumentRecordPanel';
+import { DocumentWarnings } from '../../components/documents/DocumentWarnings';
+import { MissingItemList } from '../../components/documents/MissingItemList';
+import {
+  type DocumentSelection,
+  useOrderDocument,
+} from '../../components/documents/useOrderDocument';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { createStyles } from '../../theme/create-styles';
+
+const SIDE_PANEL_WIDTH = 340;
+
+export function OrderDocuments(selection: DocumentSelection): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const { setParams } = useAppNavigation<'Documents'>();
+  const { missingRequirements, orderDocument } = useOrderDocument(selection);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const openPanel = (): void => setIsPanelOpen(true);
+  const closePanel = (): void => setIsPanelOpen(false);
+
+  const screenProps = {
+    title: t('title'),
+    subtitle: t('common:orderNumber', { number: formatOrderNumber(selection.storedOrder) }),
+    toolbar: (
+      <ChoiceChips
+        isScrollable
+        label={t('typeLabel')}
+        options={DOCUMENT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
+        value={selection.type}
+        onChange={(type) => setParams({ type })}
+      />
+    ),
+  };
+
+  if (!orderDocument) {
+    return (
+      <Screen {...screenProps} width="wide">
+        <MissingItemList
+          title={t('missing.title')}
+          description={t('missing.hint')}
+          items={missingRequirements}
+          storedOrder={selection.storedOrder}
+        />
+      </Screen>
+    );
+  }
+
+  const actions = <DocumentActions {...orderDocument} />;
+  const preview = <DocumentPreview {...orderDocument} />;
+
+  if (isDesktop) {
+    return (
+      <Screen {...screenProps} width="wide" isScrollable={false}>
+        <View style={styles.columns}>
+          {preview}
+          <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
+            {actions}
+            <DocumentWarnings {...orderDocument} />
+            <DocumentRecordPanel {...orderDocument} />
+          </ScrollView>
+        </View>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      width="wide"
+      isScrollable={false}
+      actions={<IconButton icon="history" label={t('revisions.title')} onPress={openPanel} />}
+      footer={actions}
+    >
+      <View style={styles.warnings}>
+        <DocumentWarnings {...orderDocument} onShowMissingItems={openPanel} />
+      </View>
+      {preview}
+      {isPanelOpen && (
+        <Sheet title={screenProps.subtitle} onClose={closePanel}>
+          <DocumentRecordPanel {...orderDocument} onNavigate={closePanel} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  sidePanel: { flexGrow: 0, flexShrink: 0, width: SIDE_PANEL_WIDTH },
+  sidePanelContent: {
+    gap: spacing.lg,
+    padding: spacing.xxl,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.xs,
+  },
+  warnings: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+}));
