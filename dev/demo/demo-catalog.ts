@@ -1,9 +1,5 @@
-import type { z } from 'zod';
-
-import type {
-  equipmentTypeFieldsSchema,
-  productFieldsSchema,
-} from '@suindara/shared/schemas/catalog';
+import { getEquipmentSuggestions } from '@suindara/shared/rules/templates/equipment-suggestions';
+import type { ProductApplication } from '@suindara/shared/schemas/order-children';
 
 const SYMPTOMATIC_TREATMENT = 'Tratamento sintomático';
 
@@ -80,43 +76,8 @@ export const DEMO_PRODUCTS = {
     antidote: SYMPTOMATIC_TREATMENT,
     concentration: '2,5%',
   },
-} satisfies Record<string, z.infer<typeof productFieldsSchema>>;
+} satisfies Record<string, ProductApplication['productSnapshot']>;
 export type ProductKey = keyof typeof DEMO_PRODUCTS;
 
-export const DEMO_EQUIPMENT_TYPES = {
-  baitStation: {
-    name: 'Porta-isca',
-    valueLabel: 'Estado da isca',
-    category: 'pest_control',
-    readingKind: 'options',
-    readingOptions: [
-      { label: 'Intacta', activityLevel: 0 },
-      { label: 'Consumo parcial', activityLevel: 1 },
-      { label: 'Consumo total', activityLevel: 2 },
-      { label: 'Ausente', activityLevel: null },
-      { label: 'Substituída', activityLevel: 0 },
-    ],
-  },
-  glueBoard: {
-    name: 'Placa adesiva',
-    valueLabel: 'Capturas',
-    category: 'pest_control',
-    readingKind: 'count',
-    readingOptions: [],
-  },
-  lightTrap: {
-    name: 'Armadilha luminosa',
-    valueLabel: 'Insetos',
-    category: 'pest_control',
-    readingKind: 'count',
-    readingOptions: [],
-  },
-  waterTank: {
-    name: 'Reservatório',
-    valueLabel: 'Volume e cloro residual',
-    category: 'cleaning',
-    readingKind: 'text',
-    readingOptions: [],
-  },
-} satisfies Record<string, z.infer<typeof equipmentTypeFieldsSchema>>;
+export const DEMO_EQUIPMENT_TYPES = getEquipmentSuggestions('pt-BR');
 export type EquipmentKey = keyof typeof DEMO_EQUIPMENT_TYPES;

@@ -1,9 +1,10 @@
-interface OrderEditParams {
-  /** Absent for a new order, which the other parameters prefill. */
+export interface OrderEditParams {
+  /** Absent for a new order, which the other parameters prefill. An edit reads only `date`. */
   orderId?: string;
   clientId?: string;
   clientSiteId?: string;
   date?: string;
+  time?: string;
   technicianId?: string;
   /** Comma-separated, because route parameters are URL query values. */
   serviceTypeIds?: string;

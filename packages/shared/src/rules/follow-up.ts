@@ -50,6 +50,15 @@ interface DueDateWindow extends FollowUpContext {
 
 type Finished<Order> = Order & { finishedAt: string };
 
+/** Why an open order needs a new date, if it does. */
+export function getMissedVisitKind(
+  order: FollowUpOrder,
+  today: string,
+): 'notPerformed' | 'overdue' | undefined {
+  if (order.needsRescheduling) return 'notPerformed';
+  return isOverdueOrder(order, today) ? 'overdue' : undefined;
+}
+
 function findWarrantyEndDate(
   { finishedAt, warrantyDays }: Finished<FollowUpOrder>,
   { today, timeZone, lastDate }: DueDateWindow,
@@ -123,11 +132,9 @@ export function listFollowUps<Order extends FollowUpOrder>(
   const followUps: FollowUp<Order>[] = [];
   const ordersByLocationId = new Map<string, Order[]>();
   for (const order of orders) {
-    if (order.needsRescheduling || isOverdueOrder(order, today)) {
-      const { scheduledDate: dueDate, serviceTypeIds } = order;
-      const kind = order.needsRescheduling ? 'notPerformed' : 'overdue';
-      followUps.push({ kind, order, dueDate, serviceTypeIds });
-    }
+    const kind = getMissedVisitKind(order, today);
+    const { scheduledDate: dueDate, serviceTypeIds } = order;
+    if (kind) followUps.push({ kind, order, dueDate, serviceTypeIds });
     const locationId = order.clientSiteId ?? order.clientId;
     const locationOrders = ordersByLocationId.get(locationId);
     if (locationOrders) locationOrders.push(order);

@@ -1,1 +1,39 @@
-export default {};
+export default {
+  title: 'Agenda',
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  pickDay: 'Pick a day',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  progress: '{{completedCount}} of {{totalCount}} completed',
+  filterByTechnician: 'Filter by technician',
+  ownOrders: 'Your orders',
+  overdueOrders: 'Overdue from earlier days',
+  emptyTitle: 'No orders for this day',
+  attention_one: '{{count}} order needs attention',
+  attention_other: '{{count}} orders need attention',
+  overview: {
+    title: 'Day overview',
+    team: 'In the field',
+    current: 'Now: {{client}}',
+    next: 'Next: {{time}}, {{client}}',
+    done: 'No pending visits',
+    totals: {
+      scheduled: 'Scheduled',
+      in_progress: 'In progress',
+      completed: 'Completed',
+      cancelled: 'Cancelled',
+    },
+  },
+  board: {
+    title: 'Week board',
+    thisWeek: 'This week',
+    hint: 'Drag a card to reschedule or reassign it. Click a free space to schedule.',
+    compactHint: 'Tap a number to see the orders, or a free day to schedule.',
+    cell: '{{name}}, {{date}}',
+    scheduleCell: 'Schedule for {{name}} on {{date}}',
+  },
+};

@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getLocalTime } from '@suindara/shared/formats/time-zone';
+
+import { useClock } from '../../hooks/useClock';
+import { useCompany } from '../../hooks/useCompany';
+import { useLocale } from '../../hooks/useLocale';
+import { useMember } from '../../hooks/useMember';
+import { usePagePadding } from '../../hooks/usePagePadding';
+import { useToday } from '../../hooks/useToday';
+import type { OrderSummary } from '../../storage/order-summary';
+import { createStyles } from '../../theme/create-styles';
+import { DatePicker } from '../common/DatePicker';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { formatDateHeading } from './day-labels';
+import { DayProgress } from './DayProgress';
+import { MAX_FIXED_FONT_SCALE } from './font-scale';
+import { WeekStepper } from './WeekStepper';
+
+interface AgendaHeaderProps {
+  date: string;
+  summaries: OrderSummary[];
+  onChangeDate: (date: string) => void;
+}
+
+function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
+
+export function AgendaHeader({ date, summaries, onChangeDate }: AgendaHeaderProps): ReactElement {
+  const { t } = useTranslation(['agenda', 'common']);
+  const styles = useStyles();
+  const locale = useLocale();
+  const today = useToday();
+  const paddingLeft = usePagePadding();
+  const [firstName] = useMember().name.split(' ');
+  const dayPeriod = getDayPeriod(getLocalTime(useClock().getNow(), useCompany().timeZone));
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const isToday = date === today;
+  const textProps = { color: 'onFill', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
+
+  return (
+    <View style={[styles.header, { paddingLeft }]}>
+      <View style={styles.row}>
+        <View style={styles.flexible}>
+          <Text {...textProps} variant="small" numberOfLines={1}>
+            {t(`greetings.${dayPeriod}`, { name: firstName })}
+          </Text>
+          <Text {...textProps} role="heading" variant="title">
+            {formatDateHeading(date, locale, 'weekdayLong')}
+          </Text>
+        </View>
+        <IconButton
+          icon="calendar-month-outline"
+          color="onFill"
+          label={t('pickDay')}
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.flexible}>
+          <DayProgress summaries={summaries} color="onFill" />
+        </View>
+        <WeekStepper date={date} color="onFill" onChangeDate={onChangeDate}>
+          <Touchable onPress={() => onChangeDate(today)} style={styles.pillTarget}>
+            <View style={[styles.pill, isToday && styles.filledPill]}>
+              <Text {...textProps} variant="label" color={isToday ? 'primary' : 'onFill'}>
+                {t('common:today')}
+              </Text>
+            </View>
+          </Touchable>
+        </WeekStepper>
+      </View>
+      {isCalendarOpen && (
+        <DatePicker
+          title={t('pickDay')}
+          value={date}
+          onChange={onChangeDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones, spacing, radii }) => ({
+  header: {
+    paddingTop: spacing.md,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: tones.primary.color,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  flexible: { flex: 1 },
+  pillTarget: { justifyContent: 'center', borderRadius: radii.round },
+  pill: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.round,
+    borderColor: tones.primary.onColor,
+  },
+  filledPill: { backgroundColor: tones.primary.onColor },
+}));

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OrderSummary } from '../../storage/order-summary';
+import { createStyles } from '../../theme/create-styles';
+import { ProgressBar } from '../common/ProgressBar';
+import { Text } from '../common/Text';
+import { countWorkload } from '../orders/technician-groups';
+import { MAX_FIXED_FONT_SCALE } from './font-scale';
+
+interface DayProgressProps {
+  summaries: OrderSummary[];
+  color?: 'onFill';
+}
+
+export function DayProgress({ summaries, color }: DayProgressProps): ReactElement | null {
+  const { t } = useTranslation('agenda');
+  const styles = useStyles();
+  const totalCount = countWorkload(summaries);
+  if (totalCount === 0) return null;
+
+  const completedCount = summaries.filter(({ status }) => status === 'completed').length;
+  const label = t('progress', { completedCount, totalCount });
+  return (
+    <View style={styles.progress}>
+      <Text
+        variant="small"
+        color={color ?? 'secondary'}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
+        {label}
+      </Text>
+      <ProgressBar
+        progress={completedCount / totalCount}
+        label={label}
+        color={color ?? 'success'}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ progress: { gap: spacing.xs } }));

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDate } from '@suindara/shared/formats/calendar-date';
+import { listWeekDates } from '@suindara/shared/formats/week';
+
+import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
+import type { OrderSummary } from '../../storage/order-summary';
+import { createStyles } from '../../theme/create-styles';
+import { Touchable } from '../common/Touchable';
+import { countWorkload, filterByDate } from '../orders/technician-groups';
+import { DayCaption } from './DayCaption';
+
+interface DayStripProps {
+  selectedDate: string;
+  weekSummaries: OrderSummary[];
+  onChangeDate: (date: string) => void;
+}
+
+export function DayStrip({
+  selectedDate,
+  weekSummaries,
+  onChangeDate,
+}: DayStripProps): ReactElement {
+  const { t } = useTranslation(['agenda', 'orders']);
+  const styles = useStyles();
+  const locale = useLocale();
+  const today = useToday();
+
+  return (
+    <View role="radiogroup" aria-label={t('pickDay')} style={styles.strip}>
+      {listWeekDates(selectedDate).map((date) => {
+        const isSelected = date === selectedDate;
+        const count = countWorkload(filterByDate(weekSummaries, date));
+        const unselectedColor = date === today ? 'primary' : undefined;
+        return (
+          <Touchable
+            key={date}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={`${formatDate(date, locale, 'weekdayLong')}, ${t('orders:count', { count })}`}
+            onPress={() => onChangeDate(date)}
+            style={[
+              styles.cell,
+              date === today && styles.todayCell,
+              isSelected && styles.primaryFill,
+            ]}
+          >
+            <DayCaption date={date} color={isSelected ? 'onFill' : unselectedColor} />
+            <View
+              style={[
+                styles.dot,
+                count > 0 && (isSelected ? styles.selectedDot : styles.primaryFill),
+              ]}
+            />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones, spacing, radii }) => ({
+  // Seven touch targets need more than the padded width of a 360-point screen.
+  strip: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.cell },
+  todayCell: { backgroundColor: tones.primary.tint },
+  primaryFill: { backgroundColor: tones.primary.color },
+  dot: { width: spacing.xs, height: spacing.xs, borderRadius: radii.round },
+  selectedDot: { backgroundColor: tones.primary.onColor },
+}));

@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useToday } from '../../hooks/useToday';
+import { createStyles } from '../../theme/create-styles';
+import { DayCaption } from '../agenda/DayCaption';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { WorkloadCount } from '../orders/WorkloadCount';
+import type { BoardCell, BoardLayout } from './board-layout';
+import { BoardCard } from './BoardCard';
+import { DragArea } from './DragArea';
+import { DropTarget } from './DropTarget';
+import { useCellActions } from './useCellActions';
+
+const NAME_COLUMN_WIDTH = 124;
+
+/** The desktop board: technicians by days, with every order as a card. */
+export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactElement {
+  const { t } = useTranslation('agenda');
+  const styles = useStyles();
+  const today = useToday();
+
+  return (
+    <View style={styles.page}>
+      <Card style={styles.grid}>
+        <View style={styles.headerRow}>
+          <View style={styles.nameCell} />
+          {columns.map(({ date, summaries: daySummaries }) => (
+            <View
+              key={date}
+              style={[styles.cell, styles.dayHeader, date === today && styles.today]}
+            >
+              <View style={styles.dayCaption}>
+                <DayCaption date={date} color={date === today ? 'primary' : undefined} />
+              </View>
+              <WorkloadCount summaries={daySummaries} />
+            </View>
+          ))}
+        </View>
+        <DragArea weekSummaries={summaries} contentStyle={styles.rows}>
+          {rows.map((row) => (
+            <View key={row.technicianId} style={styles.row}>
+              <View style={styles.nameCell}>
+                <Avatar name={row.name} />
+                <Text role="heading" aria-level={2} variant="label">
+                  {row.name}
+                </Text>
+                <WorkloadCount summaries={row.summaries} />
+              </View>
+              {row.cells.map((cell, index) => (
+                <GridCell key={index} cell={cell} />
+              ))}
+            </View>
+          ))}
+        </DragArea>
+      </Card>
+      <Text variant="small" color="secondary">
+        {t('board.hint')}
+      </Text>
+    </View>
+  );
+}
+
+function GridCell({ cell }: { cell: BoardCell }): ReactElement {
+  const styles = useStyles();
+  const { label, scheduleLabel, scheduleOrder } = useCellActions(cell);
+  const [isHovered, setIsHovered] = useState(false);
+
+  return (
+    <DropTarget
+      role="group"
+      aria-label={label}
+      technicianId={cell.technicianId}
+      scheduledDate={cell.date}
+      onPointerEnter={() => setIsHovered(true)}
+      onPointerLeave={() => setIsHovered(false)}
+      style={styles.cell}
+    >
+      {cell.entries.map((entry) => (
+        <BoardCard key={entry.summary.id} {...entry} />
+      ))}
+      <Touchable aria-label={scheduleLabel} onPress={scheduleOrder} style={styles.freeSpace}>
+        {isHovered && <Icon name="plus" color="primary" />}
+      </Touchable>
+    </DropTarget>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones, spacing, radii }) => ({
+  page: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+  grid: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  headerRow: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  rows: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.divider },
+  nameCell: { width: NAME_COLUMN_WIDTH, gap: spacing.xs, padding: spacing.md },
+  cell: {
+    flex: 1,
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
+  dayHeader: { alignItems: 'center', gap: 0, paddingVertical: spacing.sm },
+  dayCaption: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  today: { backgroundColor: tones.primary.tint },
+  freeSpace: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+}));

@@ -1,0 +1,59 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRow } from '../../hooks/useRow';
+import { useRowReader } from '../../hooks/useRowReader';
+import { useRows } from '../../hooks/useRows';
+import { ClientSheet } from '../clients/ClientSheet';
+import { EmptyState } from '../common/EmptyState';
+import { SelectField } from '../common/form/SelectField';
+import type { VisitFormValues } from './visit-form';
+
+/** Picks or creates the client of a visit, and fills in that client's main address. */
+export function ClientField(): ReactElement {
+  const { t } = useTranslation('orders');
+  const { control, setValue } = useFormContext<VisitFormValues>();
+  const rows = useRowReader();
+  const clients = useRows('clients');
+  const selectedClient = useRow('clients', useWatch({ control, name: 'clientId' }));
+  const deletedClient = selectedClient?.deletedAt ? selectedClient : undefined;
+  const [newClientName, setNewClientName] = useState<string | null>(null);
+  const options = useMemo(
+    () =>
+      (deletedClient ? [deletedClient, ...clients] : clients).map(({ id, name, address }) => ({
+        value: id,
+        label: name,
+        description: address,
+      })),
+    [clients, deletedClient],
+  );
+
+  function selectClient(clientId: string): void {
+    const changeOptions = { shouldDirty: true, shouldValidate: true };
+    setValue('clientId', clientId, changeOptions);
+    setValue('clientSiteId', null, changeOptions);
+    setValue('address', rows.getRow('clients', clientId)?.address ?? '', changeOptions);
+  }
+
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="clientId"
+        label={t('fields.client')}
+        options={options}
+        createAction={{ label: t('fields.newClient'), onPress: setNewClientName }}
+        emptyState={<EmptyState icon="account-group-outline" title={t('fields.noClients')} />}
+        onChange={selectClient}
+      />
+      {newClientName !== null && (
+        <ClientSheet
+          initialName={newClientName}
+          onSaved={selectClient}
+          onClose={() => setNewClientName(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatOrderNumber } from '@suindara/shared/formats/order-number';
+import type { HeldWork } from '@suindara/shared/schemas/held-work';
+
+import { useConfirm } from '../../hooks/useConfirm';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useOrder } from '../../hooks/useOrder';
+import { useRow } from '../../hooks/useRow';
+import { useSaveOperations } from '../../hooks/useSaveOperations';
+import { Banner } from '../common/Banner';
+import { PrimaryAction } from '../common/PrimaryAction';
+import { Sheet } from '../common/Sheet';
+import { HeldWorkDetails } from './HeldWorkDetails';
+import { ORDER_FLAG_APPEARANCE } from './order-flag-appearance';
+
+interface HeldWorkBannerProps {
+  heldWork: HeldWork;
+  /** For a screen that does not already name the order. */
+  showOrder?: boolean;
+}
+
+/** Announces field work that could not be applied to its order, and opens it for review. */
+export function HeldWorkBanner({ heldWork, showOrder }: HeldWorkBannerProps): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const { order } = useOrder(heldWork.orderId);
+  const client = useRow('clients', order?.clientId ?? null);
+  const author = useRow('members', heldWork.memberId);
+  const isReadOnly = useIsReadOnly();
+  const confirm = useConfirm();
+  const saveOperations = useSaveOperations();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const orderLabel = order
+    ? `${t('common:orderNumber', { number: formatOrderNumber(order) })} · ${client?.name ?? ''}`
+    : heldWork.completionSnapshot?.clientName;
+  const authorLabel = author
+    ? t('heldWork.author', { name: author.name })
+    : t('heldWork.unknownAuthor');
+  const explanation = `${authorLabel}. ${t(`heldWork.reasons.${heldWork.reason}`)}`;
+
+  async function markReviewed(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('heldWork.confirmTitle'),
+      message: t('heldWork.confirmMessage'),
+      confirmLabel: t('common:actions.confirm'),
+    });
+    if (!isConfirmed) return;
+    await saveOperations([{ table: 'heldWork', rowId: heldWork.id, op: 'delete', payload: {} }]);
+  }
+
+  return (
+    <>
+      <Banner
+        {...ORDER_FLAG_APPEARANCE.heldWork}
+        title={t('heldWork.title')}
+        message={(showOrder && orderLabel) || explanation}
+        action={{ label: t('heldWork.review'), onPress: () => setIsSheetOpen(true) }}
+      />
+      {isSheetOpen && (
+        <Sheet
+          title={t('heldWork.title')}
+          subtitle={orderLabel}
+          onClose={() => setIsSheetOpen(false)}
+          footer={
+            <PrimaryAction
+              label={t('heldWork.markReviewed')}
+              disabledReason={isReadOnly ? t('common:readOnlyReason') : undefined}
+              onPress={markReviewed}
+            />
+          }
+        >
+          <Banner tone="neutral" message={`${explanation} ${t('heldWork.notPrinted')}`} />
+          <HeldWorkDetails heldWork={heldWork} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { formatDate } from '@suindara/shared/formats/calendar-date';
+import { formatOrderNumber } from '@suindara/shared/formats/order-number';
+import { dateSchema, idSchema } from '@suindara/shared/schemas/fields';
+import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
+
+import { useAppForm } from '../../hooks/useAppForm';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useLocale } from '../../hooks/useLocale';
+import { useRow } from '../../hooks/useRow';
+import { useSaveOperations } from '../../hooks/useSaveOperations';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useToday } from '../../hooks/useToday';
+import { useUpdateSchedule } from '../../hooks/useUpdateSchedule';
+import type { OrderEditParams } from '../../types/office-routes';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { DetailItem } from '../common/DetailItem';
+import { DateField } from '../common/form/DateField';
+import { FormScreen } from '../common/form/FormScreen';
+import { BookingNotice } from './BookingNotice';
+import { useVisitDefaults, visitFormSchema } from './visit-form';
+import { VisitFields } from './VisitFields';
+import { WarrantyReturnBanner } from './WarrantyReturnBanner';
+
+const orderFormSchema = visitFormSchema.extend({ scheduledDate: dateSchema });
+type OrderFormValues = z.output<typeof orderFormSchema>;
+
+interface OrderFormProps {
+  /** Absent for a new order. */
+  order?: ServiceOrder;
+  params: OrderEditParams;
+}
+
+export function OrderForm({ order, params }: OrderFormProps): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const locale = useLocale();
+  const today = useToday();
+  const { random } = useServices();
+  const { navigate, goBack } = useAppNavigation();
+  const saveOperations = useSaveOperations();
+  const updateSchedule = useUpdateSchedule();
+  const showSnackbar = useSnackbar();
+  const readOnlyReason = useIsReadOnly() ? t('common:readOnlyReason') : undefined;
+  const [orderId] = useState(() => order?.id ?? random.createId());
+  const visitDefaults = useVisitDefaults(params);
+  const initialVisit = order ?? visitDefaults;
+  const parentOrderId = idSchema.safeParse((order ?? params).parentOrderId).data ?? null;
+  const warrantyClient = useRow('clients', parentOrderId && initialVisit.clientId);
+
+  async function createOrder(values: OrderFormValues): Promise<void> {
+    const payload = { ...values, parentOrderId };
+    await saveOperations([{ table: 'serviceOrders', rowId: orderId, op: 'upsert', payload }]);
+    goBack();
+    const date = formatDate(values.scheduledDate, locale, 'dayMonth');
+    showSnackbar(t('edit.scheduled', { date, time: values.scheduledTime }), {
+      action: { label: t('edit.view'), onPress: () => navigate('OrderDetail', { orderId }) },
+    });
+  }
+
+  async function updateOrder(values: OrderFormValues): Promise<void> {
+    await updateSchedule([orderId], values);
+    goBack();
+    showSnackbar(t('common:saved'));
+  }
+
+  const form = useAppForm({
+    schema: orderFormSchema,
+    defaultValues: {
+      ...initialVisit,
+      scheduledDate: dateSchema.safeParse(params.date).data ?? order?.scheduledDate ?? today,
+    },
+    onSubmit: order ? updateOrder : createOrder,
+  });
+  const isPastDate = dateSchema
+    .refine((date) => date < today)
+    .safeParse(form.watch('scheduledDate')).success;
+
+  return (
+    <FormScreen
+      form={form}
+      title={order ? t('edit.title') : t('newOrder')}
+      subtitle={order && t('common:orderNumber', { number: formatOrderNumber(order) })}
+      disabledReason={order?.finishedAt ? t('edit.completedReason') : readOnlyReason}
+    >
+      {parentOrderId && <WarrantyReturnBanner parentOrderId={parentOrderId} />}
+      {order?.servicePlanId && <Banner icon="repeat" message={t('edit.planNotice')} />}
+      <Card>
+        {warrantyClient && <DetailItem label={t('fields.client')} value={warrantyClient.name} />}
+        <VisitFields
+          isClientFixed={!!warrantyClient}
+          dateField={
+            <DateField
+              control={form.control}
+              name="scheduledDate"
+              label={t('fields.date')}
+              warning={isPastDate ? t('edit.pastDate') : undefined}
+            />
+          }
+        >
+          <BookingNotice orderId={orderId} />
+        </VisitFields>
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
+
+import { usePermission } from '../../hooks/usePermission';
+import { useRow } from '../../hooks/useRow';
+import { useRows } from '../../hooks/useRows';
+import { Banner } from '../common/Banner';
+import { HeldWorkBanner } from './HeldWorkBanner';
+import { WarrantyReturnBanner } from './WarrantyReturnBanner';
+
+/** What the office must know about an order. Renders nothing for a technician. */
+export function OrderOfficeNotices({ order }: { order: ServiceOrder }): ReactElement | null {
+  const { t } = useTranslation('orders');
+  const isOffice = usePermission('scheduleOrders');
+  const technician = useRow('members', order.technicianId);
+  const heldWorkRows = useRows('heldWork').filter(({ orderId }) => orderId === order.id);
+  if (!isOffice) return null;
+
+  return (
+    <>
+      {order.completionConflicts.map((conflict) => (
+        <Banner
+          key={conflict}
+          tone="warning"
+          title={t(`conflicts.${conflict}`)}
+          message={t('conflicts.message', { name: technician?.name })}
+        />
+      ))}
+      {heldWorkRows.map((heldWork) => (
+        <HeldWorkBanner key={heldWork.id} heldWork={heldWork} />
+      ))}
+      {order.parentOrderId && <WarrantyReturnBanner parentOrderId={order.parentOrderId} />}
+    </>
+  );
+}

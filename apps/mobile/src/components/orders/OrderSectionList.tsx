@@ -1,0 +1,116 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
+import type { OrderSummary } from '../../storage/order-summary';
+import { createStyles } from '../../theme/create-styles';
+import { List } from '../common/List';
+import { Text } from '../common/Text';
+import { OrderCard, type OrderCardProps } from './OrderCard';
+
+export interface OrderSection extends Pick<OrderCardProps, 'showDate' | 'showTechnician'> {
+  key: string;
+  title: string;
+  summaries: readonly OrderSummary[];
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A section's heading is the item without a summary. */
+interface ListItem {
+  section: OrderSection;
+  summary?: OrderSummary;
+}
+
+interface OrderSectionListProps {
+  /** Sections without orders are skipped. */
+  sections: OrderSection[];
+  /** The list returns to the top when this value changes. */
+  scrollResetKey: unknown;
+  selectedOrderId?: string;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  emptyState: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** Opens an order as a screen on phones, and as the route's `orderId` parameter on desktop. */
+export function OrderSectionList({
+  sections,
+  scrollResetKey,
+  selectedOrderId,
+  footer,
+  emptyState,
+  ...listProps
+}: OrderSectionListProps): ReactElement {
+  const isDesktop = useIsDesktop();
+  const { navigate, setParams } = useAppNavigation<'Agenda' | 'Orders'>();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const items = sections
+    .filter((section) => section.summaries.length > 0)
+    .flatMap((section): ListItem[] => [
+      { section },
+      ...section.summaries.map((summary) => ({ section, summary })),
+    ]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  function openOrder(orderId: string): void {
+    if (isDesktop) setParams({ orderId });
+    else navigate('OrderDetail', { orderId });
+  }
+
+  return (
+    <List
+      {...listProps}
+      ref={listRef}
+      variant="cards"
+      data={items}
+      keyExtractor={({ section, summary }) => `${section.key}:${summary?.id ?? ''}`}
+      getItemType={({ summary }) => (summary ? 'order' : 'heading')}
+      ListFooterComponent={footer}
+      emptyState={
+        <>
+          {emptyState}
+          {footer}
+        </>
+      }
+      renderItem={({ item: { section, summary } }) =>
+        summary ? (
+          <OrderCard
+            summary={summary}
+            isSelected={isDesktop && summary.id === selectedOrderId}
+            showDate={section.showDate}
+            showTechnician={section.showTechnician}
+            onPress={() => openOrder(summary.id)}
+          />
+        ) : (
+          <SectionHeading section={section} />
+        )
+      }
+    />
+  );
+}
+
+function SectionHeading({ section }: { section: OrderSection }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      {section.leading}
+      <Text role="heading" aria-level={2} variant="bodyStrong" style={styles.title}>
+        {section.title}
+      </Text>
+      {section.trailing && <View style={styles.trailing}>{section.trailing}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  title: { flex: 1 },
+  trailing: { marginVertical: -spacing.md },
+}));

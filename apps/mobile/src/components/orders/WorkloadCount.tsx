@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OrderSummary } from '../../storage/order-summary';
+import { Text } from '../common/Text';
+import { countWorkload } from './technician-groups';
+
+export function WorkloadCount({ summaries }: { summaries: OrderSummary[] }): ReactElement {
+  const { t } = useTranslation('orders');
+  return (
+    <Text variant="small" color="secondary">
+      {t('count', { count: countWorkload(summaries) })}
+    </Text>
+  );
+}

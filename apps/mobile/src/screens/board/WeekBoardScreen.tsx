@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDate } from '@suindara/shared/formats/calendar-date';
+import { getWeekRange, listWeekDates } from '@suindara/shared/formats/week';
+
+import { useDateParam } from '../../components/agenda/useDateParam';
+import { WeekStepper } from '../../components/agenda/WeekStepper';
+import { buildBoardLayout } from '../../components/board/board-layout';
+import { BoardGrid } from '../../components/board/BoardGrid';
+import { CompactBoard } from '../../components/board/CompactBoard';
+import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { groupByTechnician } from '../../components/orders/technician-groups';
+import { useFieldMembers } from '../../components/orders/useFieldMembers';
+import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useLocale } from '../../hooks/useLocale';
+import { useOrderSummaries } from '../../hooks/useOrderSummaries';
+import { useRowReader } from '../../hooks/useRowReader';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../types/routes';
+
+export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactElement {
+  const { t } = useTranslation(['agenda', 'orders']);
+  const locale = useLocale();
+  const today = useToday();
+  const isDesktop = useIsDesktop();
+  const openOrderForm = useOpenOrderForm();
+  const [date, setDate] = useDateParam(route.params?.date);
+  const { fromDate, toDate } = getWeekRange(date);
+  const { summaries } = useOrderSummaries({ fromDate, toDate });
+  const groups = groupByTechnician(summaries, useFieldMembers(), useRowReader());
+  const layout = buildBoardLayout(groups, listWeekDates(date), today);
+  const thisWeekAction = { label: t('board.thisWeek'), onPress: () => setDate(today) };
+  const addAction = { label: t('orders:newOrder'), onPress: () => openOrderForm({ date }) };
+
+  return (
+    <Screen
+      title={t('board.title')}
+      subtitle={[fromDate, toDate].map((day) => formatDate(day, locale, 'dayMonth')).join(' – ')}
+      width="full"
+      isScrollable={false}
+      actions={
+        <WeekStepper date={date} onChangeDate={setDate}>
+          {isDesktop ? (
+            <Button {...thisWeekAction} />
+          ) : (
+            <IconButton icon="calendar-today" {...thisWeekAction} />
+          )}
+        </WeekStepper>
+      }
+      addAction={isDesktop ? addAction : undefined}
+    >
+      {isDesktop ? <BoardGrid {...layout} /> : <CompactBoard {...layout} />}
+    </Screen>
+  );
+}
