@@ -8,6 +8,7 @@ import { createAuthRouter } from './api/auth.router';
 import { createClientsRouter } from './api/clients.router';
 import { createCompaniesRouter } from './api/companies.router';
 import { createDocumentsRouter } from './api/documents.router';
+import { createExportsRouter } from './api/exports.router';
 import { createHealthRouter } from './api/health.router';
 import { createInvitesRouter } from './api/invites.router';
 import { createMediaRouter } from './api/media.router';
@@ -30,6 +31,7 @@ const ROUTER_FACTORIES = [
   createCompaniesRouter,
   createInvitesRouter,
   createMembersRouter,
+  createExportsRouter,
   createClientsRouter,
   createDocumentsRouter,
   createVerificationRouter,
