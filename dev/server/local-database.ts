@@ -36,7 +36,7 @@ async function runStatement(databaseUrl: string, sql: string): Promise<void> {
 }
 
 /** Runs the statement from the `postgres` database, since it cannot run inside its target. */
-function runMaintenanceStatement(
+export function runMaintenanceStatement(
   databaseUrl: string,
   buildSql: (quotedName: string) => string,
 ): Promise<void> {
