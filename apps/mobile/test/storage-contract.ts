@@ -14,6 +14,8 @@ export function describeStorageContract({ describe, expect, it }, { keyValueStor
     });
 
     it('lists the remaining keys of a prefix', async () => {
+      expect(await keyValueStore.listKeys('list/')).toEqual([]);
+
       await keyValueStore.setItems(['list/a', 'list/é', 'listing/a'].map((key) => [key, '1']));
       await keyValueStore.removeItems(['list/a', 'list/missing']);
 

@@ -10,7 +10,7 @@ import { fileStore } from './native/file-store';
 import { haptics } from './native/haptics';
 import { imageResizer } from './native/image-resizer';
 import { createInstanceCoordinator } from './native/instance-coordinator';
-import { keyValueStore } from './native/key-value-store';
+import { createKeyValueStore } from './native/key-value-store';
 import { linkOpener, visitUrl } from './native/link-opener';
 import { photoPicker } from './native/photo-picker';
 import { shareService } from './native/share-service';
@@ -35,7 +35,7 @@ export function createAppServices(): AppServices {
     haptics,
     imageResizer,
     instances: createInstanceCoordinator(),
-    keyValueStore,
+    keyValueStore: createKeyValueStore(),
     links: linkOpener,
     photoPicker,
     random: randomSource,

@@ -1,28 +1,51 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStore } from '../storage';
+import { KeyIndex } from './key-index';
 
-/** `multiSet` and `multiRemove` reject with an array of errors. */
-function throwFirstError(rejection: unknown): never {
-  throw Array.isArray(rejection) ? rejection[0] : rejection;
+export function createKeyValueStore(): KeyValueStore {
+  // AsyncStorage has no prefix query, and `getAllKeys` returns a key for every stored order.
+  let keyIndex: Promise<KeyIndex> | undefined;
+
+  /** A failed batch may have changed any subset of its keys. */
+  function resetIndexAndThrow(rejection: unknown): never {
+    keyIndex = undefined;
+    // `multiSet` and `multiRemove` reject with an array of errors.
+    throw Array.isArray(rejection) ? rejection[0] : rejection;
+  }
+
+  const setItems: KeyValueStore['setItems'] = async (entries) => {
+    if (entries.length === 0) return;
+    await AsyncStorage.multiSet(entries).catch(resetIndexAndThrow);
+    await updateIndex(
+      'add',
+      entries.map(([key]) => key),
+    );
+  };
+
+  async function updateIndex(change: 'add' | 'delete', keys: readonly string[]): Promise<void> {
+    // The write has succeeded even if a concurrent load of the index fails.
+    const loadedIndex = await keyIndex?.catch(() => undefined);
+    loadedIndex?.applyChange(change, keys);
+  }
+
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    async getItems(keys) {
+      if (keys.length === 0) return [];
+      const entries = await AsyncStorage.multiGet(keys);
+      return entries.map(([, value]) => value ?? null);
+    },
+    setItem: (key, value) => setItems([[key, value]]),
+    setItems,
+    async removeItems(keys) {
+      if (keys.length === 0) return;
+      await AsyncStorage.multiRemove(keys).catch(resetIndexAndThrow);
+      await updateIndex('delete', keys);
+    },
+    async listKeys(prefix) {
+      keyIndex ??= AsyncStorage.getAllKeys().then((keys) => new KeyIndex(keys), resetIndexAndThrow);
+      return (await keyIndex).listKeys(prefix);
+    },
+  };
 }
-
-export const keyValueStore: KeyValueStore = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  async getItems(keys) {
-    if (keys.length === 0) return [];
-    const entries = await AsyncStorage.multiGet(keys);
-    return entries.map(([, value]) => value ?? null);
-  },
-  setItem: (key, value) => AsyncStorage.setItem(key, value),
-  async setItems(entries) {
-    if (entries.length > 0) await AsyncStorage.multiSet(entries).catch(throwFirstError);
-  },
-  async removeItems(keys) {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(throwFirstError);
-  },
-  async listKeys(prefix) {
-    const keys = await AsyncStorage.getAllKeys();
-    return keys.filter((key) => key.startsWith(prefix));
-  },
-};

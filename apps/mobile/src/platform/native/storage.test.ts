@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 
+import { describeStorageContract } from '../../../test/storage-contract';
 import { fileStore } from './file-store';
 import { createInstanceCoordinator } from './instance-coordinator';
-import { keyValueStore } from './key-value-store';
+import { createKeyValueStore } from './key-value-store';
 import { tokenStore } from './token-store';
-import { describeStorageContract } from '../../../test/storage-contract';
 
 jest.mock('expo-secure-store', () => {
   const values = new Map();
@@ -18,13 +18,21 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+const keyValueStore = createKeyValueStore();
+
 describeStorageContract({ describe, expect, it }, { keyValueStore, fileStore });
 
-it('rejects setItems with an Error when AsyncStorage rejects with an array', async () => {
+it('rejects a partly written batch with its error, and lists the keys that were written', async () => {
   const diskError = new Error('database or disk is full');
-  AsyncStorage.multiSet.mockRejectedValueOnce([diskError]);
+  await keyValueStore.listKeys('batch/');
+  AsyncStorage.multiSet.mockImplementationOnce(async ([firstEntry]) => {
+    await AsyncStorage.multiSet([firstEntry]);
+    throw [diskError];
+  });
+  const entries = ['batch/a', 'batch/b'].map((key) => [key, 'value']);
 
-  await expect(keyValueStore.setItems([['key', 'value']])).rejects.toBe(diskError);
+  await expect(keyValueStore.setItems(entries)).rejects.toBe(diskError);
+  expect(await keyValueStore.listKeys('batch/')).toEqual(['batch/a']);
 });
 
 it('stores no file when a write is truncated', async () => {

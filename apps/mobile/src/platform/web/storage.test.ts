@@ -4,11 +4,11 @@ import { forceCloseDatabase } from 'fake-indexeddb';
 import { unwrap } from 'idb';
 import { describe, expect, it, vi } from 'vitest';
 
+import { describeStorageContract } from '../../../test/storage-contract';
 import { openDatabase } from './database';
 import { createFileStore } from './file-store';
 import { keyValueStore } from './key-value-store';
 import { tokenStore } from './token-store';
-import { describeStorageContract } from '../../../test/storage-contract';
 
 describeStorageContract({ describe, expect, it }, { keyValueStore, fileStore: createFileStore() });
 
