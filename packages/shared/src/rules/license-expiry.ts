@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../formats/calendar-date';
 import type { CompanyFields } from '../schemas/company';
+import { dateSchema } from '../schemas/fields';
 
 const LICENSE_WARNING_DAYS = 30;
 
@@ -15,11 +16,12 @@ export interface ExpiringLicense {
 
 /** The licenses that have expired or will within LICENSE_WARNING_DAYS. */
 export function listExpiringLicenses(
-  company: Pick<CompanyFields, LicenseExpiryField>,
+  company: Partial<CompanyFields>,
   today: string,
 ): ExpiringLicense[] {
   return LICENSE_EXPIRY_FIELDS.flatMap((field) => {
-    const expiryDate = company[field];
+    // A form passes its values while a date is still being typed.
+    const { data: expiryDate } = dateSchema.safeParse(company[field]);
     if (!expiryDate) return [];
     const remainingDayCount = countDaysBetween(today, expiryDate);
     return remainingDayCount <= LICENSE_WARNING_DAYS

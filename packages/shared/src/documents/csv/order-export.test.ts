@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
-import { createCandidateFilter, formatExportHeader, formatExportRows } from './order-export';
 import {
   buildCompletedOrder,
   buildCorrection,
   buildEquipmentInstall,
 } from '../../../test/completed-order';
+import { createCandidateFilter, formatExportHeader, formatExportRows } from './order-export';
 
 const MARCH = { fromDate: '2026-03-01', toDate: '2026-03-31' };
 const CURRENT_ROWS = {

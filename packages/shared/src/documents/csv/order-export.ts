@@ -1,7 +1,6 @@
 import { addDays } from '../../formats/calendar-date';
 import { BYTE_ORDER_MARK, type CsvValue, formatCsvRow } from '../../formats/csv';
 import { type DateRange, isDateInRange } from '../../formats/date-range';
-import { getLocalDate } from '../../formats/time-zone';
 import { buildCompletionSnapshot } from '../../rules/completion-snapshot';
 import { applyCorrections } from '../../rules/corrections';
 import { isCompletedOrder } from '../../rules/order-status';

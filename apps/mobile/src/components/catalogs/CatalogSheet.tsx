@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { type AppForm, useAppForm } from '../../hooks/useAppForm';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useSaveOperations } from '../../hooks/useSaveOperations';
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { Button } from '../common/Button';
+import { FormSheet } from '../common/form/FormSheet';
+import type { CatalogEditorProps, CatalogTable } from './catalog-types';
+import { CatalogNameField } from './CatalogNameField';
+
+interface CatalogSheetProps<
+  Input extends FieldValues,
+  Output,
+> extends CatalogEditorProps<CatalogTable> {
+  table: CatalogTable;
+  subtitle?: string;
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<NoInfer<Input>>;
+  /** The fields after the name. */
+  children: (form: AppForm<Input, Output>) => ReactNode;
+}
+
+/** Creates, edits or deletes one catalog row. */
+export function CatalogSheet<Input extends FieldValues, Output extends FieldValues>({
+  table,
+  row,
+  subtitle,
+  schema,
+  defaultValues,
+  onClose,
+  children,
+}: CatalogSheetProps<Input, Output>): ReactElement {
+  const { t } = useTranslation(['catalogs', 'common']);
+  const { random } = useServices();
+  const saveOperations = useSaveOperations();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const isReadOnly = useIsReadOnly();
+  const form = useAppForm({
+    schema,
+    defaultValues,
+    async onSubmit(payload) {
+      await saveOperations([{ table, rowId: row?.id ?? random.createId(), op: 'upsert', payload }]);
+      onClose();
+      showSnackbar(t('common:saved'));
+    },
+  });
+
+  async function deleteRow({ id, name }: { id: string; name: string }): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deleteTitle', { name }),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await saveOperations([{ table, rowId: id, op: 'delete', payload: {} }]);
+    onClose();
+    showSnackbar(t('deleted', { name }));
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(`${table}.${row ? 'edit' : 'add'}`)}
+      subtitle={subtitle}
+      disabledReason={isReadOnly ? t('common:readOnlyReason') : null}
+      onClose={onClose}
+    >
+      <CatalogNameField table={table} rowId={row?.id} />
+      {children(form)}
+      {row && !isReadOnly && (
+        <Button
+          variant="text"
+          tone="error"
+          icon="trash-can-outline"
+          label={t('common:actions.delete')}
+          onPress={() => deleteRow(row)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../hooks/useServices';
+import { ImageField } from './ImageField';
+import type { CompanyForm } from './useCompanyForm';
+
+export function LogoField({ saveImage }: Pick<CompanyForm, 'saveImage'>): ReactElement {
+  const { t } = useTranslation('company');
+  const { photoPicker } = useServices();
+
+  async function pickLogo(): Promise<void> {
+    const bytes = await photoPicker.pickLogo();
+    if (bytes) await saveImage('logoPath', bytes);
+  }
+
+  return (
+    <ImageField
+      name="logoPath"
+      icon="image-outline"
+      addLabel={t('images.chooseLogo')}
+      removalMessage={t('images.removeLogoMessage')}
+      isOptional
+      onSelect={pickLogo}
+      onRemove={() => saveImage('logoPath', null)}
+    />
+  );
+}

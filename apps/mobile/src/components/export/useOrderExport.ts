@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createCandidateFilter } from '@suindara/shared/documents/csv/order-export';
+import type { DateRange } from '@suindara/shared/formats/date-range';
+
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useCompany } from '../../hooks/useCompany';
+import { useLocale } from '../../hooks/useLocale';
+import { useRowReader } from '../../hooks/useRowReader';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { loadOrders, queryOrderSummaries } from '../../store/order-thunks';
+import { buildExportFiles, type ExportFiles } from './export-files';
+
+interface ExportResult extends ExportFiles {
+  range: DateRange;
+  /** True when the history had not been fully pulled. The file names say so too. */
+  isPartial: boolean;
+}
+
+interface OrderExport {
+  generateFiles: (range: DateRange) => Promise<void>;
+  /** From 0 to 1; null while idle. */
+  progress: number | null;
+  lastResult: ExportResult | null;
+  isHistoryPartial: boolean;
+}
+
+/** Exports the orders stored on this device, so it works offline. */
+export function useOrderExport(): OrderExport {
+  const { t } = useTranslation('export');
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const rows = useRowReader();
+  const { timeZone } = useCompany();
+  const isHistoryPartial = useSyncStatus().historyProgress !== null;
+  const [progress, setProgress] = useState<number | null>(null);
+  const [lastResult, setLastResult] = useState<ExportResult | null>(null);
+
+  async function generateFiles(range: DateRange): Promise<void> {
+    setLastResult(null);
+    setProgress(0);
+    try {
+      // The query's date filter is the scheduled date, which an execution can be far from.
+      const summaries = await dispatch(queryOrderSummaries({}));
+      const files = await buildExportFiles({
+        range,
+        locale,
+        timeZone,
+        rows,
+        orderIds: summaries.filter(createCandidateFilter(range)).map(({ id }) => id),
+        loadOrders: (orderIds) => dispatch(loadOrders(orderIds)),
+        getBaseName: (content) =>
+          t(isHistoryPartial ? 'partialFileName' : 'fileName', {
+            ...range,
+            name: t(`fileNames.${content}`),
+          }),
+        onProgress: setProgress,
+      });
+      setLastResult({ ...files, range, isPartial: isHistoryPartial });
+    } finally {
+      setProgress(null);
+    }
+  }
+
+  return { generateFiles, progress, lastResult, isHistoryPartial };
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getPresetRange, isSameRange } from '@suindara/shared/formats/date-range';
+
+import { Banner } from '../../components/common/Banner';
+import { Card } from '../../components/common/Card';
+import { SubmitAction } from '../../components/common/form/SubmitAction';
+import { PrimaryAction } from '../../components/common/PrimaryAction';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { Screen } from '../../components/common/Screen';
+import { Section } from '../../components/common/Section';
+import { DateRangeFields, dateRangeSchema } from '../../components/export/DateRangeFields';
+import { ExportFileList } from '../../components/export/ExportFileList';
+import { useFileDelivery } from '../../components/export/useFileDelivery';
+import { useOrderExport } from '../../components/export/useOrderExport';
+import { useAppForm } from '../../hooks/useAppForm';
+import { useToday } from '../../hooks/useToday';
+import type { NamedFile } from '../../platform/sharing';
+
+export function ExportScreen(): ReactElement {
+  const { t } = useTranslation('export');
+  const today = useToday();
+  const { generateFiles, progress, lastResult, isHistoryPartial } = useOrderExport();
+  const form = useAppForm({
+    schema: dateRangeSchema,
+    defaultValues: getPresetRange('thisMonth', today),
+    onSubmit: generateFiles,
+  });
+  const selectedRange = useWatch({ control: form.control });
+  const result = lastResult && isSameRange(lastResult.range, selectedRange) ? lastResult : null;
+  const files = result?.csvFiles.some(({ rowCount }) => rowCount > 0) ? result : null;
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <>
+          {progress !== null && <ProgressBar progress={progress} label={t('generating')} />}
+          {result && !files && (
+            <Banner tone="neutral" title={t('noOrders.title')} message={t('noOrders.hint')} />
+          )}
+          {files ? (
+            <ArchiveAction archive={files.archive} />
+          ) : (
+            <SubmitAction form={form} submitLabel={t('generate')} />
+          )}
+        </>
+      }
+    >
+      {isHistoryPartial && (
+        <Banner
+          tone="warning"
+          title={t('partialHistory.title')}
+          message={t('partialHistory.message')}
+        />
+      )}
+      {!isHistoryPartial && result?.isPartial && (
+        <Banner
+          tone="warning"
+          title={t('partialFiles.title')}
+          message={t('partialFiles.message')}
+          action={{ label: t('partialFiles.regenerate'), onPress: form.submit }}
+        />
+      )}
+      <Section title={t('period')} description={t('periodHint')}>
+        <Card>
+          <DateRangeFields form={form} />
+        </Card>
+      </Section>
+      <ExportFileList files={files?.csvFiles} />
+    </Screen>
+  );
+}
+
+function ArchiveAction({ archive }: { archive: NamedFile }): ReactElement {
+  const { t } = useTranslation('export');
+  const { method, icon, deliverFile } = useFileDelivery(archive);
+  return <PrimaryAction icon={icon} label={t(`${method}.archive`)} onPress={deliverFile} />;
+}
