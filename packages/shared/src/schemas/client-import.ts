@@ -29,7 +29,7 @@ export interface ImportColumn {
 }
 
 export interface ImportProblem {
-  field: string;
+  field: keyof ClientFields;
   code: 'required' | 'too_long' | 'invalid_email' | 'invalid_check_digits' | 'digits_lost';
   message: string;
 }

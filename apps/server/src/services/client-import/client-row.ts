@@ -61,7 +61,7 @@ function findEmail(text: string): string | null {
 }
 
 function describeIssue(issue: z.core.$ZodIssue): ImportProblem {
-  const field = String(issue.path[0]);
+  const field = issue.path[0] as keyof ClientFields;
   return issue.code === 'too_big'
     ? { field, code: 'too_long', message: `${field} exceeds ${issue.maximum} characters` }
     : { field, code: 'required', message: `${field} is required` };

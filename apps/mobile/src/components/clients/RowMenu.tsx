@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../hooks/useConfirm';
+import { ActionMenu, type MenuItem } from '../common/ActionMenu';
+
+interface RowMenuProps {
+  /** The name of what the items act on. */
+  name: string;
+  leadingItems?: MenuItem[];
+  /** The question before `onDelete`; `confirmLabel` also labels the menu item. */
+  deletePrompt: { title: string; message: string; confirmLabel: string };
+  disabledReason: string | null;
+  onEdit: () => void;
+  onDelete: () => Promise<unknown>;
+}
+
+/** Edit and a confirmed Delete, for a client and for each row of its page. */
+export function RowMenu({
+  name,
+  leadingItems = [],
+  deletePrompt,
+  disabledReason,
+  onEdit,
+  onDelete,
+}: RowMenuProps): ReactElement {
+  const { t } = useTranslation(['clients', 'common']);
+  const confirm = useConfirm();
+
+  async function confirmAndDelete(): Promise<void> {
+    if (await confirm({ ...deletePrompt, isDestructive: true })) await onDelete();
+  }
+
+  return (
+    <ActionMenu
+      label={t('optionsFor', { name })}
+      title={name}
+      items={[
+        ...leadingItems,
+        {
+          label: t('common:actions.edit'),
+          icon: 'pencil-outline',
+          disabledReason,
+          onPress: onEdit,
+        },
+        {
+          label: deletePrompt.confirmLabel,
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          disabledReason,
+          onPress: confirmAndDelete,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { buildCallUrl, buildWhatsAppUrl } from '@suindara/shared/formats/phone';
+import type { ClientContact } from '@suindara/shared/schemas/client';
+
+import { useServices } from '../../hooks/useServices';
+import type { IconName } from '../../types/icon';
+import type { MenuItem } from '../common/ActionMenu';
+
+/** Call, WhatsApp and e-mail, for the channels that a client or contact has. */
+export function useContactActions({
+  phone,
+  email,
+}: Pick<ClientContact, 'phone' | 'email'>): MenuItem[] {
+  const { t } = useTranslation('clients');
+  const { links } = useServices();
+
+  function createAction(label: string, icon: IconName, url: string): MenuItem {
+    return { label, icon, onPress: () => links.openUrl(url) };
+  }
+
+  return [
+    ...(phone
+      ? [
+          createAction(t('call'), 'phone-outline', buildCallUrl(phone)),
+          createAction('WhatsApp', 'whatsapp', buildWhatsAppUrl(phone, '')),
+        ]
+      : []),
+    ...(email ? [createAction(t('fields.email'), 'email-outline', `mailto:${email}`)] : []),
+  ];
+}

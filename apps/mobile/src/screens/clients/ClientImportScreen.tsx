@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  IMPORT_LIMITS,
+  ImportErrorBanner,
+} from '../../components/clients/import/ImportErrorBanner';
+import { ImportPreviewLayout } from '../../components/clients/import/ImportPreviewLayout';
+import { getRowState } from '../../components/clients/import/row-state';
+import { useClientImport } from '../../components/clients/import/useClientImport';
+import { useClientRowActions } from '../../components/clients/useClientRowActions';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { PrimaryAction } from '../../components/common/PrimaryAction';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { Screen } from '../../components/common/Screen';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
+
+export function ClientImportScreen(): ReactElement {
+  const { t } = useTranslation('clients');
+  const { navigate } = useAppNavigation();
+  const offlineReason = useOfflineReason();
+  const { disabledReason } = useClientRowActions('clients');
+  const { file, isReading, readError, importedCount, pickFile, changeMapping, importRows } =
+    useClientImport();
+
+  if (!file) {
+    return (
+      <Screen
+        title={t('import.title')}
+        footer={
+          <PrimaryAction
+            label={t('import.pickFile')}
+            icon="file-upload-outline"
+            disabledReason={disabledReason ?? offlineReason}
+            onPress={pickFile}
+          />
+        }
+      >
+        <ImportErrorBanner error={readError} />
+        <EmptyState
+          icon="file-table-outline"
+          title={t('import.introTitle')}
+          hint={t('import.introHint', IMPORT_LIMITS)}
+        />
+      </Screen>
+    );
+  }
+
+  const readyRows = file.rows.filter((row) => getRowState(row) === 'ready');
+  if (importedCount === readyRows.length) {
+    const skippedCount = file.rows.length - importedCount;
+    return (
+      <Screen
+        title={t('import.title')}
+        footer={
+          <PrimaryAction label={t('import.viewClients')} onPress={() => navigate('Clients')} />
+        }
+      >
+        <EmptyState
+          icon="check"
+          tone="success"
+          title={t('import.imported', { count: importedCount })}
+          hint={skippedCount > 0 ? t('import.skipped', { count: skippedCount }) : undefined}
+        />
+      </Screen>
+    );
+  }
+
+  const progressLabel = t('import.progress', {
+    importedCount: importedCount ?? 0,
+    totalCount: readyRows.length,
+  });
+  return (
+    <Screen
+      title={t('import.title')}
+      subtitle={file.fileName}
+      width="wide"
+      isScrollable={false}
+      actions={
+        importedCount === null && (
+          <Button variant="text" label={t('import.changeFile')} onPress={pickFile} />
+        )
+      }
+      footer={
+        <>
+          <ImportErrorBanner error={readError} />
+          {importedCount !== null && (
+            <ProgressBar progress={importedCount / readyRows.length} label={progressLabel} />
+          )}
+          <PrimaryAction
+            label={
+              importedCount === null
+                ? t('import.submit', { count: readyRows.length })
+                : progressLabel
+            }
+            isLoading={isReading}
+            disabledReason={
+              disabledReason ?? (readyRows.length === 0 ? t('import.nothingToImport') : null)
+            }
+            onPress={() => importRows(readyRows)}
+          />
+        </>
+      }
+    >
+      <ImportPreviewLayout preview={file} onChangeMapping={changeMapping} />
+    </Screen>
+  );
+}
