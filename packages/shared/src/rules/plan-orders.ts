@@ -34,7 +34,7 @@ export function* iterateVisitDates(
 }
 
 /** True until someone starts, attempts, edits, cancels or deletes the generated order. */
-function isManagedByPlan(order: ServiceOrder): boolean {
+export function isManagedByPlan(order: ServiceOrder): boolean {
   return (
     !order.isDetachedFromPlan &&
     order.executionUpdatedAt === null &&
