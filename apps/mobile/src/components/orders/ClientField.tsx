@@ -2,6 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Client } from '@suindara/shared/schemas/client';
+
 import { useRow } from '../../hooks/useRow';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useRows } from '../../hooks/useRows';
@@ -29,11 +31,12 @@ export function ClientField(): ReactElement {
     [clients, deletedClient],
   );
 
-  function selectClient(clientId: string): void {
+  function selectClient(client: Pick<Client, 'id' | 'address'> | undefined): void {
+    if (!client) return;
     const changeOptions = { shouldDirty: true, shouldValidate: true };
-    setValue('clientId', clientId, changeOptions);
+    setValue('clientId', client.id, changeOptions);
     setValue('clientSiteId', null, changeOptions);
-    setValue('address', rows.getRow('clients', clientId)?.address ?? '', changeOptions);
+    setValue('address', client.address, changeOptions);
   }
 
   return (
@@ -45,7 +48,7 @@ export function ClientField(): ReactElement {
         options={options}
         createAction={{ label: t('fields.newClient'), onPress: setNewClientName }}
         emptyState={<EmptyState icon="account-group-outline" title={t('fields.noClients')} />}
-        onChange={selectClient}
+        onChange={(clientId) => selectClient(rows.getRow('clients', clientId))}
       />
       {newClientName !== null && (
         <ClientSheet

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { formatQuantity } from '@suindara/shared/formats/quantity';
-import { getLocalDate, getLocalTime } from '@suindara/shared/formats/time-zone';
 import type { HeldWork } from '@suindara/shared/schemas/held-work';
 
-import { useCompany } from '../../hooks/useCompany';
+import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { useLocale } from '../../hooks/useLocale';
 import { DetailItem } from '../common/DetailItem';
 
@@ -17,12 +15,7 @@ function joinParts(...parts: (string | null)[]): string {
 export function HeldWorkDetails({ heldWork }: { heldWork: HeldWork }): ReactElement {
   const { t } = useTranslation(['orders', 'common', 'execution']);
   const locale = useLocale();
-  const { timeZone } = useCompany();
-
-  function formatInstant(instant: string): string {
-    const date = formatDate(getLocalDate(instant, timeZone), locale);
-    return t('common:dateTime', { date, time: getLocalTime(instant, timeZone) });
-  }
+  const formatInstant = useFormatInstant();
 
   const linesByLabel = {
     [t('heldWork.finishedAt')]: [heldWork.finishedAt && formatInstant(heldWork.finishedAt)],
