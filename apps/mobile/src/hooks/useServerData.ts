@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useSyncStatus } from './useSyncStatus';
+import { useIsOnline } from './useIsOnline';
 
 interface ServerData<Data> {
   /** The last successful result, which a later failure keeps. */
@@ -17,7 +17,7 @@ export function useServerData<Data>(
   load: () => Promise<Data>,
   reloadKey?: unknown,
 ): ServerData<Data> {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [result, setResult] = useState<Omit<ServerData<Data>, 'reload'>>({});
   const lastRequestId = useRef(0);
 

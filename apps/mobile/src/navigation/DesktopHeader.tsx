@@ -17,6 +17,7 @@ import {
   TAB_ROUTE_NAMES,
   TABS_ROUTE_NAME,
 } from '../types/routes';
+import { HeaderSearch } from './HeaderSearch';
 import { canOpenRoute } from './routes/routes';
 
 const MARK_SIZE = 32;
@@ -67,6 +68,7 @@ export function DesktopHeader({ state }: { state: NavigationState }): ReactEleme
           </Touchable>
         ))}
       </ScrollView>
+      <HeaderSearch />
       <AccountMenu />
     </View>
   );

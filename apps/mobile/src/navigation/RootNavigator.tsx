@@ -2,6 +2,7 @@ import { NavigationContainer, type NavigationState } from '@react-navigation/nat
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StatusBanners } from '../components/sync/StatusBanners';
@@ -70,10 +71,14 @@ function RootLayout({
   return (
     <>
       {isDesktop && <DesktopHeader state={state} />}
-      <SafeAreaProvider role="main">
+      <SafeAreaProvider>
         <StatusBanners />
-        <SafeAreaProvider>{children}</SafeAreaProvider>
+        <View role="main" style={styles.main}>
+          <SafeAreaProvider>{children}</SafeAreaProvider>
+        </View>
       </SafeAreaProvider>
     </>
   );
 }
+
+const styles = StyleSheet.create({ main: { flex: 1 } });

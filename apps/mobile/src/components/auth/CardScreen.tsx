@@ -39,7 +39,13 @@ export function CardScreen({
           <Card style={styles.card}>
             <View style={styles.header}>
               <OwlMark size={MARK_SIZE} />
-              <Text role="heading" variant="display" align="center" style={styles.title}>
+              <Text
+                role="heading"
+                aria-level={1}
+                variant="display"
+                align="center"
+                style={styles.title}
+              >
                 {title}
               </Text>
               {!!subtitle && (

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WindowInsetsContext } from '../../providers/window-insets';
 import { createStyles } from '../../theme/create-styles';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FeedbackHost } from './FeedbackHost';
@@ -11,13 +13,16 @@ import { FeedbackHost } from './FeedbackHost';
  */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <View style={styles.frame}>
-        <ErrorBoundary>{children}</ErrorBoundary>
-        <FeedbackHost />
-      </View>
-    </KeyboardAvoidingView>
+    <WindowInsetsContext value={insets}>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View style={styles.frame}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+          <FeedbackHost />
+        </View>
+      </KeyboardAvoidingView>
+    </WindowInsetsContext>
   );
 }
 

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
-import type { TextInputKeyPressEvent } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useKeyboardHighlight } from '../../hooks/useKeyboardHighlight';
 import { useOptionSearch } from '../../hooks/useOptionSearch';
 import type { Option } from '../../types/option';
 import { Button } from './Button';
@@ -12,7 +12,6 @@ import { SearchBar } from './SearchBar';
 import { Sheet } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
-const INDEX_STEP_BY_KEY: Partial<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
 export interface OptionSheetProps<Value> {
   title: string;
@@ -39,10 +38,10 @@ export function OptionSheet<Value>({
   emptyState,
 }: OptionSheetProps<Value>): ReactElement {
   const isDesktop = useIsDesktop();
-  const listRef = useRef<FlashListRef<Option<Value>>>(null);
   const [query, setQuery] = useState('');
-  const [highlightedIndex, setHighlightedIndex] = useState(0);
   const matches = useOptionSearch(options, query);
+  const { listRef, highlightedIndex, moveHighlight, resetHighlight } =
+    useKeyboardHighlight(matches);
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
 
   function selectOption(option: Option<Value> | undefined): void {
@@ -53,16 +52,7 @@ export function OptionSheet<Value>({
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
-    setHighlightedIndex(0);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  function moveHighlight(event: TextInputKeyPressEvent): void {
-    const index = highlightedIndex + (INDEX_STEP_BY_KEY[event.nativeEvent.key] ?? 0);
-    if (index === highlightedIndex || !matches[index]) return;
-    event.preventDefault();
-    setHighlightedIndex(index);
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    resetHighlight();
   }
 
   function renderOption(option: Option<Value>, index: number, key?: string): ReactElement {

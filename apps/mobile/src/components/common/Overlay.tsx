@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, use, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -7,8 +7,9 @@ import {
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { WindowInsetsContext } from '../../providers/window-insets';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
@@ -40,6 +41,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const window = useWindowDimensions();
+  const windowInsets = use(WindowInsetsContext);
   // The second tap of a double tap on the opening control lands on the backdrop.
   const hasEntered = useRef(false);
   const isSliding = placement === 'bottom';
@@ -76,10 +78,9 @@ export function Overlay({
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        {/* The inherited insets are those of a screen, which may end above the tab bar. */}
-        <SafeAreaProvider style={[styles.keyboardArea, styles[placement]]}>
-          {children}
-        </SafeAreaProvider>
+        <View style={[styles.keyboardArea, styles[placement]]}>
+          <SafeAreaInsetsContext value={windowInsets}>{children}</SafeAreaInsetsContext>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

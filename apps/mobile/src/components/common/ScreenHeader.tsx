@@ -42,6 +42,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
       <View style={styles.titles}>
         <Text
           role="heading"
+          aria-level={1}
           variant="title"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

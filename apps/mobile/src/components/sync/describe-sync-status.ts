@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { SyncStatus } from '../../store/sync-status';
 import type { Tone } from '../../theme/colors';
 import type { IconName } from '../../types/icon';
-
-type SyncStatus = ReturnType<typeof useSyncStatus>;
 
 const APPEARANCE_BY_PHASE = {
   failed: { tone: 'error', icon: 'cloud-alert-outline' },

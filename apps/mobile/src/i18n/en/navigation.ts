@@ -1,6 +1,7 @@
 export default {
   mainNavigation: 'Main navigation',
   search: 'Search',
+  searchShortcut: 'Ctrl K',
   titles: {
     Agenda: 'Agenda',
     Orders: 'Orders',

@@ -3,6 +3,7 @@ import type en from '../en/navigation';
 export default {
   mainNavigation: 'Navegação principal',
   search: 'Buscar',
+  searchShortcut: 'Ctrl K',
   titles: {
     Agenda: 'Agenda',
     Orders: 'Ordens',

@@ -10,8 +10,7 @@ export type RouteDefinition = {
     screen: ComponentType<ScreenProps<Name>>;
     /** The URL pattern. It must differ from every GET route of the API, which shares the origin. */
     path: string;
-    /** Paths by route name, for a screen that renders a navigator. */
-    nestedPaths?: Record<string, string>;
+
     /** A member without it sees the access-denied screen. */
     permission?: Permission;
   };
