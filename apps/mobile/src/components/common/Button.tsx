@@ -58,7 +58,9 @@ export function Button({
 
   const displayedVariant = disabled && variant === 'filled' ? 'tonal' : variant;
   const displayedTone = disabled ? 'neutral' : tone;
-  const contentColor = displayedVariant === 'filled' ? 'onFill' : displayedTone;
+  // Gray text is reserved for the disabled state.
+  const unfilledColor = tone === 'neutral' && !disabled ? 'text' : displayedTone;
+  const contentColor = displayedVariant === 'filled' ? 'onFill' : unfilledColor;
 
   return (
     <Touchable

@@ -53,6 +53,8 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => (
     maxHeight: '80%',
     gap: spacing.xl,
     padding: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,

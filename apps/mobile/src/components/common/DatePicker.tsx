@@ -9,7 +9,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { Sheet } from './Sheet';
 
 /** The month header, the weekday names and six weeks. */
-const CALENDAR_HEIGHT = 420;
+const CALENDAR_HEIGHT = 432;
 
 interface DatePickerProps {
   title: string;

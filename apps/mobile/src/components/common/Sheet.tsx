@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -12,6 +12,8 @@ import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 export interface SheetProps {
   title: string;
@@ -73,6 +75,8 @@ function SheetPanel({
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
+  // Relative to the window, so that the sheet may use all the room that a keyboard leaves.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const closeButton = (
     <IconButton
       icon="close"
@@ -88,8 +92,8 @@ function SheetPanel({
     <View
       style={[
         styles.panel,
-        isDesktop ? styles.dialog : { paddingBottom: insets.bottom },
-        !isScrollable && styles.fullHeight,
+        isDesktop ? styles.dialog : { marginTop: insets.top, paddingBottom: insets.bottom },
+        isScrollable ? { maxHeight } : { height: maxHeight },
       ]}
     >
       <View style={styles.header}>
@@ -124,14 +128,13 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => (
   panel: {
     width: '100%',
     maxWidth: sizes.formMaxWidth,
-    maxHeight: '80%',
+    flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   dialog: { maxWidth: sizes.dialogMaxWidth, borderRadius: radii.sheet, boxShadow: shadows.raised },
-  fullHeight: { height: '80%' },
   header: {
     gap: spacing.xxs,
     padding: spacing.xl,
