@@ -18,7 +18,7 @@ interface FullScreenDialogProps {
   /** Below the content in portrait, and beside it in landscape. */
   controls: ReactNode;
   /** Makes a dismissal ask first. */
-  hasUnsavedChanges: boolean;
+  hasUnsavedChanges?: boolean;
   /** Must unmount the dialog. */
   onClose: () => void;
   children: ReactNode;
@@ -52,7 +52,9 @@ export function FullScreenDialog({
         </View>
         <View style={[styles.body, isLandscape && styles.landscapeBody]}>
           <View style={styles.fill}>{children}</View>
-          <View style={[styles.controls, isLandscape && styles.sideControls]}>{controls}</View>
+          {controls && (
+            <View style={[styles.controls, isLandscape && styles.sideControls]}>{controls}</View>
+          )}
         </View>
       </SafeAreaView>
       <FeedbackHost />

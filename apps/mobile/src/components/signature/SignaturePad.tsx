@@ -18,11 +18,9 @@ import { SignatureCanvas } from './SignatureCanvas';
 import { isSignatureBlank, type Stroke } from './strokes';
 
 const signatureFormSchema = signatureFieldsSchema.pick({ signerName: true }).extend({
-  strokes: z
-    .custom<readonly Stroke[]>()
-    .refine((strokes) => !isSignatureBlank(strokes), {
-      error: () => i18n.t('execution:signature.blank'),
-    }),
+  strokes: z.custom<readonly Stroke[]>().refine((strokes) => !isSignatureBlank(strokes), {
+    error: () => i18n.t('execution:signature.blank'),
+  }),
 });
 
 interface SignaturePadProps {

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EquipmentInstall } from '@suindara/shared/schemas/order-children';
+
+import { Text } from '../../common/Text';
+import { ReadingTag } from '../../stations/ReadingTag';
+import { EntryRow } from '../EntryRow';
+
+export function InstallRow({ install }: { install: EquipmentInstall }): ReactElement {
+  const { t } = useTranslation('stations');
+  const { id, equipmentSnapshot, quantity, location, stationNumber } = install;
+  const prefix =
+    stationNumber === null ? `${quantity} ×` : `${t('station', { number: stationNumber })} ·`;
+  return (
+    <EntryRow kind="equipment" rowId={id} name={`${prefix} ${equipmentSnapshot.name}`}>
+      {!!location && (
+        <Text variant="small" color="secondary">
+          {location}
+        </Text>
+      )}
+      <ReadingTag reading={install} valueLabel={equipmentSnapshot.valueLabel} />
+    </EntryRow>
+  );
+}

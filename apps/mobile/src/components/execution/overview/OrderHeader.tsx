@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { createStyles } from '../../../theme/create-styles';
+import { DetailItem } from '../../common/DetailItem';
+import { Icon } from '../../common/Icon';
+import { Sheet } from '../../common/Sheet';
+import { StatusChip } from '../../common/StatusChip';
+import { Text } from '../../common/Text';
+import { Touchable } from '../../common/Touchable';
+import { ContactButtons } from '../ContactButtons';
+import { ElapsedTime } from '../ElapsedTime';
+import { useExecution } from '../execution-context';
+import { OrderFacts } from './OrderFacts';
+
+/** Status, timer and address, with call and directions. A press opens the rest of the facts. */
+export function OrderHeader(): ReactElement {
+  const { t } = useTranslation('execution');
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const { order } = useExecution();
+  const address = order.completionSnapshot?.address ?? order.address;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <View style={[styles.header, isDesktop ? styles.desktopHeader : styles.phoneHeader]}>
+      <Touchable
+        aria-haspopup="dialog"
+        accessibilityHint={t('details.title')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.summary}
+      >
+        <View style={styles.statusLine}>
+          <StatusChip status={order.status} />
+          {order.status === 'in_progress' && order.startedAt && (
+            <ElapsedTime startedAt={order.startedAt} />
+          )}
+          <Icon name="chevron-down" />
+        </View>
+        <Text variant="small" numberOfLines={1}>
+          {address}
+        </Text>
+      </Touchable>
+      <ContactButtons visit={{ ...order, address }} />
+      {isSheetOpen && (
+        <Sheet title={t('details.title')} onClose={() => setIsSheetOpen(false)}>
+          <DetailItem icon="map-marker-outline" label={t('details.address')} value={address} />
+          <OrderFacts />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  // The negative margin covers the title bar's divider, so that both read as one block.
+  phoneHeader: {
+    marginTop: -1,
+    paddingRight: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  desktopHeader: {
+    marginTop: spacing.md,
+    marginHorizontal: spacing.xxl,
+    paddingRight: spacing.md,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  summary: {
+    flex: 1,
+    gap: spacing.xxs,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+    outlineOffset: -spacing.xxs,
+  },
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { needsRescheduling } from '@suindara/shared/rules/order-status';
+
+import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { Banner } from '../../common/Banner';
+import { Card } from '../../common/Card';
+import { OrderOfficeNotices } from '../../orders/OrderOfficeNotices';
+import { useExecution } from '../execution-context';
+import { OrderFacts } from './OrderFacts';
+import { ReassignedBanner } from './ReassignedBanner';
+
+/** Notices and facts. During the work, a phone keeps the facts in the header's sheet instead. */
+export function OrderOverview(): ReactElement {
+  const { t } = useTranslation('execution');
+  const isDesktop = useIsDesktop();
+  const { order, isEditable } = useExecution();
+  const lastAttempt = order.visitAttempts.at(-1);
+  return (
+    <>
+      <ReassignedBanner />
+      {(order.status === 'cancelled' || !!order.deletedAt) && (
+        <Banner
+          tone={isEditable ? 'warning' : 'neutral'}
+          icon="cancel"
+          title={t(isEditable ? 'order.cancelledWhileStarted' : 'order.cancelled')}
+          message={order.cancellationReason ?? undefined}
+        />
+      )}
+      {lastAttempt && needsRescheduling(order) && (
+        <Banner
+          tone="warning"
+          title={t(`attempt.reasons.${lastAttempt.reason}`)}
+          message={t('attempt.waiting')}
+        />
+      )}
+      <OrderOfficeNotices order={order} />
+      {(isDesktop || !isEditable) && (
+        <Card>
+          <OrderFacts />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatOrderNumber } from '@suindara/shared/formats/order-number';
+
+import { useAppDispatch } from '../../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useOrder } from '../../../hooks/useOrder';
+import { dismissReassignedOrder } from '../../../store/sync-thunks';
+import { Banner } from '../../common/Banner';
+import { useExecution } from '../execution-context';
+
+/** For an order that was started on this device and then given to another technician. */
+export function ReassignedBanner(): ReactElement | null {
+  const { t } = useTranslation(['execution', 'common']);
+  const { navigate } = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { order } = useExecution();
+  if (!useOrder(order.id).isReassigned) return null;
+
+  async function dismissOrder(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('order.dismissTitle', { number: formatOrderNumber(order) }),
+      message: t('order.dismissMessage'),
+      confirmLabel: t('common:actions.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await dispatch(dismissReassignedOrder(order.id));
+    navigate('Agenda');
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      message={t('order.reassigned')}
+      action={{ label: t('order.dismiss'), onPress: dismissOrder }}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QUANTITY_UNITS } from '@suindara/shared/schemas/order-children';
+
+import { useCompany } from '../../../hooks/useCompany';
+import { ChoiceField } from '../../common/form/ChoiceField';
+import { FormSheet } from '../../common/form/FormSheet';
+import { TextField } from '../../common/form/TextField';
+import { CatalogField } from '../CatalogField';
+import { type EditorProps, useEditorActions } from '../editors/editor-context';
+import { useExecution } from '../execution-context';
+import { SuggestionChips } from '../SuggestionChips';
+import { BatchFields } from './BatchFields';
+import { useProductForm } from './useProductForm';
+
+export function ProductSheet({ rowId }: EditorProps): ReactElement {
+  const { t } = useTranslation('execution');
+  const { documentLocale } = useCompany();
+  const { order, usageDefaults } = useExecution();
+  const { closeEditor } = useEditorActions();
+  const { form, applyLastUse, proposeConcentration } = useProductForm(rowId);
+  const { control } = form;
+  const isRecorded = order.productApplications.some((row) => row.id === rowId);
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(isRecorded ? 'products.edit' : 'products.add')}
+      onClose={closeEditor}
+    >
+      <CatalogField table="products" onChange={applyLastUse} />
+      <TextField control={control} name="quantity" kind="decimal" label={t('products.quantity')} />
+      <ChoiceField
+        control={control}
+        name="unit"
+        label={t('products.unit')}
+        options={QUANTITY_UNITS.map((unit) => ({
+          value: unit,
+          label: t(`products.units.${unit}`),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="dilution"
+        label={t('products.dilution')}
+        placeholder={t('products.dilutionExample')}
+        autoCapitalize="none"
+        onChangeText={proposeConcentration}
+      />
+      <SuggestionChips
+        name="dilution"
+        options={[
+          {
+            value: t('products.readyToUse', { lng: documentLocale }),
+            label: t('products.readyToUse'),
+          },
+        ]}
+        onChange={proposeConcentration}
+      />
+      <BatchFields />
+      <TextField control={control} name="area" label={t('products.area')} />
+      <SuggestionChips
+        name="area"
+        options={usageDefaults.recentAreas.map((area) => ({ value: area, label: area }))}
+      />
+      <TextField
+        control={control}
+        name="appliedConcentration"
+        label={t('products.concentration')}
+        isOptional
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,10 @@
+import type { OrderTab } from '../../types/field-routes';
+import type { IconName } from '../../types/icon';
+
+export const TAB_ICONS: Record<OrderTab, IconName> = {
+  pests: 'bug-outline',
+  products: 'flask-outline',
+  equipment: 'toolbox-outline',
+  photos: 'camera-outline',
+  signatures: 'draw-pen',
+};

@@ -1,0 +1,91 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BaseNavigationContainer,
+  NavigationContext,
+  NavigationIndependentTree,
+  useIsFocused,
+  useNavigationContainerRef,
+  useTheme,
+} from '@react-navigation/native';
+import {
+  type ComponentType,
+  memo,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useLayoutEffect,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
+import { PestsTab } from '../../../components/execution/pests/PestsTab';
+import { PhotosTab } from '../../../components/execution/photos/PhotosTab';
+import { ProductsTab } from '../../../components/execution/products/ProductsTab';
+import { SignaturesTab } from '../../../components/execution/signatures/SignaturesTab';
+import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { OrderPrimaryAction } from './OrderPrimaryAction';
+import { OrderTabBar } from './OrderTabBar';
+
+type TabParams = Record<OrderTab, undefined>;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_COMPONENTS: Record<OrderTab, ComponentType> = {
+  pests: PestsTab,
+  products: ProductsTab,
+  equipment: EquipmentTab,
+  photos: PhotosTab,
+  signatures: SignaturesTab,
+};
+
+/**
+ * The tabs have a navigation tree of their own, because beside a list they sit inside another
+ * screen's route. Their content gets that screen's navigation back, to open other screens.
+ */
+export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab: OrderTab }) {
+  const theme = useTheme();
+  const isDesktop = useIsDesktop();
+  const screenNavigation = use(NavigationContext);
+  const tabNavigation = useNavigationContainerRef<TabParams>();
+
+  useLayoutEffect(() => {
+    if (tabNavigation.isReady()) tabNavigation.navigate(selectedTab);
+  }, [tabNavigation, selectedTab]);
+
+  return (
+    <>
+      <NavigationIndependentTree>
+        <BaseNavigationContainer ref={tabNavigation} theme={theme}>
+          <Tab.Navigator
+            initialRouteName={selectedTab}
+            screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'top' : 'bottom' }}
+            screenLayout={({ children }) => (
+              <TabPanel>
+                <NavigationContext value={screenNavigation}>{children}</NavigationContext>
+              </TabPanel>
+            )}
+            tabBar={({ state, insets }) => (
+              <NavigationContext value={screenNavigation}>
+                {!isDesktop && <OrderPrimaryAction />}
+                <OrderTabBar selectedIndex={state.index} bottomInset={insets.bottom} />
+              </NavigationContext>
+            )}
+          >
+            {ORDER_TABS.map((tab) => (
+              <Tab.Screen key={tab} name={tab} component={TAB_COMPONENTS[tab]} />
+            ))}
+          </Tab.Navigator>
+        </BaseNavigationContainer>
+      </NavigationIndependentTree>
+      {isDesktop && <OrderPrimaryAction />}
+    </>
+  );
+});
+
+/** In a browser the navigator only covers inactive tabs, which leaves their controls focusable. */
+function TabPanel({ children }: PropsWithChildren): ReactElement {
+  return <View style={useIsFocused() ? styles.panel : styles.hiddenPanel}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ panel: { flex: 1 }, hiddenPanel: { display: 'none' } });
