@@ -12,15 +12,15 @@ interface LoadedMedia {
   isLoading: boolean;
 }
 
-/** Downloads the file if need be. One that the server lacks is tried again after each sync. */
+/** Downloads the file if need be. It tries again when the server or the connection has changed. */
 export function useMedia(mediaKey: string | null | undefined): LoadedMedia {
   const dispatch = useAppDispatch();
   const [result, setResult] = useState<{ mediaKey: string; uri: string | null }>();
   const isCurrent = result !== undefined && result.mediaKey === mediaKey;
   const uri = isCurrent ? result.uri : null;
   const uploadState = useAppSelector((state) => selectUploadState(state, mediaKey ?? null));
-  const retryTrigger = useAppSelector((state) =>
-    mediaKey && !uri ? state.sync.lastSyncedAt : null,
+  const retryTrigger = useAppSelector(({ workingSet, sync }) =>
+    mediaKey && !uri ? `${workingSet?.cursor} ${sync.isOnline} ${sync.errorCode}` : null,
   );
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import { OrderIndex } from './order-index';
 import {
   type Checkpoint,
   type ClockSample,
+  type IndexJournal,
   type QueuedOperation,
   type QueuedUpload,
   RESIDENT_TABLES,
@@ -18,13 +19,6 @@ import {
 } from './records';
 import { ResidentCollection } from './resident-collection';
 import type { Shard } from './shards';
-
-/** The orders whose index entries are being rewritten. */
-export interface IndexJournal {
-  orderIds: string[];
-  shardIds: string[];
-  generation: string;
-}
 
 interface DatabaseListener {
   onChange: () => void;
@@ -38,6 +32,8 @@ type DatabaseServices = Pick<AppServices, 'keyValueStore' | 'instances'>;
 export class LocalDatabase {
   // What exists only on this device.
   readonly operations: ResidentCollection<QueuedOperation>;
+  /** The operation ids of each save that is being written. */
+  readonly saveJournals: ResidentCollection<string[]>;
   readonly uploads: ResidentCollection<QueuedUpload>;
   readonly retainedOrders: ResidentCollection<RetainedOrder>;
   readonly values: ResidentCollection<unknown>;
@@ -60,6 +56,7 @@ export class LocalDatabase {
     this.services = services;
     this.namespace = getDatabaseNamespace(owner);
     this.operations = this.addCollection(ResidentCollection<QueuedOperation>, 'operations', 500);
+    this.saveJournals = this.addCollection(ResidentCollection<string[]>, 'saves');
     this.uploads = this.addCollection(ResidentCollection<QueuedUpload>, 'uploads');
     this.retainedOrders = this.addCollection(ResidentCollection<RetainedOrder>, 'retained');
     this.values = this.addCollection(ResidentCollection<unknown>, 'values');
@@ -108,11 +105,15 @@ export class LocalDatabase {
   }
 
   /**
-   * Both locks span browser tabs. `sync` keeps a second tab from storing an older page over a
-   * newer one. `queue` keeps a save from being validated against rows that another save is about
-   * to change; it is never held during a request.
+   * The locks span browser tabs, and only `sync` is held during a request. Each prevents:
+   * - `sync`: a second tab storing an older page over a newer one;
+   * - `queue`: a save being validated against rows that another save is about to change;
+   * - `index`: a tab that starts taking a running write of orders for an interrupted one.
    */
-  runExclusive<Result>(lock: 'sync' | 'queue', task: () => Promise<Result>): Promise<Result> {
+  runExclusive<Result>(
+    lock: 'sync' | 'queue' | 'index',
+    task: () => Promise<Result>,
+  ): Promise<Result> {
     return this.services.instances.runExclusive(`${this.namespace}/${lock}`, task);
   }
 

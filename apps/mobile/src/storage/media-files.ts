@@ -4,6 +4,8 @@ import { accessStorage } from './storage-error';
 
 /** Above this size, the oldest files that the server also has are removed. */
 export const MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
+/** An eviction leaves room, so that the next photo does not cause another. */
+const BYTES_AFTER_EVICTION = MEDIA_CACHE_BYTES * 0.8;
 
 /** The photos, signatures and logos of one user in one company, by media key. */
 export class MediaFiles {
@@ -36,20 +38,21 @@ export class MediaFiles {
     return this.estimatedByteCount > MEDIA_CACHE_BYTES;
   }
 
-  /** Removes the oldest files outside `keptMediaKeys` until the others fit MEDIA_CACHE_BYTES. */
+  /** Keeps the files outside `keptMediaKeys` within MEDIA_CACHE_BYTES by removing the oldest. */
   async evictFiles(keptMediaKeys: readonly string[]): Promise<void> {
     const keptPaths = new Set(keptMediaKeys.map((mediaKey) => this.getPath(mediaKey)));
-    const files = await accessStorage('read', this.directory, () =>
+    const storedFiles = await accessStorage('read', this.directory, () =>
       this.fileStore.listFiles(this.directory),
     );
-    const evictedPaths: string[] = [];
-    let byteCount = 0;
-    for (const file of files.sort((left, right) => right.modifiedAtMs - left.modifiedAtMs)) {
-      if (keptPaths.has(file.path)) continue;
-      if (byteCount + file.byteCount > MEDIA_CACHE_BYTES) evictedPaths.push(file.path);
-      else byteCount += file.byteCount;
-    }
-    if (evictedPaths.length > 0) {
+    const files = storedFiles.filter((file) => !keptPaths.has(file.path));
+    let byteCount = files.reduce((total, file) => total + file.byteCount, 0);
+    if (byteCount > MEDIA_CACHE_BYTES) {
+      const evictedPaths: string[] = [];
+      for (const file of files.sort((left, right) => left.modifiedAtMs - right.modifiedAtMs)) {
+        if (byteCount <= BYTES_AFTER_EVICTION) break;
+        evictedPaths.push(file.path);
+        byteCount -= file.byteCount;
+      }
       await accessStorage('write', this.directory, () => this.fileStore.removeFiles(evictedPaths));
     }
     this.estimatedByteCount = byteCount;

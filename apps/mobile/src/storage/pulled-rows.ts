@@ -3,11 +3,11 @@ import type { RootRow } from '@suindara/shared/schemas/tables';
 
 import type { KeyValueStore } from '../platform/storage';
 import { JsonStore } from './json-store';
-import type { IndexJournal, LocalDatabase } from './local-database';
+import type { LocalDatabase } from './local-database';
 import { type DatabaseOwner, getDatabaseNamespace, SINGLETON_ID } from './namespaces';
 import { getIndexShardId } from './order-index';
 import { summarizeOrder } from './order-summary';
-import type { ResidentTable } from './records';
+import type { IndexJournal, ResidentTable } from './records';
 import { getTableShardId, updateShards } from './shards';
 
 interface RowUpdate<Row> {
@@ -50,9 +50,16 @@ async function completeJournal(
   await database.indexJournals.removeRecords([SINGLETON_ID]);
 }
 
+async function completeStoredJournal(database: LocalDatabase): Promise<void> {
+  await database.indexJournals.refreshRecords([SINGLETON_ID]);
+  const journal = database.indexJournals.records.get(SINGLETON_ID);
+  if (!journal) return;
+  await completeJournal(database, journal, await readPulledOrders(database, journal.orderIds));
+}
+
 /**
  * An order and its index entry have different keys. The journal, written first, names both, so
- * that `repairOrderIndex` can make them agree after a kill between the two writes.
+ * that they can be made to agree after a kill between the two writes.
  */
 export async function writePulledOrders(
   database: LocalDatabase,
@@ -60,23 +67,24 @@ export async function writePulledOrders(
 ): Promise<void> {
   const entries = new Map<string, ServiceOrder | null>(removedIds.map((id) => [id, null]));
   for (const order of rows) entries.set(order.id, order);
-  const orderIds = [...entries.keys()];
-  const previousOrders = await readPulledOrders(database, orderIds);
-  const shardIds = [...new Set([...previousOrders, ...rows].map(getIndexShardId))];
-  if (shardIds.length === 0) return;
+  if (entries.size === 0) return;
 
-  const journal = { orderIds, shardIds, generation };
-  await database.indexJournals.writeRecords([[SINGLETON_ID, journal]]);
-  await database.orders.writeRecords([...entries]);
-  await completeJournal(database, journal, rows);
+  await database.runExclusive('index', async () => {
+    await completeStoredJournal(database);
+    const orderIds = [...entries.keys()];
+    const previousOrders = await readPulledOrders(database, orderIds);
+    const shardIds = [...new Set([...previousOrders, ...rows].map(getIndexShardId))];
+    if (shardIds.length === 0) return;
+
+    const journal = { orderIds, shardIds, generation };
+    await database.indexJournals.writeRecords([[SINGLETON_ID, journal]]);
+    await database.orders.writeRecords([...entries]);
+    await completeJournal(database, journal, rows);
+  });
 }
 
-/** The caller holds the `sync` lock, so a journal that exists belongs to an interrupted write. */
-export async function repairOrderIndex(database: LocalDatabase): Promise<void> {
-  await database.indexJournals.refreshRecords([SINGLETON_ID]);
-  const journal = database.indexJournals.records.get(SINGLETON_ID);
-  if (!journal) return;
-  await completeJournal(database, journal, await readPulledOrders(database, journal.orderIds));
+export function repairOrderIndex(database: LocalDatabase): Promise<void> {
+  return database.runExclusive('index', () => completeStoredJournal(database));
 }
 
 /** Erases what a first pull can bring back. The database must be closed. */

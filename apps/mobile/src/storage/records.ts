@@ -38,6 +38,8 @@ export interface QueuedOperation {
   attempts: number;
   lastError: OutcomeCode | null;
   isHeld: boolean;
+  /** `Checkpoint.settlementCount` when the server last answered for the operation. */
+  settlementCount: number;
 }
 
 export interface QueuedUpload {
@@ -56,10 +58,19 @@ export interface Checkpoint {
   generation: string;
   /** True until that pull has ended and the rows of other generations are removed. */
   needsSweep: boolean;
+  /** Incremented when a pull has confirmed every operation that was applied until then. */
+  settlementCount: number;
   progress: PullProgress | null;
   /** Null until the first page is stored. */
   company: Company | null;
   publicUrl: string;
+}
+
+/** The orders whose index entries are being rewritten. */
+export interface IndexJournal {
+  orderIds: string[];
+  shardIds: string[];
+  generation: string;
 }
 
 export interface ClockSample {

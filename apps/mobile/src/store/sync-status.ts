@@ -12,7 +12,7 @@ interface QueueCounts {
   rejectedCount: number;
   supersededCount: number;
   failedUploadCount: number;
-  /** What exists only on this device: the pending items, and rejected ones that nobody holds. */
+  /** What the server lacks: pending items, rejected ones that it does not hold, and lost orders. */
   unsentCount: number;
 }
 
@@ -22,20 +22,32 @@ export interface SyncStatus extends Omit<SyncState, 'lastSyncedAt'>, QueueCounts
   isAppOutdated: boolean;
 }
 
-const selectQueueCounts = createSelector([selectSyncItems], (items): QueueCounts => {
-  const countItems = (...states: SyncItem['state'][]): number =>
-    items.filter((item) => states.includes(item.state)).length;
-  const pendingCount = countItems('pending', 'deferred', 'failed');
-  return {
-    pendingCount,
-    deferredCount: countItems('deferred'),
-    rejectedCount: countItems('rejected'),
-    supersededCount: countItems('superseded'),
-    failedUploadCount: countItems('failed'),
-    unsentCount:
-      pendingCount + items.filter((item) => item.state === 'rejected' && !item.isHeld).length,
-  };
-});
+const selectMissingOrderCount = createSelector(
+  [(state: RootState) => state.workingSet?.retainedOrders],
+  (retainedOrders) =>
+    [...(retainedOrders?.values() ?? [])].filter(({ reason }) => reason === 'missingOnServer')
+      .length,
+);
+
+const selectQueueCounts = createSelector(
+  [selectSyncItems, selectMissingOrderCount],
+  (items, missingOrderCount): QueueCounts => {
+    const countItems = (...states: SyncItem['state'][]): number =>
+      items.filter((item) => states.includes(item.state)).length;
+    const pendingCount = countItems('pending', 'deferred', 'failed');
+    return {
+      pendingCount,
+      deferredCount: countItems('deferred'),
+      rejectedCount: countItems('rejected'),
+      supersededCount: countItems('superseded'),
+      failedUploadCount: countItems('failed'),
+      unsentCount:
+        pendingCount +
+        missingOrderCount +
+        items.filter((item) => item.state === 'rejected' && !item.isHeld).length,
+    };
+  },
+);
 
 /** It leaves out `lastSyncedAt`, so that a pull without changes keeps the reference. */
 export const selectSyncStatus = createSelector(

@@ -7,6 +7,7 @@ export class MediaDownloader {
   private readonly api: MediaApi;
   private readonly files: MediaFiles;
   private readonly downloadsByMediaKey = new Map<string, Promise<string | null>>();
+  private isStopped = false;
 
   constructor(api: MediaApi, files: MediaFiles) {
     this.api = api;
@@ -27,9 +28,15 @@ export class MediaDownloader {
     return download;
   }
 
+  /** A download that ends later is not stored, because the user's files may have been erased. */
+  stop(): void {
+    this.isStopped = true;
+  }
+
   private async downloadFile(mediaKey: string): Promise<string | null> {
     try {
-      await this.files.writeFile(mediaKey, await this.api.downloadMedia(mediaKey));
+      const bytes = await this.api.downloadMedia(mediaKey);
+      if (!this.isStopped) await this.files.writeFile(mediaKey, bytes);
     } catch (error) {
       if (error instanceof ApiError) return null;
       throw error;

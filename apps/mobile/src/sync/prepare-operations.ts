@@ -56,6 +56,12 @@ function describeSubject(draft: OperationDraft, rows: RowOverlay): QueueSubject 
   };
 }
 
+function assertOrderWritable(orderId: string | null, { retainedOrders }: WorkingSet): void {
+  if (orderId && retainedOrders.get(orderId)?.reason === 'missingOnServer') {
+    throw new SaveError('order_not_found', `order ${orderId} is read-only: the server lacks it`);
+  }
+}
+
 function refersToMedia({ rowId, payload }: OperationDraft, mediaKey: string): boolean {
   return `${rowId} ${JSON.stringify(payload)}`.includes(parseMediaKey(mediaKey).mediaId);
 }
@@ -76,6 +82,7 @@ export function prepareOperations(
 
   return drafts.map((draft, index) => {
     const { table, rowId, op } = draft;
+    assertOrderWritable(getDraftOrderId(draft), workingSet);
     const editedRow = findEditedRow(draft, rows);
     const payload = {
       // The copy is what a restart would read back, and shares nothing with the caller's form.
@@ -102,6 +109,7 @@ export function prepareOperations(
       attempts: 0,
       lastError: null,
       isHeld: false,
+      settlementCount: 0,
     };
   });
 }

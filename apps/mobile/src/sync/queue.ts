@@ -1,3 +1,4 @@
+import { rollBackInterruptedSaves } from '../storage/append-operations';
 import type { LocalDatabase } from '../storage/local-database';
 import type { QueuedOperation } from '../storage/records';
 
@@ -11,17 +12,24 @@ export function isRefused({ state }: Pick<QueuedOperation, 'state'>): boolean {
   return state === 'rejected' || state === 'superseded';
 }
 
-/** Operations that two tabs saved without seeing each other's tie, and their ids decide. */
-export function sortQueue(records: ReadonlyMap<string, QueuedOperation>): QueuedOperation[] {
-  return [...records.values()].sort(
-    (left, right) =>
-      left.sequence - right.sequence || (left.operation.id < right.operation.id ? -1 : 1),
-  );
+/** The operations that no pull has confirmed, in the order of their saves. */
+export function listUnsettledItems(
+  records: ReadonlyMap<string, QueuedOperation>,
+  settlementCount: number,
+): QueuedOperation[] {
+  // Operations that two tabs saved without seeing each other's tie, and their ids decide.
+  return [...records.values()]
+    .filter((item) => item.state !== 'applied' || item.settlementCount >= settlementCount)
+    .sort(
+      (left, right) =>
+        left.sequence - right.sequence || (left.operation.id < right.operation.id ? -1 : 1),
+    );
 }
 
-/** Picks up what another tab stored, even one that was closed before it could announce it. */
+/** Picks up what another tab stored without announcing it. The caller holds the `queue` lock. */
 export async function reloadQueue(database: LocalDatabase): Promise<void> {
-  // A file passes from its operation to an upload record, so the operations are read first.
+  await rollBackInterruptedSaves(database);
+
   await database.operations.loadAllRecords();
   await database.uploads.loadAllRecords();
 }

@@ -14,7 +14,8 @@ import type { SyncContext } from './sync-context';
 
 async function runSteps(context: SyncContext): Promise<boolean> {
   await reloadStoredState(context);
-  await pushOperations(context, listPushableItems(context.getWorkingSet()));
+  const pushedItems = listPushableItems(context.getWorkingSet());
+  await pushOperations(context, pushedItems);
   const isCaughtUp = await pullPage(context);
   if (isCaughtUp) {
     await sweepStaleRows(context);
@@ -24,7 +25,10 @@ async function runSteps(context: SyncContext): Promise<boolean> {
   }
   await downloadCompanyMedia(context);
   const hasAttemptedUpload = await uploadNextFile(context);
-  return !isCaughtUp || hasAttemptedUpload || listPushableItems(context.getWorkingSet()).length > 0;
+  // The pull may have brought the payment for which deferred operations were waiting.
+  const isUnblocked =
+    pushedItems.length === 0 && listPushableItems(context.getWorkingSet()).length > 0;
+  return !isCaughtUp || hasAttemptedUpload || isUnblocked;
 }
 
 /**

@@ -1,20 +1,9 @@
-import type { LocalDatabase } from '../storage/local-database';
-import type { QueuedOperation } from '../storage/records';
+import { appendOperations } from '../storage/append-operations';
 import type { MediaFile, OperationDraft } from './operation-draft';
 import { getDraftOrderId, prepareOperations } from './prepare-operations';
 import type { SyncContext } from './sync-context';
 
 const ORDER_COUNTER_ID = 'temporaryOrderNumber';
-
-async function writeOperations(database: LocalDatabase, items: QueuedOperation[]): Promise<void> {
-  try {
-    await database.operations.writeRecords(items.map((item) => [item.operation.id, item]));
-  } catch (error) {
-    // The user is told that nothing was saved, so a part of the save must not be pushed.
-    await database.operations.removeRecords(items.map((item) => item.operation.id));
-    throw error;
-  }
-}
 
 /**
  * Resolves once every operation and file is in storage. Rejects with a SaveError or a
@@ -46,6 +35,6 @@ export function saveOperations(
       await database.counters.writeRecords([[ORDER_COUNTER_ID, orderCount]]);
     }
     for (const { mediaKey, bytes } of media) await mediaFiles.writeFile(mediaKey, bytes);
-    await writeOperations(database, items);
+    await appendOperations(database, items);
   });
 }

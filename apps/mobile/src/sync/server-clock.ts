@@ -7,17 +7,20 @@ import type { ClockSample } from '../storage/records';
 /** A smaller difference from the known offset is measurement noise. */
 const OFFSET_TOLERANCE_MS = 1000;
 const CLOCK_WARNING_MS = 5 * 60_000;
+const INITIAL_SAMPLE: ClockSample = { offsetMs: 0, lastSyncedAt: null };
 
 /** The device's clock, corrected by the `serverTime` of sync responses. */
 export class ServerClock implements Clock {
   private readonly deviceClock: Clock;
   private readonly database: LocalDatabase;
   private sample: ClockSample;
+  private storedOffsetMs: number;
 
   constructor(deviceClock: Clock, database: LocalDatabase) {
     this.deviceClock = deviceClock;
     this.database = database;
-    this.sample = this.getStoredSample() ?? { offsetMs: 0, lastSyncedAt: null };
+    this.sample = database.clockSamples.records.get(SINGLETON_ID) ?? INITIAL_SAMPLE;
+    this.storedOffsetMs = this.sample.offsetMs;
   }
 
   getNow(): Date {
@@ -53,16 +56,14 @@ export class ServerClock implements Clock {
   /** The time of a sync that changed nothing stays in memory until `storeSample` is called. */
   async recordSync(serverTime: string, hasChanges: boolean): Promise<void> {
     this.sample = { ...this.sample, lastSyncedAt: serverTime };
-    if (hasChanges || this.sample.offsetMs !== this.getStoredSample()?.offsetMs) {
+    if (hasChanges || this.sample.offsetMs !== this.storedOffsetMs) {
       await this.storeSample();
     }
   }
 
-  storeSample(): Promise<void> {
-    return this.database.clockSamples.writeRecords([[SINGLETON_ID, this.sample]]);
-  }
-
-  private getStoredSample(): ClockSample | undefined {
-    return this.database.clockSamples.records.get(SINGLETON_ID);
+  async storeSample(): Promise<void> {
+    const { sample } = this;
+    await this.database.clockSamples.writeRecords([[SINGLETON_ID, sample]]);
+    this.storedOffsetMs = sample.offsetMs;
   }
 }

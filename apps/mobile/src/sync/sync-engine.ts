@@ -5,7 +5,7 @@ import type { AppServices } from '../platform/app-services';
 import { LocalDatabase } from '../storage/local-database';
 import { MediaFiles } from '../storage/media-files';
 import type { DatabaseOwner } from '../storage/namespaces';
-import { repairOrderIndex } from '../storage/pulled-rows';
+import { recoverInterruptedWrites } from '../storage/recovery';
 import { MediaDownloader } from './media-downloader';
 import { runSyncPass } from './run-sync-pass';
 import { ServerClock } from './server-clock';
@@ -81,6 +81,7 @@ export class SyncEngine {
     const database = new LocalDatabase(services, session);
     try {
       await database.load();
+      await recoverInterruptedWrites(database);
       const engine = new SyncEngine(services, session, database);
       await engine.context.orderLoader.loadQueuedOrders();
       return engine;
@@ -100,10 +101,6 @@ export class SyncEngine {
     this.listener = listener;
     database.setListener({ onChange: publishWorkingSet, onReadError: listener.onReadError });
     publishWorkingSet();
-    if (database.indexJournals.records.size > 0) {
-      // Every pass repairs the index and reports a failure, but an offline device runs none.
-      void Promise.allSettled([database.runExclusive('sync', () => repairOrderIndex(database))]);
-    }
     this.unsubscribeFromConnectivity = this.services.connectivity.subscribe((isOnline) =>
       this.scheduler.setOnline(isOnline),
     );
@@ -125,7 +122,9 @@ export class SyncEngine {
   setForeground(isInForeground: boolean): void {
     if (isInForeground === this.isInForeground) return;
     this.isInForeground = isInForeground;
-    this.listener?.onStateChange(this.getState());
+    if (!this.listener) return;
+    // The device's clock may have been changed in the meantime.
+    this.listener.onStateChange(this.getState());
     if (isInForeground) this.requestSync();
     // Only the displayed time of the last sync depends on this write.
     else void Promise.allSettled([this.context.clock.storeSample()]);
@@ -135,6 +134,7 @@ export class SyncEngine {
     this.listener = null;
     this.scheduler.stop();
     this.unsubscribeFromConnectivity?.();
+    this.context.mediaDownloader.stop();
     await this.context.database.close();
   }
 

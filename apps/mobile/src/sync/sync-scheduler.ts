@@ -1,5 +1,7 @@
 import { ApiError, hasErrorCode } from '@suindara/shared/api/api-error';
 
+import { StorageError } from '../storage/storage-error';
+
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -75,6 +77,8 @@ export class SyncScheduler {
       } catch (error) {
         this.error = error;
         this.failureCount++;
+        const isExpected = error instanceof ApiError || error instanceof StorageError;
+        if (!isExpected && !this.isStopped) console.error(error);
         if (this.isSessionRefused() || getRetryAfterMs(error) > 0) break;
       }
       if (this.needsPass) this.options.onChange();

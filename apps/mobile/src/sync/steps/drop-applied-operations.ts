@@ -1,7 +1,17 @@
 import type { SyncContext } from '../sync-context';
 
 /** Runs only when the confirmed rows contain every acknowledged operation. */
-export function dropAppliedOperations({ database, getWorkingSet }: SyncContext): Promise<void> {
-  const appliedItems = getWorkingSet().queue.filter((item) => item.state === 'applied');
-  return database.operations.removeRecords(appliedItems.map((item) => item.operation.id));
+export async function dropAppliedOperations({ database }: SyncContext): Promise<void> {
+  const checkpoint = database.getCheckpoint();
+  const appliedIds = [...database.operations.records]
+    .filter(([, item]) => item.state === 'applied')
+    .map(([id]) => id);
+  if (!checkpoint || appliedIds.length === 0) return;
+  // One write takes them all out of the view. The removal is not atomic, and an earlier edit that
+  // outlived a later one would be shown over it.
+  await database.writeCheckpoint({
+    ...checkpoint,
+    settlementCount: checkpoint.settlementCount + 1,
+  });
+  await database.operations.removeRecords(appliedIds);
 }

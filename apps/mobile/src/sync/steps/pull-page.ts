@@ -19,7 +19,10 @@ async function requestPage({ api }: SyncContext, cursor: string | null): Promise
 }
 
 /** The stored rows stay usable during a first pull; those that it does not bring are then swept. */
-async function startGeneration({ database, random }: SyncContext): Promise<Checkpoint> {
+async function startGeneration(
+  { database, random }: SyncContext,
+  firstPage: PullResponse,
+): Promise<Checkpoint> {
   // A restored database may lack what the server had acknowledged. Repeating it is harmless.
   await database.runExclusive('queue', () =>
     database.operations.writeRecords(
@@ -28,15 +31,18 @@ async function startGeneration({ database, random }: SyncContext): Promise<Check
         .map(([id, item]) => [id, { ...item, state: 'pending' }]),
     ),
   );
+  const totalOrderCount =
+    firstPage.progress?.totalOrderCount ?? firstPage.changes.serviceOrders.length;
   const checkpoint = {
     company: null,
     publicUrl: '',
-    progress: null,
+    settlementCount: 0,
     ...database.getCheckpoint(),
     cursor: null,
     hasMore: true,
     generation: random.createId().slice(0, GENERATION_LENGTH),
     needsSweep: true,
+    progress: totalOrderCount > 0 ? { pulledOrderCount: 0, totalOrderCount } : null,
   };
   await database.writeCheckpoint(checkpoint);
   return checkpoint;
@@ -50,7 +56,8 @@ export async function pullPage(context: SyncContext): Promise<boolean> {
   const { clock, database } = context;
   const stored = database.getCheckpoint();
   const page = await clock.measureRequest(() => requestPage(context, stored?.cursor ?? null));
-  const previous = stored?.cursor && !page.resetRequired ? stored : await startGeneration(context);
+  const previous =
+    stored?.cursor && !page.resetRequired ? stored : await startGeneration(context, page);
   await storeChanges(context, page, previous.generation);
 
   const { cursor, hasMore, progress, company, publicUrl } = page;

@@ -33,13 +33,18 @@ function takeBatch(operations: SyncOperation[]): SyncOperation[] {
   return operations.splice(0, operationCount);
 }
 
-function applyResult(item: QueuedOperation, result: OperationResult): QueuedOperation {
+function applyResult(
+  item: QueuedOperation,
+  result: OperationResult,
+  settlementCount: number,
+): QueuedOperation {
   return {
     ...item,
     state: result.outcome,
     attempts: item.attempts + (result.outcome === 'rejected' ? 1 : 0),
     lastError: result.code ?? null,
     isHeld: result.isHeld ?? false,
+    settlementCount,
   };
 }
 
@@ -57,10 +62,11 @@ function listUploads(item: QueuedOperation): QueuedUpload[] {
 }
 
 async function storeResults(database: LocalDatabase, results: OperationResult[]): Promise<void> {
+  const settlementCount = database.getCheckpoint()?.settlementCount ?? 0;
   const changedItems = results.flatMap((result) => {
     // The user may have discarded the operation during the request.
     const item = database.operations.records.get(result.id);
-    const answeredItem = item && applyResult(item, result);
+    const answeredItem = item && applyResult(item, result, settlementCount);
     return answeredItem && !isDeepEqual(answeredItem, item) ? [answeredItem] : [];
   });
   // Uploads first: after a kill in between, the operations are pushed and answered again.

@@ -1,5 +1,4 @@
 import { SINGLETON_ID } from '../../storage/namespaces';
-import { repairOrderIndex } from '../../storage/pulled-rows';
 import { reloadQueue } from '../queue';
 import type { SyncContext } from '../sync-context';
 
@@ -12,5 +11,4 @@ export async function reloadStoredState({ database, orderLoader }: SyncContext):
     database.checkpoints.refreshRecords([SINGLETON_ID]),
   ]);
   await orderLoader.loadQueuedOrders();
-  await repairOrderIndex(database);
 }

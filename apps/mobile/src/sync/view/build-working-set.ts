@@ -11,7 +11,7 @@ import type { LocalDatabase } from '../../storage/local-database';
 import { type OrderSummary, summarizeOrder } from '../../storage/order-summary';
 import { type QueuedOperation, RESIDENT_TABLES, type ResidentTable } from '../../storage/records';
 import type { Shard } from '../../storage/shards';
-import { isRefused, sortQueue } from '../queue';
+import { isRefused, listUnsettledItems } from '../queue';
 import { RowOverlay } from './row-overlay';
 import { createRowLookup, type Tables, type WorkingSet } from './working-set';
 
@@ -71,7 +71,7 @@ export function createWorkingSetBuilder(
   database: LocalDatabase,
   signInMember: Member,
 ): () => WorkingSet {
-  const getQueue = lruMemoize(sortQueue);
+  const getQueue = lruMemoize(listUnsettledItems);
   const shardJoiners = mapTables(() => lruMemoize(joinShards));
   const tableMergers = mapTables(createMapMerger<RootRow>);
   const mergeOrders = createMapMerger<ServiceOrder>();
@@ -84,7 +84,7 @@ export function createWorkingSetBuilder(
 
   return () => {
     const checkpoint = database.getCheckpoint();
-    const queue = getQueue(database.operations.records);
+    const queue = getQueue(database.operations.records, checkpoint?.settlementCount ?? 0);
     const tables = mapTables((table) =>
       shardJoiners[table](database.tables[table].records),
     ) as Tables;
@@ -96,6 +96,7 @@ export function createWorkingSetBuilder(
     return {
       company: overlay?.company ?? null,
       member,
+      cursor: checkpoint?.cursor ?? null,
       publicUrl: checkpoint?.publicUrl ?? '',
       historyProgress: checkpoint?.progress ?? null,
       tables: stabilizeTables(

@@ -24,6 +24,8 @@ export interface WorkingSet {
   /** Null until the first page of the first pull is stored. */
   company: Company | null;
   member: Member;
+  /** It changes whenever anything in the company has changed on the server. */
+  cursor: string | null;
   publicUrl: string;
   /** Null once the whole history is on the device. */
   historyProgress: PullProgress | null;

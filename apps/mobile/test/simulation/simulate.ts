@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+
+import fc from 'fast-check';
+
+import type { TestServer } from '../../../server/test/test-server';
+import { StorageError } from '../../src/storage/storage-error';
+import { dismissReassignedOrder } from '../../src/store/sync-thunks';
+import { SaveError } from '../../src/sync/save-error';
+import type { TestDevice } from '../device/test-device';
+import { renewSubscription } from '../device/test-team';
+import { FIELD_STEPS } from './field-steps';
+import {
+  assertCompletedOrdersUnchanged,
+  assertConvergence,
+  assertOutcomesFinal,
+} from './invariants';
+import { OFFICE_STEPS } from './office-steps';
+import { NoTargetError } from './step-context';
+import { SYSTEM_STEPS } from './system-steps';
+import { createWorld, type World } from './world';
+
+const STEPS = { ...SYSTEM_STEPS, ...OFFICE_STEPS, ...FIELD_STEPS };
+const STEP_COUNT = 60;
+
+interface Step {
+  name: string;
+  choices: number[];
+}
+
+const stepArbitrary: fc.Arbitrary<Step> = fc.record({
+  name: fc.oneof(
+    ...Object.entries(STEPS).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) })),
+  ),
+  choices: fc.array(fc.nat(839), { minLength: 4, maxLength: 4 }),
+});
+
+// A failing run shrinks by replacing steps with null.
+const scenarioArbitrary = fc.array(fc.option(fc.noShrink(stepArbitrary), { freq: 1000 }), {
+  minLength: STEP_COUNT,
+  maxLength: STEP_COUNT,
+});
+
+async function runStep(world: World, { name, choices }: Step, index: number) {
+  const remainingChoices = [...choices];
+  function pickItem<Item>(items: readonly Item[]) {
+    if (items.length === 0) throw new NoTargetError();
+    return items[remainingChoices.shift()! % items.length];
+  }
+  const isOffice = (device: TestDevice) => device.getWorkingSet().member.role !== 'technician';
+  const device = pickItem(name in OFFICE_STEPS ? world.devices.filter(isOffice) : world.devices);
+  const company = world.companies.find(({ devices }) => devices.includes(device))!;
+  try {
+    await STEPS[name][1]({ world, company, device, label: `Step ${index}`, pickItem });
+  } catch (error) {
+    // The user is told that nothing was saved, so nothing is promised.
+    if (![NoTargetError, SaveError, StorageError].some((type) => error instanceof type))
+      throw error;
+  }
+  for (const killedDevice of world.devices.filter(({ storage }) => storage.isKilled)) {
+    await killedDevice.restart();
+    assert.equal(killedDevice.getSession().status, 'ready');
+  }
+  if (name.startsWith('sync')) await assertCompletedOrdersUnchanged(world, company);
+}
+
+async function healWorld({ server, companies, devices }: World) {
+  for (const { id } of companies) await renewSubscription(server, id);
+  for (const { network, storage } of devices) {
+    network.clearFaults();
+    storage.clearFaults();
+  }
+  // The first round delivers every queue, and the second spreads the results.
+  for (let round = 0; round < 2; round++) await Promise.all(devices.map((device) => device.sync()));
+  for (const device of devices) {
+    for (const orderId of device.getWorkingSet().retainedOrders.keys()) {
+      await device.dispatch(dismissReassignedOrder(orderId));
+    }
+  }
+}
+
+/** Runs the scenario of `seed`. A failure is shrunk, and rejects with its remaining steps. */
+export async function simulateSeed(server: TestServer, seed: number, { shrink = true } = {}) {
+  let world!: World;
+  const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
+    world = await createWorld(server);
+    for (const [index, step] of steps.entries()) if (step) await runStep(world, step, index);
+    await healWorld(world);
+    assert.deepEqual(world.serverErrorUrls, [], 'the server answered with a 5xx status');
+    assertOutcomesFinal(world);
+    for (const company of world.companies) await assertConvergence(world, company);
+  });
+  await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: !shrink });
+  return world;
+}
