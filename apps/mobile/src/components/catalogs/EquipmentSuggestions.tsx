@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { normalizeSearchText } from '@suindara/shared/formats/search-text';
 import { getEquipmentSuggestions } from '@suindara/shared/rules/templates/equipment-suggestions';
 
 import { useCompany } from '../../hooks/useCompany';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useRows } from '../../hooks/useRows';
 import { useSaveOperations } from '../../hooks/useSaveOperations';
@@ -18,10 +19,11 @@ import { Section } from '../common/Section';
 import { describeReading } from './describe-reading';
 import type { EquipmentTypeFields } from './equipment-type-form';
 
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
 /** The common equipment types that the catalog lacks. One tap adds one. */
 export function EquipmentSuggestions(): ReactElement | null {
   const { t } = useTranslation('catalogs');
-  const styles = useStyles();
   const { random } = useServices();
   const { documentLocale } = useCompany();
   const saveOperations = useSaveOperations();
@@ -36,7 +38,7 @@ export function EquipmentSuggestions(): ReactElement | null {
     saveOperations([{ table: 'equipmentTypes', rowId: random.createId(), op: 'upsert', payload }]);
 
   return (
-    <View style={styles.container}>
+    <DoubleTapGuard key={suggestions.length}>
       <Section title={t('equipmentTypes.suggestions')}>
         <RowGroup>
           {suggestions.map((suggestion) => (
@@ -51,8 +53,18 @@ export function EquipmentSuggestions(): ReactElement | null {
           ))}
         </RowGroup>
       </Section>
-    </View>
+    </DoubleTapGuard>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ container: { paddingTop: spacing.lg } }));
+/** Adding a suggestion moves another one under the finger, so taps wait after each mount. */
+function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const isInteractive = useDelayedFlag(true, DOUBLE_TAP_INTERVAL_MS);
+  return <View style={[styles.container, !isInteractive && styles.inert]}>{children}</View>;
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: { paddingTop: spacing.lg },
+  inert: { pointerEvents: 'box-only' },
+}));

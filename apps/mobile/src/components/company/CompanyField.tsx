@@ -30,7 +30,8 @@ export function CompanyField({ name, form, saveImage }: CompanyFieldProps): Reac
     control,
     name,
     label: t(`fields.${name}`),
-    hint: !value && REGULATED_FIELDS.has(name) ? t('hints.regulated') : undefined,
+    isOptional: name === 'representativeName',
+    hint: REGULATED_FIELDS.has(name) ? t('hints.regulated') : undefined,
   };
 
   switch (name) {

@@ -41,7 +41,6 @@ export function DateRangeFields({ form }: { form: AppForm<DateRange> }): ReactEl
         options={DATE_RANGE_PRESETS.map((value) => ({ value, label: t(`presets.${value}`) }))}
         value={selectedPreset ?? null}
         onChange={(preset) => form.reset(getPresetRange(preset, today))}
-        isScrollable
       />
       <FieldRow>
         <DateField control={control} name="fromDate" label={t('fromDate')} />

@@ -1,5 +1,5 @@
 export default {
-  title: 'Company Settings',
+  title: 'Company settings',
   sections: {
     identity: { title: 'Company', description: 'Printed at the top of every document.' },
     licenses: { title: 'Licenses', description: 'You are warned 30 days before one expires.' },
@@ -13,7 +13,7 @@ export default {
   fields: {
     name: 'Trade name',
     legalName: 'Legal name',
-    taxId: 'Tax ID (CNPJ)',
+    taxId: 'Tax ID (CNPJ or CPF)',
     phone: 'Phone',
     address: 'Address',
     license: 'Sanitary license',
@@ -34,7 +34,7 @@ export default {
     techManagerRegistry: 'Council and number, such as CRBio 054321/01-D',
     poisonCenterPhone: 'Anvisa’s Disque-Intoxicação is 0800 722 6001.',
     timeZone: 'Sets the dates and times of the agenda and the documents.',
-    regulated: 'RDC 622/2022 asks for this on pest control certificates.',
+    regulated: 'Required by RDC 622/2022',
     blocksCertificate: 'The certificate cannot be issued without it.',
   },
   timeZones: {

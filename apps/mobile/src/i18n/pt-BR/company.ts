@@ -21,7 +21,7 @@ export default {
   fields: {
     name: 'Nome fantasia',
     legalName: 'Razão social',
-    taxId: 'CNPJ',
+    taxId: 'CNPJ ou CPF',
     phone: 'Telefone',
     address: 'Endereço',
     license: 'Licença sanitária',
@@ -42,7 +42,7 @@ export default {
     techManagerRegistry: 'Conselho e número. Ex.: CRBio 054321/01-D',
     poisonCenterPhone: 'O Disque-Intoxicação da Anvisa é 0800 722 6001.',
     timeZone: 'Define as datas e os horários da agenda e dos documentos.',
-    regulated: 'A RDC 622/2022 pede este dado no certificado de controle de pragas.',
+    regulated: 'Exigência da RDC 622/2022',
     blocksCertificate: 'Sem este item, o certificado não pode ser emitido.',
   },
   timeZones: {
