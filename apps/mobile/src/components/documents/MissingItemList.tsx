@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type {
   DocumentRequirement,
@@ -84,17 +85,19 @@ export function MissingItemList({
 
   return (
     <Section {...sectionProps}>
-      <RowGroup>
-        {items.map((item) => (
-          <ListRow
-            key={item}
-            icon="alert-outline"
-            tone="warning"
-            title={t(`missing.items.${item}`)}
-            {...getResolution(item)}
-          />
-        ))}
-      </RowGroup>
+      <View role="group" aria-label={sectionProps.title}>
+        <RowGroup>
+          {items.map((item) => (
+            <ListRow
+              key={item}
+              icon="alert-outline"
+              tone="warning"
+              title={t(`missing.items.${item}`)}
+              {...getResolution(item)}
+            />
+          ))}
+        </RowGroup>
+      </View>
     </Section>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatInstant, joinValues } from '@suindara/shared/documents/printed-values';
+import { joinValues } from '@suindara/shared/documents/printed-values';
 import { getCurrentRevision } from '@suindara/shared/rules/corrections';
 
-import { useLocale } from '../../hooks/useLocale';
+import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { OptionRow } from '../common/OptionRow';
 import { RowGroup } from '../common/RowGroup';
 import type { OrderDocument } from './useOrderDocument';
@@ -21,13 +21,12 @@ export function RevisionList({
   onSelect,
 }: RevisionListProps): ReactElement {
   const { t } = useTranslation('documents');
-  const locale = useLocale();
-  const { timeZone } = storedOrder.issuerSnapshot;
+  const formatInstant = useFormatInstant();
   const descriptions = [
     t('revisions.originalHint'),
     ...storedOrder.orderCorrections.map(
       ({ reason, updatedAt, memberName }) =>
-        `${reason}\n${joinValues(formatInstant(updatedAt, timeZone, locale), memberName)}`,
+        `${reason}\n${joinValues(formatInstant(updatedAt), memberName)}`,
     ),
   ];
   const rows = descriptions.map((description, revision) => {

@@ -34,7 +34,7 @@ function buildPageStyles({ marginSource, runningFooter, texts }: PageOptions): s
   @bottom-left { content: '${runningFooter}'; }
   @bottom-right { content: '${texts.page} ' counter(page) '/' counter(pages); }
 }
-main { display: flex; flex-direction: column; justify-content: space-between; min-height: ${MIN_CONTENT_HEIGHT}pt; }
+article { display: flex; flex-direction: column; justify-content: space-between; min-height: ${MIN_CONTENT_HEIGHT}pt; }
 `;
 }
 
@@ -58,10 +58,10 @@ export function renderPage(
         ${new Html(`<style>${styleSheet}</style>`)}
       </head>
       <body>
-        <main>
-          <article>${body}</article>
+        <article>
+          <div>${body}</div>
           ${footer && html`<footer>${footer}</footer>`}
-        </main>
+        </article>
       </body>
     </html>`.markup;
 }
