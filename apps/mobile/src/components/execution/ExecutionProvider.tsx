@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
-import { canRecordWork } from '@suindara/shared/rules/execution/work-access';
 import { groupOrderEquipment } from '@suindara/shared/rules/execution/station-readings';
 import { buildUsageDefaults } from '@suindara/shared/rules/execution/usage-defaults';
+import { canRecordWork } from '@suindara/shared/rules/execution/work-access';
 
 import { useClientRows } from '../../hooks/useClientRows';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
+import { getLocalTime } from '@suindara/shared/formats/time-zone';
 import { buildCompletionSnapshot } from '@suindara/shared/rules/completion-snapshot';
 
+import { useCompany } from '../../../hooks/useCompany';
+import { useFormatInstant } from '../../../hooks/useFormatInstant';
 import { useLocale } from '../../../hooks/useLocale';
 import { useRowReader } from '../../../hooks/useRowReader';
 import type { IconName } from '../../../types/icon';
 import { DetailItem } from '../../common/DetailItem';
 import { useExecution } from '../execution-context';
-import { useFormatInstant } from '../../../hooks/useFormatInstant';
-import { useCompany } from '../../../hooks/useCompany';
-import { getLocalTime } from '@suindara/shared/formats/time-zone';
 import { useVisitContact } from '../useVisitContact';
 
 type Fact = [icon: IconName, label: string, value: string | null];

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { RepeatProposal } from '@suindara/shared/rules/execution/repeat-visit';
 
+import { useFormatInstant } from '../../../hooks/useFormatInstant';
 import { createStyles } from '../../../theme/create-styles';
 import { DetailItem } from '../../common/DetailItem';
 import { ChoiceField } from '../../common/form/ChoiceField';
@@ -16,7 +17,6 @@ import { useExecution } from '../execution-context';
 import { BatchFields } from '../products/BatchFields';
 import { useDescribeUse } from '../products/useDescribeUse';
 import { TAB_ICONS } from '../tab-icons';
-import { useFormatInstant } from '../../../hooks/useFormatInstant';
 import { useOrderWriter } from '../useOrderWriter';
 import {
   BATCH_DECISIONS,
