@@ -68,9 +68,9 @@ export async function assertCompletedOrdersUnchanged(world: World, company: Simu
 }
 
 /** A replay of an applied or superseded operation gets the same outcome. */
-export function assertOutcomesFinal({ pushResponses }: World) {
+export function assertOutcomesFinal({ pushResults }: World) {
   const finalOutcomes = new Map<string, string>();
-  for (const { id, outcome } of pushResponses.flatMap(({ results }) => results)) {
+  for (const { id, outcome } of pushResults) {
     assert.equal(outcome, finalOutcomes.get(id) ?? outcome, 'a replay changed an outcome');
     if (outcome === 'applied' || outcome === 'superseded') finalOutcomes.set(id, outcome);
   }
