@@ -15,7 +15,7 @@ import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import type { TechnicianGroup } from '../orders/technician-groups';
+import { countByStatus, type TechnicianGroup } from '../orders/summary-groups';
 import { DayProgress } from './DayProgress';
 
 const MIN_TILE_WIDTH = 200;
@@ -34,9 +34,7 @@ export function DayOverview({ groups }: { groups: TechnicianGroup[] }): ReactEle
           <Card key={status} style={styles.tile}>
             <IconTile {...ORDER_STATUS_APPEARANCE[status]} />
             <View>
-              <Text variant="display">
-                {summaries.filter((summary) => summary.status === status).length}
-              </Text>
+              <Text variant="display">{countByStatus(summaries, status)}</Text>
               <Text variant="small" color="secondary">
                 {t(`overview.totals.${status}`)}
               </Text>

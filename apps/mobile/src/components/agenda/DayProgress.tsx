@@ -6,7 +6,7 @@ import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
-import { countWorkload } from '../orders/technician-groups';
+import { countByStatus, countWorkload } from '../orders/summary-groups';
 import { MAX_FIXED_FONT_SCALE } from './font-scale';
 
 interface DayProgressProps {
@@ -20,7 +20,7 @@ export function DayProgress({ summaries, color }: DayProgressProps): ReactElemen
   const totalCount = countWorkload(summaries);
   if (totalCount === 0) return null;
 
-  const completedCount = summaries.filter(({ status }) => status === 'completed').length;
+  const completedCount = countByStatus(summaries, 'completed');
   const label = t('progress', { completedCount, totalCount });
   return (
     <View style={styles.progress}>

@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { Touchable } from '../common/Touchable';
-import { countWorkload, filterByDate } from '../orders/technician-groups';
+import { countWorkload, filterByDate } from '../orders/summary-groups';
 import { DayCaption } from './DayCaption';
 
 interface DayStripProps {

@@ -12,7 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Text } from '../common/Text';
-import { filterByDate } from '../orders/technician-groups';
+import { filterByDate } from '../orders/summary-groups';
 import { formatDateHeading } from './day-labels';
 
 /** The member's own orders on the next day that has any, so Friday previews Monday. */

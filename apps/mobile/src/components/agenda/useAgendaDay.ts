@@ -10,7 +10,7 @@ import { useRowReader } from '../../hooks/useRowReader';
 import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
 import { OPEN_STATUSES } from '../orders/order-filters';
-import { filterByDate, groupByTechnician, type TechnicianGroup } from '../orders/technician-groups';
+import { filterByDate, groupByTechnician, type TechnicianGroup } from '../orders/summary-groups';
 import { useFieldMembers } from '../orders/useFieldMembers';
 
 export interface AgendaDay {

@@ -85,7 +85,9 @@ function GridCell({ cell }: { cell: BoardCell }): ReactElement {
         <BoardCard key={entry.summary.id} {...entry} />
       ))}
       <Touchable aria-label={scheduleLabel} onPress={scheduleOrder} style={styles.freeSpace}>
-        {isHovered && <Icon name="plus" color="primary" />}
+        {(isHovered || cell.entries.length === 0) && (
+          <Icon name="plus" color={isHovered ? 'primary' : 'secondary'} />
+        )}
       </Touchable>
     </DropTarget>
   );

@@ -9,7 +9,7 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
-import { countWorkload } from '../orders/technician-groups';
+import { countWorkload } from '../orders/summary-groups';
 import type { BoardCell } from './board-layout';
 import { DropTarget } from './DropTarget';
 import { useCellActions } from './useCellActions';

@@ -4,7 +4,7 @@ import { isOpenOrder } from '@suindara/shared/rules/order-status';
 
 import type { OrderSummary } from '../../storage/order-summary';
 import type { OrderFlag } from '../orders/order-flag-appearance';
-import { filterByDate, type TechnicianGroup } from '../orders/technician-groups';
+import { filterByDate, type TechnicianGroup } from '../orders/summary-groups';
 
 export interface BoardEntry {
   summary: OrderSummary;

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatQuantity } from '@suindara/shared/formats/quantity';
 import type { HeldWork } from '@suindara/shared/schemas/held-work';
 
 import { useFormatInstant } from '../../hooks/useFormatInstant';
-import { useLocale } from '../../hooks/useLocale';
 import { DetailItem } from '../common/DetailItem';
+import { PhotoGrid } from '../execution/photos/PhotoGrid';
+import { useDescribeUse } from '../execution/products/useDescribeUse';
+import { SignatureCard } from '../execution/signatures/SignatureCard';
 
 function joinParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
 export function HeldWorkDetails({ heldWork }: { heldWork: HeldWork }): ReactElement {
-  const { t } = useTranslation(['orders', 'common', 'execution']);
-  const locale = useLocale();
+  const { t } = useTranslation(['orders', 'execution']);
+  const describeUse = useDescribeUse();
   const formatInstant = useFormatInstant();
 
   const linesByLabel = {
@@ -22,20 +23,18 @@ export function HeldWorkDetails({ heldWork }: { heldWork: HeldWork }): ReactElem
     [t('flags.notPerformed')]: heldWork.visitAttempts.map(({ attemptedAt, reason, notes }) =>
       joinParts(formatInstant(attemptedAt), t(`execution:attempt.reasons.${reason}`), notes),
     ),
-    [t('heldWork.pests')]: heldWork.orderPests.map(({ pestName }) => pestName),
-    [t('heldWork.products')]: heldWork.productApplications.map((row) =>
+    [t('execution:tabs.pests')]: heldWork.orderPests.map(({ pestName }) => pestName),
+    [t('execution:tabs.products')]: heldWork.productApplications.map((row) =>
       joinParts(
         row.productSnapshot.name,
-        `${formatQuantity(row.quantity, locale)} ${t(`execution:products.units.${row.unit}`)}`,
-        row.dilution,
-        t('heldWork.batch', { batch: row.batch, batchExpiry: row.batchExpiry }),
-        row.area,
+        describeUse(row),
+        t('execution:products.batchSummary', { batch: row.batch, batchExpiry: row.batchExpiry }),
       ),
     ),
-    [t('heldWork.equipment')]: heldWork.equipmentInstalls.map((row) =>
+    [t('execution:tabs.equipment')]: heldWork.equipmentInstalls.map((row) =>
       joinParts(`${row.quantity} × ${row.equipmentSnapshot.name}`, row.location, row.value),
     ),
-    [t('heldWork.notes')]: [heldWork.technicianNotes],
+    [t('execution:finish.technicianNotes')]: [heldWork.technicianNotes],
   };
 
   return (
@@ -45,6 +44,10 @@ export function HeldWorkDetails({ heldWork }: { heldWork: HeldWork }): ReactElem
         .map(([label, lines]) => (
           <DetailItem key={label} label={label} value={lines.join('\n')} />
         ))}
+      {heldWork.photos.length > 0 && <PhotoGrid photos={heldWork.photos} />}
+      {heldWork.signatures.map((signature) => (
+        <SignatureCard key={signature.id} signature={signature} />
+      ))}
     </>
   );
 }

@@ -79,7 +79,7 @@ export function OrderActionsMenu({
       : { label: t('actions.reactivate'), icon: 'restore', onPress: reactivateOrder },
     {
       label: t('actions.delete'),
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       isDestructive: true,
       onPress: deleteOrder,
     },

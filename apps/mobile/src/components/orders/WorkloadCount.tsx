@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderSummary } from '../../storage/order-summary';
 import { Text } from '../common/Text';
-import { countWorkload } from './technician-groups';
+import { countWorkload } from './summary-groups';
 
 export function WorkloadCount({ summaries }: { summaries: OrderSummary[] }): ReactElement {
   const { t } = useTranslation('orders');

@@ -17,6 +17,7 @@ export default {
   attention_other: '{{count}} orders need attention',
   overview: {
     title: 'Day overview',
+    week: 'Orders in the week',
     team: 'In the field',
     current: 'Now: {{client}}',
     next: 'Next: {{time}}, {{client}}',

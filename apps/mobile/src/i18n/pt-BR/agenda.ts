@@ -19,6 +19,7 @@ export default {
   attention_other: '{{count}} OS precisam de atenção',
   overview: {
     title: 'Resumo do dia',
+    week: 'Ordens na semana',
     team: 'Em campo',
     current: 'Agora: {{client}}',
     next: 'Próxima: {{time}}, {{client}}',
@@ -31,7 +32,7 @@ export default {
     },
   },
   board: {
-    title: 'Quadro da semana',
+    title: 'Quadro semanal',
     thisWeek: 'Esta semana',
     hint: 'Arraste um cartão para reagendar ou trocar o técnico. Clique em um espaço livre para agendar.',
     compactHint: 'Toque em um número para ver as ordens, ou em um dia livre para agendar.',

@@ -8,6 +8,7 @@ import { DayOverview } from '../../components/agenda/DayOverview';
 import { DayStrip } from '../../components/agenda/DayStrip';
 import { useAgendaDay } from '../../components/agenda/useAgendaDay';
 import { useDateParam } from '../../components/agenda/useDateParam';
+import { WeekChart } from '../../components/agenda/WeekChart';
 import { Screen } from '../../components/common/Screen';
 import { SplitView } from '../../components/common/SplitView';
 import { LicenseExpiryBanner } from '../../components/company/LicenseExpiryBanner';
@@ -72,11 +73,12 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
       }
       detail={
         orderId ? (
-          <OrderDetailPane key={orderId} orderId={orderId} />
+          <OrderDetailPane orderId={orderId} />
         ) : (
           <Screen title={t('overview.title')} subtitle={company.name} width="wide">
             {notices}
             <DayOverview groups={day.groups} />
+            <WeekChart selectedDate={date} weekSummaries={day.weekSummaries} />
           </Screen>
         )
       }

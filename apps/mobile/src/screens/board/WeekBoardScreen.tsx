@@ -12,7 +12,7 @@ import { CompactBoard } from '../../components/board/CompactBoard';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
-import { groupByTechnician } from '../../components/orders/technician-groups';
+import { groupByTechnician } from '../../components/orders/summary-groups';
 import { useFieldMembers } from '../../components/orders/useFieldMembers';
 import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
 import { useIsDesktop } from '../../hooks/useIsDesktop';

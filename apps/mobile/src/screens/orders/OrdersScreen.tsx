@@ -42,7 +42,7 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
       }
       detail={
         orderId ? (
-          <OrderDetailPane key={orderId} orderId={orderId} />
+          <OrderDetailPane orderId={orderId} />
         ) : (
           <EmptyState
             icon="clipboard-text-outline"

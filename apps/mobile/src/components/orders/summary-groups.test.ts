@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { countWorkload, groupByTechnician } from './technician-groups';
+import { countWorkload, groupByTechnician } from './summary-groups';
 
 const NAMES = { carlos: 'Carlos', alvaro: 'Álvaro', zelia: 'Zélia' };
 const rows = { getRow: (_table, id) => ({ name: NAMES[id] }) };

@@ -33,5 +33,12 @@ export function filterByDate(summaries: readonly OrderSummary[], date: string): 
 
 /** Cancelled orders stay visible, but they are not part of anyone's workload. */
 export function countWorkload(summaries: readonly OrderSummary[]): number {
-  return summaries.filter(({ status }) => status !== 'cancelled').length;
+  return summaries.length - countByStatus(summaries, 'cancelled');
+}
+
+export function countByStatus(
+  summaries: readonly OrderSummary[],
+  status: OrderSummary['status'],
+): number {
+  return summaries.filter((summary) => summary.status === status).length;
 }
