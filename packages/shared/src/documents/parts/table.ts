@@ -3,6 +3,8 @@ import type { LabeledValue } from './blocks';
 
 /** A table with more columns becomes a list of labeled values at phone width. */
 const MAX_PHONE_COLUMN_COUNT = 4;
+/** A date or a registration number, which widens its column instead of wrapping. */
+const NUMERIC_TEXT = /^[\d./-]{1,24}$/;
 
 export type Column<Row> = [
   label: string,
@@ -19,9 +21,11 @@ interface Table<Row> {
 }
 
 function renderRow<Row>(row: Row, { columns, listDetails }: Table<Row>): Html {
-  const cells = columns.map(
-    ([label, , renderCell]) => html`<td data-label="${label}">${renderCell(row) || '—'}</td>`,
-  );
+  const cells = columns.map(([label, , renderCell]) => {
+    const content = renderCell(row) || '—';
+    const isNumeric = typeof content === 'string' && NUMERIC_TEXT.test(content);
+    return html`<td class="${isNumeric && 'numeric'}" data-label="${label}">${content}</td>`;
+  });
   const details = listDetails?.(row).map(
     ([label, value]) => html`<span><small>${label}</small> ${value}</span> `,
   );

@@ -1,5 +1,6 @@
 export const ACTIVITY_STYLES = `
 section:last-child { break-inside: avoid; }
+.visit-grid { table-layout: fixed; }
 .visit-grid th, .visit-grid td { padding: 0.08rem; text-align: center; vertical-align: middle; }
 .visit-grid th { padding: 0.36rem 0; font-size: 0.82rem; vertical-align: bottom; line-height: 1.15; }
 .visit-grid tr > :first-child { width: 36%; padding: 0 0.6rem 0 0; text-align: left; }

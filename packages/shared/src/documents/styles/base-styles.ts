@@ -20,7 +20,7 @@ small, dt, th { color: var(--muted); font-size: 0.88rem; font-weight: 400; }
 .issuer { flex: 1; }
 .issuer strong { display: block; margin-bottom: 0.2rem; font-size: 1.55rem; line-height: 1.15; }
 .issuer small { display: block; }
-.licenses { display: grid; gap: 0.35rem; max-width: 36%; font-size: 0.88rem; text-align: right; }
+.licenses { display: grid; gap: 0.35rem; max-width: 42%; font-size: 0.88rem; text-align: right; }
 
 .title { display: flex; justify-content: space-between; gap: 2rem; margin: 1.6rem 0 1.3rem; }
 .title h1, .order-number strong { display: block; font-size: 2.3rem; line-height: 1.15; }
@@ -38,14 +38,15 @@ section { margin-top: 1.5rem; }
 h2 { padding-bottom: 0.3rem; border-bottom: 0.75pt solid; font-size: 1.15rem; break-after: avoid; }
 section > p { margin-top: 0.45rem; }
 
-table { width: 100%; border-spacing: 0; table-layout: fixed; }
+table { width: 100%; border-spacing: 0; }
 thead { break-inside: avoid; break-after: avoid; }
 tbody, tr { break-inside: avoid; }
 th, td { padding: 0.36rem 0.7rem 0.36rem 0; text-align: left; vertical-align: baseline; }
 th:last-child, td:last-child { padding-right: 0; }
-th { padding-top: 0; border-bottom: 0.75pt solid var(--ink); }
+th { padding-top: 0; overflow-wrap: normal; border-bottom: 0.75pt solid var(--ink); }
 th h2 { padding: 0; border: 0; color: var(--ink); }
 tr:last-child > td { border-bottom: 0.5pt solid var(--rule); }
+.numeric { white-space: nowrap; }
 td i { color: var(--muted); }
 tr:not(:last-child) > td { padding-bottom: 0.1rem; }
 .details td { padding-top: 0; font-size: 0.88rem; }

@@ -18,7 +18,7 @@ dt { color: inherit; font-size: 2rem; }
 .license-numbers dt { font-size: 1.5rem; }
 @media screen and (max-width: 640px) {
   :root { font-size: 1.47vw; }
-  .verification, .verification * { font-size: 12px !important; }
+  dt, .verification * { font-size: 12px !important; }
   .verification svg { width: 64px; height: 64px; }
 }
 `;

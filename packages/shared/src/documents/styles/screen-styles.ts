@@ -3,15 +3,15 @@ import { PAGE_FORMAT } from '../page-format';
 /** The preview: an A4 sheet where one fits, and a single readable column on a phone. */
 export const SCREEN_STYLES = `
 @media screen {
-  body { background: #fff; }
+  article { background: #fff; }
 }
 @media screen and (min-width: 641px) {
   :root { padding: 12px 24px 24px; }
-  body { max-width: ${PAGE_FORMAT.width}pt; margin: auto; padding: ${PAGE_FORMAT.margin}pt; box-shadow: 0 1px 6px #0003; }
+  article { max-width: ${PAGE_FORMAT.width}pt; margin: auto; padding: ${PAGE_FORMAT.margin}pt; box-shadow: 0 1px 6px #0003; }
 }
 @media screen and (max-width: 640px) {
   :root { font-size: 14px; }
-  body { padding: 20px 16px; }
+  article { display: block; min-height: 100vh; padding: 20px 16px; }
   .letterhead { flex-wrap: wrap; gap: 0.9rem; }
   .letterhead img { max-width: 7rem; max-height: 3.6rem; }
   .issuer strong { font-size: 1.25rem; }
@@ -23,8 +23,8 @@ export const SCREEN_STYLES = `
   .order-number p { order: -1; }
   .facts { grid-template-columns: 1fr; gap: 0.6rem; }
   .facts dl > :first-child dd { font-size: 1.2rem; }
-  table { table-layout: auto; font-size: 0.93rem; }
-  th { overflow-wrap: normal; }
+  table { font-size: 0.93rem; }
+  td i { display: block; }
   .stacked, .stacked :is(thead, tbody, tr, th, td) { display: block; width: auto !important; }
   .stacked th + th { display: none; }
   .stacked tbody tr:first-child { display: grid; grid-template-columns: 1fr 1fr; padding: 0.3rem 0 0.5rem; }

@@ -61,18 +61,18 @@ export function ProductGroup({ index, order }: ProductGroupProps): ReactElement 
         label={t('products.unit')}
         options={QUANTITY_UNITS.map((value) => ({ value, label: t(`products.units.${value}`) }))}
       />
-      <FieldRow>
-        <TextField
-          name={`${path}.dilution`}
-          label={fields.dilution}
-          onChangeText={proposeConcentration}
-        />
-        <TextField
-          name={`${path}.appliedConcentration`}
-          label={fields.appliedConcentration}
-          isOptional
-        />
-      </FieldRow>
+
+      <TextField
+        name={`${path}.dilution`}
+        label={fields.dilution}
+        onChangeText={proposeConcentration}
+      />
+      <TextField
+        name={`${path}.appliedConcentration`}
+        label={fields.appliedConcentration}
+        isOptional
+      />
+
       <TextField name={`${path}.area`} label={fields.area} />
       <TextField name={`${path}.productSnapshot.name`} label={fields.productName} />
       <TextField
