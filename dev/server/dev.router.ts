@@ -17,8 +17,6 @@ import { requestCodeSchema } from '@suindara/shared/schemas/account';
 import type { SubscriptionStatus } from '@suindara/shared/schemas/company';
 import { TRIAL_DAYS } from '@suindara/shared/schemas/limits';
 
-import { listDemoLogins } from '../demo/demo-logins';
-
 const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
 
 const subscriptionRequestSchema = z.object({ status: z.enum(['trial', 'active', 'expired']) });
@@ -40,10 +38,6 @@ const rejectForeignOrigin: RequestHandler = (request, _response, next) => {
 
 export function createDevRouter(dependencies: ServerDependencies): Router {
   const router = Router().use('/dev', rejectForeignOrigin);
-
-  router.get('/dev/logins', (_request, response) => {
-    response.json({ logins: listDemoLogins() });
-  });
 
   router.post('/dev/sign-in', parseJsonBody(), async (request, response) => {
     const { email } = parseInput(requestCodeSchema, request.body);

@@ -4,23 +4,27 @@ import { userInfo } from 'node:os';
 
 import { CommandError } from '@suindara/server/src/errors/command-error';
 import { openDatabase } from '@suindara/server/src/models/database';
+import { databaseSettingsSchema, readSettings } from '@suindara/server/src/settings';
 
 /** Where Linux distributions, and Homebrew or source builds, put PostgreSQL's socket. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const SQLSTATE = { invalidCatalogName: '3D000', insufficientPrivilege: '42501' };
 
 /**
- * DATABASE_URL, or else the local PostgreSQL as the operating system user. The default prefers the
- * Unix socket, because distributions ask for a password over TCP and for none over the socket.
+ * The local PostgreSQL as the operating system user. It prefers the Unix socket, because
+ * distributions ask for a password over TCP and for none over the socket.
  */
-export function getDevDatabaseUrl(): string {
-  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+function buildLocalDatabaseUrl(): string {
   const url = new URL('postgres://localhost/suindara_dev');
   url.username = userInfo().username;
   const socketDirectory = SOCKET_DIRECTORIES.find((path) => existsSync(`${path}/.s.PGSQL.5432`));
   if (socketDirectory) url.searchParams.set('host', socketDirectory);
   return url.href;
 }
+
+export const devDatabaseSettingsSchema = databaseSettingsSchema.extend({
+  DATABASE_URL: databaseSettingsSchema.shape.DATABASE_URL.default(buildLocalDatabaseUrl),
+});
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
@@ -30,7 +34,7 @@ function getSqlState(error: unknown): string | undefined {
   return (error as { parent?: { code?: string } }).parent?.code;
 }
 
-async function runStatement(databaseUrl: string, sql: string): Promise<void> {
+export async function runStatement(databaseUrl: string, sql: string): Promise<void> {
   const { sequelize } = openDatabase(databaseUrl);
   await sequelize.query(sql).finally(() => sequelize.close());
 }
@@ -69,7 +73,7 @@ export async function createTemporaryDatabase(): Promise<{
   drop: () => Promise<void>;
 }> {
   const name = `suindara_test_${randomBytes(8).toString('hex')}`;
-  const url = replaceDatabaseName(getDevDatabaseUrl(), name);
+  const url = replaceDatabaseName(readSettings(devDatabaseSettingsSchema).DATABASE_URL, name);
   await createDatabase(url);
   return {
     url,

@@ -9,7 +9,7 @@ import { CommandError } from '@suindara/server/src/errors/command-error';
 import { runCommand, waitForStopSignal } from '@suindara/server/src/run-command';
 import { signInUser } from '@suindara/server/src/services/accounts/accounts';
 import { startPeriodicJobs } from '@suindara/server/src/services/periodic-jobs';
-import { databaseSettingsSchema, portSchema, readSettings } from '@suindara/server/src/settings';
+import { portSchema, readSettings } from '@suindara/server/src/settings';
 import { createApiClient } from '@suindara/shared/api/client';
 
 import { listDemoLogins } from '../demo/demo-logins';
@@ -17,10 +17,9 @@ import { seedDemoData } from '../demo/seed-demo-data';
 import { type CapturedMessage, createCapturingMailer } from './capturing-mailer';
 import { type DevServer, LOOPBACK_ADDRESS, startDevServer } from './dev-server';
 import { assertAppPortIsFree, DEV_DIRECTORY, spawnExpo } from './expo-process';
-import { createDatabaseIfAbsent, getDevDatabaseUrl } from './local-database';
+import { createDatabaseIfAbsent, devDatabaseSettingsSchema } from './local-database';
 
-const devSettingsSchema = z.object({
-  DATABASE_URL: databaseSettingsSchema.shape.DATABASE_URL.default(getDevDatabaseUrl),
+const devSettingsSchema = devDatabaseSettingsSchema.extend({
   PORT: portSchema.default(3000),
   APP_PORT: portSchema.default(8081),
   MEDIA_DIRECTORY: z.string().default(path.join(DEV_DIRECTORY, '.data/media')),
@@ -77,11 +76,13 @@ runCommand(async () => {
     publicUrl: apiUrl,
     mailer: createCapturingMailer(printMessage),
   });
+  // Listen before seeding, so that Ctrl+C cannot leave the demo companies incomplete.
+  const stopSignal = waitForStopSignal();
   await seedEmptyDatabase(server);
   const stopPeriodicJobs = startPeriodicJobs(server.dependencies);
 
   const expoProcess = spawnExpo({ port: settings.APP_PORT, apiUrl, isOnLan });
-  void waitForStopSignal().then(() => expoProcess.kill());
+  void stopSignal.then(() => expoProcess.kill());
   printSummary(`http://${hostname}:${settings.APP_PORT}`, apiUrl);
   if (isOnLan) {
     const expoGoUrl = `exp://${hostname}:${settings.APP_PORT}`;

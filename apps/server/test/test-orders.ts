@@ -47,9 +47,14 @@ export async function saveOperations(api: SessionApi, ...operations: SyncOperati
   if (failure) throw new Error(`operation was not applied: ${JSON.stringify(failure)}`);
 }
 
-export async function pullAllRows(api: SessionApi) {
+export async function pullAllPages(api: SessionApi) {
   const pages = [await api.sync.pullChanges(null)];
   while (pages.at(-1).hasMore) pages.push(await api.sync.pullChanges(pages.at(-1).cursor));
+  return pages;
+}
+
+export async function pullAllRows(api: SessionApi) {
+  const pages = await pullAllPages(api);
   return Object.fromEntries(
     ROOT_TABLES.map((table) => [table, pages.flatMap(({ changes }) => changes[table])]),
   ) as RowsByTable;

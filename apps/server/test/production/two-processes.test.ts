@@ -10,6 +10,7 @@ import {
   createImage,
   createOrderUpsert,
   createUpsert,
+  pullAllPages,
   pullAllRows,
   saveOperations,
   saveReferenceRows,
@@ -79,8 +80,7 @@ test("the office's next poll of either process has a technician's change and the
   const { admin, technician, rows } = await createTeam();
   const order = createOrderUpsert(rows);
   await saveOperations(admin.api, order);
-  let page = await admin.api.sync.pullChanges(null);
-  while (page.hasMore) page = await admin.api.sync.pullChanges(page.cursor);
+  const page = (await pullAllPages(admin.api)).at(-1);
 
   await saveOperations(
     technician.api,

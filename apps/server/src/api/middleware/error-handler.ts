@@ -19,6 +19,8 @@ export const handleError: ErrorRequestHandler = (thrownError, _request, response
     return;
   }
   if (error.retryAfterSeconds) response.setHeader('Retry-After', error.retryAfterSeconds);
+  // The handler may already have described the file that it meant to send.
+  response.removeHeader('Content-Disposition');
   response.setHeader('Cache-Control', 'no-store');
   response.status(STATUS_BY_ERROR_CODE[error.code]).type('json');
   response.json({

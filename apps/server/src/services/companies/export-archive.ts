@@ -57,14 +57,15 @@ export async function writeExportArchive(
   const archive = new ZipFile();
   const archiveStream = archive.outputStream as Readable;
 
+  // yazl does not forward the errors of an entry's stream.
+  function abortArchive(error: Error): void {
+    dependencies.logger.error({ error, companyId: company.id }, 'export failed');
+    archiveStream.destroy(error);
+  }
+
   function addEntry(name: string, chunks: AsyncIterable<unknown> | string): void {
     archive.addReadStreamLazy(name, { compress: name.endsWith('.json') }, (callback) => {
-      const entryStream = Readable.from(chunks, { objectMode: false });
-      // yazl does not forward the errors of an entry's stream.
-      callback(
-        null,
-        entryStream.on('error', (error) => archiveStream.destroy(error)),
-      );
+      callback(null, Readable.from(chunks, { objectMode: false }).on('error', abortArchive));
     });
   }
 
