@@ -18,6 +18,7 @@ import {
 } from './strokes';
 
 const PEN_WIDTH = 3;
+const IMAGE_PEN_WIDTH = 4;
 const IMAGE_SIZE: Size = { width: 600, height: 200 };
 
 interface SignatureCanvasProps {
@@ -54,7 +55,7 @@ const SignatureImage = memo(function SignatureImage({
   const { x, y, width, height } = getInkFrame(strokes, IMAGE_SIZE);
   return (
     <Svg ref={imageRef} {...IMAGE_SIZE} viewBox={`${x} ${y} ${width} ${height}`}>
-      <Ink strokes={strokes} penWidth={(PEN_WIDTH * width) / IMAGE_SIZE.width} />
+      <Ink strokes={strokes} penWidth={(IMAGE_PEN_WIDTH * width) / IMAGE_SIZE.width} />
     </Svg>
   );
 });

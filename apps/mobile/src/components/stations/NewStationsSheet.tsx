@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNextStationNumber } from '@suindara/shared/rules/execution/station-readings';
-import { MAX_STATION_NUMBER } from '@suindara/shared/schemas/limits';
 
 import { FormSheet } from '../common/form/FormSheet';
 import { StepperField } from '../common/form/StepperField';

@@ -65,7 +65,7 @@ export default {
     equipment_one: '{{count}} piece of equipment',
     equipment_other: '{{count}} pieces of equipment',
     visitDate: 'Visit of {{date}}',
-    question: 'Same as on the container?',
+    question: 'Check the container',
     confirm: 'Confirm batch',
     skip: 'Not used',
     undecided: 'Confirm the batch, or mark the product as not used',

@@ -65,7 +65,7 @@ export default {
     equipment_one: '{{count}} equipamento',
     equipment_other: '{{count}} equipamentos',
     visitDate: 'Visita de {{date}}',
-    question: 'Igual ao da embalagem?',
+    question: 'Confira na embalagem',
     confirm: 'Lote confere',
     skip: 'Não usei',
     undecided: 'Confirme o lote ou marque que não usou o produto',

@@ -46,13 +46,15 @@ test("recentAreas lists the address's areas first, once each, and at most six", 
   expect(recentAreas).toEqual(['Depósito', 'F', 'E', 'D', 'C', 'B']);
 });
 
-test('sortPestsByUse puts frequent pests first and keeps the order of the rest', () => {
-  const defaults = buildUsageDefaults(NEW_ORDER, [
+test("sortPestsByUse lists the previous visit's pests, the frequent ones, then the rest", () => {
+  const previousVisit = { productApplications: [], orderPests: [{ pestId: 'tick' }] };
+  const defaults = buildUsageDefaults({ ...NEW_ORDER, previousVisit }, [
     createCompletedOrder({ orderPests: [{ pestId: 'rat' }, { pestId: 'roach' }] }),
     createCompletedOrder({ orderPests: [{ pestId: 'roach' }] }),
   ]);
-  const pests = ['ant', 'flea', 'rat', 'roach'].map((id) => ({ id }));
+  const pests = ['ant', 'flea', 'rat', 'roach', 'tick'].map((id) => ({ id }));
   expect(sortPestsByUse(pests, defaults).map(({ id }) => id)).toEqual([
+    'tick',
     'roach',
     'rat',
     'ant',

@@ -11,7 +11,8 @@ export interface UsageDefaults {
   lastUseByProductId: ReadonlyMap<string, ProductUse>;
   /** The areas of the order's own address first, then the most recent. */
   recentAreas: string[];
-  useCountByPestId: ReadonlyMap<string, number>;
+  /** The pests of the previous visit, then the others in use, most frequent first. */
+  likelyPestIds: string[];
 }
 
 type RecordedOrder = Pick<ServiceOrder, 'orderPests' | 'productApplications'>;
@@ -51,21 +52,26 @@ export function buildUsageDefaults(
     useCountByPestId.set(pestId, (useCountByPestId.get(pestId) ?? 0) + 1);
   }
 
+  const frequentPestIds = [...useCountByPestId]
+    .sort(([, first], [, second]) => second - first)
+    .map(([pestId]) => pestId);
+  const previousPestIds = previousVisit?.orderPests.map(({ pestId }) => pestId) ?? [];
+
   return {
     lastUseByProductId: indexFirstByKey(usesNewestFirst, (use) => use.productId),
     recentAreas: [...indexFirstByKey(areas, normalizeSearchText).values()].slice(
       0,
       MAX_RECENT_AREAS,
     ),
-    useCountByPestId,
+    likelyPestIds: [...new Set([...previousPestIds, ...frequentPestIds])],
   };
 }
 
-/** Most used first. Pests with equal counts keep their order. */
+/** The likely pests first. The others keep their order. */
 export function sortPestsByUse<Pest extends { id: string }>(
   pests: readonly Pest[],
-  { useCountByPestId }: UsageDefaults,
+  { likelyPestIds }: UsageDefaults,
 ): Pest[] {
-  const getUseCount = (pest: Pest): number => useCountByPestId.get(pest.id) ?? 0;
-  return [...pests].sort((first, second) => getUseCount(second) - getUseCount(first));
+  const likelyPests = likelyPestIds.flatMap((id) => pests.find((pest) => pest.id === id) ?? []);
+  return [...new Set([...likelyPests, ...pests])];
 }

@@ -85,7 +85,11 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
 
 /** In a browser the navigator only covers inactive tabs, which leaves their controls focusable. */
 function TabPanel({ children }: PropsWithChildren): ReactElement {
-  return <View style={useIsFocused() ? styles.panel : styles.hiddenPanel}>{children}</View>;
+  return (
+    <View role="tabpanel" style={useIsFocused() ? styles.panel : styles.hiddenPanel}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ panel: { flex: 1 }, hiddenPanel: { display: 'none' } });
