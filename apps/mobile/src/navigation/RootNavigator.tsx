@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CoveredInset } from '../components/common/CoveredInset';
 import { StatusBanners } from '../components/sync/StatusBanners';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { createNavigationTheme } from '../theme/library-themes';
@@ -67,16 +67,16 @@ function RootLayout({
   children: ReactNode;
 }): ReactElement {
   const isDesktop = useIsDesktop();
-  // Each nested provider measures the insets that the bars above it have left.
   return (
     <>
       {isDesktop && <DesktopHeader state={state} />}
-      <SafeAreaProvider>
-        <StatusBanners />
-        <View role="main" style={styles.main}>
-          <SafeAreaProvider>{children}</SafeAreaProvider>
-        </View>
-      </SafeAreaProvider>
+      <CoveredInset edge="top" isCovered={isDesktop}>
+        <StatusBanners>
+          <View role="main" style={styles.main}>
+            {children}
+          </View>
+        </StatusBanners>
+      </CoveredInset>
     </>
   );
 }

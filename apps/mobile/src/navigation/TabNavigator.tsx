@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CoveredInset } from '../components/common/CoveredInset';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { renderGuardedScreen } from './RouteGuard';
 import { TAB_ROUTES } from './routes/routes';
@@ -13,14 +14,9 @@ const Tabs = createBottomTabNavigator();
 export function TabNavigator(): ReactElement {
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
-  // The tab bar covers the bottom inset, so the screens above it have none.
-  const screenInsets = useMemo(
-    () => (isDesktop ? insets : { ...insets, bottom: 0 }),
-    [isDesktop, insets],
-  );
 
   return (
-    <SafeAreaInsetsContext value={screenInsets}>
+    <CoveredInset edge="bottom" isCovered={!isDesktop}>
       <Tabs.Navigator
         // A browser's Back retraces every step; Android's returns to the first tab.
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
@@ -34,6 +30,6 @@ export function TabNavigator(): ReactElement {
           <Tabs.Screen key={name} name={name} component={screen as ComponentType} />
         ))}
       </Tabs.Navigator>
-    </SafeAreaInsetsContext>
+    </CoveredInset>
   );
 }

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { WindowInsetsContext } from '../../providers/window-insets';
+import { WindowProvider } from '../../providers/WindowProvider';
 import { createStyles } from '../../theme/create-styles';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FeedbackHost } from './FeedbackHost';
@@ -13,16 +12,15 @@ import { FeedbackHost } from './FeedbackHost';
  */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
-    <WindowInsetsContext value={insets}>
+    <WindowProvider>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View style={styles.frame}>
           <ErrorBoundary>{children}</ErrorBoundary>
           <FeedbackHost />
         </View>
       </KeyboardAvoidingView>
-    </WindowInsetsContext>
+    </WindowProvider>
   );
 }
 

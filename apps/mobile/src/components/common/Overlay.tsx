@@ -9,12 +9,13 @@ import {
 import Modal from 'react-native-modal';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { WindowInsetsContext } from '../../providers/window-insets';
+import { WindowContext } from '../../providers/WindowProvider';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
-const ENTER_DURATION_MS = 180;
-const EXIT_DURATION_MS = 120;
+const DURATIONS = { enterMs: 180, exitMs: 120 };
+// The animation library replaces a duration of 0 with its default of one second.
+const REDUCED_DURATIONS = { enterMs: 1, exitMs: 1 };
 const BACKDROP_OPACITY = 0.5;
 
 interface OverlayProps {
@@ -41,7 +42,8 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const window = useWindowDimensions();
-  const windowInsets = use(WindowInsetsContext);
+  const { insets, isMotionReduced } = use(WindowContext);
+  const { enterMs, exitMs } = isMotionReduced ? REDUCED_DURATIONS : DURATIONS;
   // The second tap of a double tap on the opening control lands on the backdrop.
   const hasEntered = useRef(false);
   const isSliding = placement === 'bottom';
@@ -52,10 +54,10 @@ export function Overlay({
       isVisible={isVisible}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={ENTER_DURATION_MS}
-      animationOutTiming={EXIT_DURATION_MS}
-      backdropTransitionInTiming={ENTER_DURATION_MS}
-      backdropTransitionOutTiming={EXIT_DURATION_MS}
+      animationInTiming={enterMs}
+      animationOutTiming={exitMs}
+      backdropTransitionInTiming={enterMs}
+      backdropTransitionOutTiming={exitMs}
       backdropOpacity={placement === 'anchored' ? 1 : BACKDROP_OPACITY}
       // The default backdrop is focusable, so it would be the dialog's first tab stop.
       customBackdrop={
@@ -79,7 +81,7 @@ export function Overlay({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
         <View style={[styles.keyboardArea, styles[placement]]}>
-          <SafeAreaInsetsContext value={windowInsets}>{children}</SafeAreaInsetsContext>
+          <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

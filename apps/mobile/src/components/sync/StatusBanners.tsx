@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTheme } from '../../theme/theme';
+import { CoveredInset } from '../common/CoveredInset';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { describeSyncStatus } from './describe-sync-status';
@@ -19,8 +20,8 @@ import { StatusBanner, type StatusBannerProps } from './StatusBanner';
 const TRANSFER_BANNER_DELAY_MS = 2000;
 const TRIAL_WARNING_DAYS = 2;
 
-/** The conditions that affect every screen. */
-export function StatusBanners(): ReactElement {
+/** Shows the conditions that affect every screen above `children`. */
+export function StatusBanners({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation('sync');
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
@@ -88,22 +89,27 @@ export function StatusBanners(): ReactElement {
   const [firstBanner] = banners;
 
   return (
-    <View
-      role="status"
-      aria-label={t('title')}
-      aria-busy={isTransferring}
-      style={
-        firstBanner && { paddingTop: insets.top, backgroundColor: tones[firstBanner.tone].tint }
-      }
-    >
-      {banners.map((banner) => (
-        <StatusBanner key={banner.icon} {...banner} />
-      ))}
-      {isReadOnlyHelpOpen && (
-        <Sheet title={t('readOnlyHelp.title')} onClose={() => setIsReadOnlyHelpOpen(false)}>
-          <Text color="secondary">{t('readOnlyHelp.message')}</Text>
-        </Sheet>
-      )}
-    </View>
+    <>
+      <View
+        role="status"
+        aria-label={t('title')}
+        aria-busy={isTransferring}
+        style={
+          firstBanner && { paddingTop: insets.top, backgroundColor: tones[firstBanner.tone].tint }
+        }
+      >
+        {banners.map((banner) => (
+          <StatusBanner key={banner.icon} {...banner} />
+        ))}
+        {isReadOnlyHelpOpen && (
+          <Sheet title={t('readOnlyHelp.title')} onClose={() => setIsReadOnlyHelpOpen(false)}>
+            <Text color="secondary">{t('readOnlyHelp.message')}</Text>
+          </Sheet>
+        )}
+      </View>
+      <CoveredInset edge="top" isCovered={!!firstBanner}>
+        {children}
+      </CoveredInset>
+    </>
   );
 }
