@@ -23,6 +23,8 @@ import { ReadingTag } from './ReadingTag';
 const NUMBER_SIZE = 40;
 
 interface StationCardProps extends StationEntry {
+  /** `reading`, or a newer one that is still being stored. */
+  displayedReading: ReadingValue | undefined;
   isEditable: boolean;
   /** Shows the one-tap readings in place of the recorded value. */
   isExpanded: boolean;
@@ -30,6 +32,7 @@ interface StationCardProps extends StationEntry {
 }
 
 export const StationCard = memo(function StationCard({
+  displayedReading: reading,
   isEditable,
   isExpanded,
   onRead,
@@ -39,7 +42,7 @@ export const StationCard = memo(function StationCard({
   const styles = useStyles();
   const { tones } = useTheme();
   const { openEditor } = useEditorActions();
-  const { station, equipmentType, reading } = entry;
+  const { station, equipmentType } = entry;
   const { number, location } = station;
   const editStation = (): void => openEditor('station', station.id);
 

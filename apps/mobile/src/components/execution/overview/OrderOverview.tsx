@@ -4,6 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { needsRescheduling } from '@suindara/shared/rules/order-status';
 
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useMember } from '../../../hooks/useMember';
+import { Button } from '../../common/Button';
+import { useEditorActions } from '../editors/editor-context';
 import { Banner } from '../../common/Banner';
 import { Card } from '../../common/Card';
 import { OrderOfficeNotices } from '../../orders/OrderOfficeNotices';
@@ -16,6 +20,11 @@ export function OrderOverview(): ReactElement {
   const { t } = useTranslation('execution');
   const isDesktop = useIsDesktop();
   const { order, isEditable } = useExecution();
+  const { openEditor } = useEditorActions();
+  const isReadOnly = useIsReadOnly(order);
+  const isAssignee = useMember().id === order.technicianId;
+  const canRecordAttempt =
+    isAssignee && !isReadOnly && order.status === 'scheduled' && !needsRescheduling(order);
   const lastAttempt = order.visitAttempts.at(-1);
   return (
     <>
@@ -36,10 +45,22 @@ export function OrderOverview(): ReactElement {
         />
       )}
       <OrderOfficeNotices order={order} />
-      {(isDesktop || !isEditable) && (
+      {isDesktop || !isEditable ? (
         <Card>
           <OrderFacts />
         </Card>
+      ) : (
+        !!order.notes && (
+          <Banner icon="note-text-outline" title={t('details.officeNotes')} message={order.notes} />
+        )
+      )}
+      {canRecordAttempt && (
+        <Button
+          tone="warning"
+          icon="calendar-remove-outline"
+          label={t('attempt.action')}
+          onPress={() => openEditor('attempt')}
+        />
       )}
     </>
   );

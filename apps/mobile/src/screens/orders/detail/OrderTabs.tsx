@@ -7,16 +7,9 @@ import {
   useNavigationContainerRef,
   useTheme,
 } from '@react-navigation/native';
-import {
-  type ComponentType,
-  memo,
-  type PropsWithChildren,
-  type ReactElement,
-  use,
-  useLayoutEffect,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentType, memo, use, useLayoutEffect } from 'react';
 
+import { TabPanel } from '../../../components/common/TabPanel';
 import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
 import { PestsTab } from '../../../components/execution/pests/PestsTab';
 import { PhotosTab } from '../../../components/execution/photos/PhotosTab';
@@ -82,14 +75,3 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
     </>
   );
 });
-
-/** In a browser the navigator only covers inactive tabs, which leaves their controls focusable. */
-function TabPanel({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View role="tabpanel" style={useIsFocused() ? styles.panel : styles.hiddenPanel}>
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ panel: { flex: 1 }, hiddenPanel: { display: 'none' } });

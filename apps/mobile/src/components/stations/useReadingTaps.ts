@@ -1,0 +1,47 @@
+import { useCallback, useRef, useState } from 'react';
+
+import type { ReadingValue, StationEntry } from '@suindara/shared/rules/execution/station-readings';
+
+import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { translateError } from '../../i18n/translate-error';
+import { useOrderWriter } from '../execution/useOrderWriter';
+import { buildReadingWrite } from './reading-writes';
+
+interface ReadingTaps {
+  /** Has each tapped station's id, with its latest reading until that one is stored, then null. */
+  unstoredReadings: ReadonlyMap<string, ReadingValue | null>;
+  saveReading: (entry: StationEntry, reading: ReadingValue) => void;
+}
+
+/** Saves every tap on a station, including taps on a stepper that outpace the storage. */
+export function useReadingTaps(orderId: string): ReadingTaps {
+  const showSnackbar = useSnackbar();
+  const { random } = useServices();
+  const { saveRows } = useOrderWriter(orderId);
+  const [unstoredReadings, setUnstoredReadings] = useState<ReadingTaps['unstoredReadings']>(
+    new Map(),
+  );
+  // Taps that arrive before a station's first reading is stored must write the same row.
+  const newRowIds = useRef(new Map<string, string>()).current;
+
+  const saveReading = useCallback(
+    (entry: StationEntry, reading: ReadingValue) => {
+      const stationId = entry.station.id;
+      const newRowId = newRowIds.get(stationId) ?? random.createId();
+      newRowIds.set(stationId, newRowId);
+      setUnstoredReadings((readings) => new Map(readings).set(stationId, reading));
+      void saveRows([buildReadingWrite(entry, reading, newRowId)])
+        .catch((error: unknown) => showSnackbar(translateError(error), { isError: true }))
+        .finally(() => {
+          newRowIds.delete(stationId);
+          setUnstoredReadings((readings) =>
+            readings.get(stationId) === reading ? new Map(readings).set(stationId, null) : readings,
+          );
+        });
+    },
+    [newRowIds, random, saveRows, showSnackbar],
+  );
+
+  return { unstoredReadings, saveReading };
+}
