@@ -1,13 +1,7 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import {
-  isHeaderRoute,
-  isTabRoute,
-  type RouteName,
-  type RouteParams,
-  TABS_ROUTE_NAME,
-} from '../types/routes';
+import { isTabRoute, type RouteName, type RouteParams, TABS_ROUTE_NAME } from '../types/routes';
 
 type OpenRoute = <Name extends RouteName>(
   name: Name,
@@ -34,7 +28,7 @@ export function useAppNavigation<
       navigation.dispatch(
         isTabRoute(name)
           ? CommonActions.navigate(TABS_ROUTE_NAME, { screen: name, params }, { pop: true })
-          : CommonActions.navigate(name, params, { pop: isHeaderRoute(name) }),
+          : CommonActions.navigate(name, params),
       );
     }
     function replace(name: RouteName, params?: object): void {
@@ -44,7 +38,8 @@ export function useAppNavigation<
     return {
       navigate,
       replace,
-      goBack: () => navigation.dispatch(StackActions.pop()),
+      // A tab that a link opened has no history.
+      goBack: () => (navigation.canGoBack() ? navigation.goBack() : navigate('Agenda')),
       setParams: (params) => navigation.dispatch(CommonActions.setParams(params)),
     };
   }, [navigation]);

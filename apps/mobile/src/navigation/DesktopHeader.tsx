@@ -11,28 +11,11 @@ import { Touchable } from '../components/common/Touchable';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useMember } from '../hooks/useMember';
 import { createStyles } from '../theme/create-styles';
-import {
-  HEADER_ROUTE_NAMES,
-  isHeaderRoute,
-  TAB_ROUTE_NAMES,
-  TABS_ROUTE_NAME,
-} from '../types/routes';
+import { TAB_ROUTE_NAMES } from '../types/routes';
 import { HeaderSearch } from './HeaderSearch';
 import { canOpenRoute } from './routes/routes';
 
 const MARK_SIZE = 32;
-
-/** The destination nearest to the top of the stack. */
-function getActiveDestination({ routes }: NavigationState): string | undefined {
-  return routes
-    .map((route) =>
-      route.name === TABS_ROUTE_NAME
-        ? (getFocusedRouteNameFromRoute(route) ?? TAB_ROUTE_NAMES[0])
-        : route.name,
-    )
-    .filter(isHeaderRoute)
-    .at(-1);
-}
 
 export function DesktopHeader({ state }: { state: NavigationState }): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
@@ -40,7 +23,8 @@ export function DesktopHeader({ state }: { state: NavigationState }): ReactEleme
   const insets = useSafeAreaInsets();
   const { navigate } = useAppNavigation();
   const { role } = useMember();
-  const activeName = getActiveDestination(state);
+  const [tabsRoute] = state.routes;
+  const activeName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? TAB_ROUTE_NAMES[0];
 
   return (
     <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
@@ -54,7 +38,7 @@ export function DesktopHeader({ state }: { state: NavigationState }): ReactEleme
         aria-label={t('mainNavigation')}
         showsHorizontalScrollIndicator={false}
       >
-        {HEADER_ROUTE_NAMES.filter((name) => canOpenRoute(role, name)).map((name) => (
+        {TAB_ROUTE_NAMES.filter((name) => canOpenRoute(role, name)).map((name) => (
           <Touchable
             key={name}
             role="tab"

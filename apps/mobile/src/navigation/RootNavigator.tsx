@@ -12,7 +12,7 @@ import { useTheme } from '../theme/theme';
 import { TABS_ROUTE_NAME } from '../types/routes';
 import { DesktopHeader } from './DesktopHeader';
 import { LINKING } from './linking';
-import { renderGuardedScreen } from './RouteGuard';
+import { RouteGuard } from './RouteGuard';
 import { STACK_ROUTES } from './routes/routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,7 +49,9 @@ const RootStack = memo(function RootStack(): ReactElement {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
-      screenLayout={renderGuardedScreen}
+      screenLayout={({ route, children }) => (
+        <RouteGuard routeName={route.name}>{children}</RouteGuard>
+      )}
     >
       <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
       {STACK_ROUTES.map(({ name, screen }) => (

@@ -9,16 +9,16 @@ import { useMember } from '../hooks/useMember';
 import { canOpenRoute } from './routes/routes';
 
 interface RouteGuardProps {
-  route: { name: string };
+  routeName: string;
   children: ReactNode;
 }
 
 /** Enforces the route's permission, and confines a rendering error to its screen. */
-function RouteGuard({ route, children }: RouteGuardProps): ReactElement {
+export function RouteGuard({ routeName, children }: RouteGuardProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useMember();
 
-  if (!canOpenRoute(role, route.name)) {
+  if (!canOpenRoute(role, routeName)) {
     return (
       <Screen title={t('appName')}>
         <AccessDeniedState />
@@ -26,13 +26,8 @@ function RouteGuard({ route, children }: RouteGuardProps): ReactElement {
     );
   }
   return (
-    <ErrorBoundary exitAction={route.name !== 'Agenda' && <AgendaButton />}>
+    <ErrorBoundary exitAction={routeName !== 'Agenda' && <AgendaButton />}>
       {children}
     </ErrorBoundary>
   );
-}
-
-/** For a navigator's `screenLayout`, which is called as a function and so cannot use hooks. */
-export function renderGuardedScreen({ route, children }: RouteGuardProps): ReactElement {
-  return <RouteGuard route={route}>{children}</RouteGuard>;
 }

@@ -10,7 +10,7 @@ import { useMember } from '../hooks/useMember';
 import { createStyles } from '../theme/create-styles';
 import { DESTINATION_ICONS } from '../theme/destination-icons';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
-import { TAB_ROUTE_NAMES } from '../types/routes';
+import { isOverflowTab, TAB_ROUTE_NAMES } from '../types/routes';
 import { canOpenRoute } from './routes/routes';
 
 export function TabBar({
@@ -21,7 +21,8 @@ export function TabBar({
   const { t } = useTranslation('navigation');
   const styles = useStyles();
   const { role } = useMember();
-  const activeName = state.routes[state.index]?.name;
+  const focusedName = state.routes[state.index]?.name ?? '';
+  const activeName = isOverflowTab(focusedName) ? 'More' : focusedName;
 
   return (
     <View
@@ -32,32 +33,34 @@ export function TabBar({
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {TAB_ROUTE_NAMES.filter((name) => canOpenRoute(role, name)).map((name) => {
-        const isActive = name === activeName;
-        const color = isActive ? 'primary' : 'secondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isActive}
-            // Returning to a tab keeps its parameters; pressing the active tab resets them.
-            onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
-              <Icon name={DESTINATION_ICONS[name]} color={color} />
-            </View>
-            <Text
-              variant="captionStrong"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      {TAB_ROUTE_NAMES.filter((name) => !isOverflowTab(name) && canOpenRoute(role, name)).map(
+        (name) => {
+          const isActive = name === activeName;
+          const color = isActive ? 'primary' : 'secondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isActive}
+              // Returning to a tab keeps its parameters; pressing the active tab resets them.
+              onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
+              style={styles.tab}
             >
-              {t(`titles.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+              <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+                <Icon name={DESTINATION_ICONS[name]} color={color} />
+              </View>
+              <Text
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {t(`titles.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        },
+      )}
     </View>
   );
 }

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoveredInset } from '../components/common/CoveredInset';
 import { useIsDesktop } from '../hooks/useIsDesktop';
-import { renderGuardedScreen } from './RouteGuard';
+import { isOverflowTab } from '../types/routes';
+import { RouteGuard } from './RouteGuard';
 import { TAB_ROUTES } from './routes/routes';
 import { TabBar } from './TabBar';
 
@@ -18,10 +20,10 @@ export function TabNavigator(): ReactElement {
   return (
     <CoveredInset edge="bottom" isCovered={!isDesktop}>
       <Tabs.Navigator
-        // A browser's Back retraces every step; Android's returns to the first tab.
-        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+        // A browser's Back retraces every step; Android's visits each tab once.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false }}
-        screenLayout={renderGuardedScreen}
+        screenLayout={({ route, children }) => <TabScreen name={route.name}>{children}</TabScreen>}
         tabBar={({ state, navigation }) =>
           !isDesktop && <TabBar state={state} navigation={navigation} insets={insets} />
         }
@@ -32,4 +34,12 @@ export function TabNavigator(): ReactElement {
       </Tabs.Navigator>
     </CoveredInset>
   );
+}
+
+/** Overflow tabs query many orders, so they unmount instead of updating behind another tab. */
+function TabScreen({ name, children }: { name: string; children: ReactNode }): ReactElement | null {
+  const isMounted = useNavigationState(
+    ({ routes, index }) => !isOverflowTab(name) || routes[index]?.name === name,
+  );
+  return isMounted ? <RouteGuard routeName={name}>{children}</RouteGuard> : null;
 }

@@ -29,14 +29,8 @@ export interface ScreenProps<Name extends RouteName> {
 /** The root stack's route that holds the tab navigator. */
 export const TABS_ROUTE_NAME = 'Tabs';
 
-export const TAB_ROUTE_NAMES = ['Agenda', 'Orders', 'Clients', 'More'] as const;
-
-export function isTabRoute(name: string): boolean {
-  return TAB_ROUTE_NAMES.some((tabName) => tabName === name);
-}
-
-/** The destinations in the desktop header. */
-export const HEADER_ROUTE_NAMES = [
+/** The routes of the tab navigator, in the order of the desktop header. */
+export const TAB_ROUTE_NAMES = [
   'Agenda',
   'WeekBoard',
   'Orders',
@@ -45,6 +39,11 @@ export const HEADER_ROUTE_NAMES = [
   'More',
 ] as const;
 
-export function isHeaderRoute(name: string): boolean {
-  return HEADER_ROUTE_NAMES.some((headerName) => headerName === name);
+export function isTabRoute(name: string): boolean {
+  return TAB_ROUTE_NAMES.some((tabName) => tabName === name);
+}
+
+/** A tab for which a phone's tab bar has no room, so that it opens from the More screen. */
+export function isOverflowTab(name: string): boolean {
+  return name === 'WeekBoard' || name === 'FollowUp';
 }

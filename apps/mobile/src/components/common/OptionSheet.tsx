@@ -9,12 +9,11 @@ import { Button } from './Button';
 import { NoResultsState } from './NoResultsState';
 import { OptionRow } from './OptionRow';
 import { SearchBar } from './SearchBar';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-export interface OptionSheetProps<Value> {
-  title: string;
+export interface OptionSheetProps<Value> extends Pick<SheetProps, 'id' | 'title'> {
   /** Memoize a long array: the search caches its work per option object. */
   options: readonly Option<Value>[];
   value?: Value | null;
@@ -29,6 +28,7 @@ export interface OptionSheetProps<Value> {
 
 /** Picks one option. A long list is virtualized and gets a search with arrow key selection. */
 export function OptionSheet<Value>({
+  id,
   title,
   options,
   value,
@@ -70,6 +70,7 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet
+      id={id}
       title={title}
       onClose={onClose}
       isPadded={false}

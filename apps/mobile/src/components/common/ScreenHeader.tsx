@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { createStyles } from '../../theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { isHeaderRoute, isTabRoute } from '../../types/routes';
+import { isOverflowTab, isTabRoute } from '../../types/routes';
 import { IconButton } from './IconButton';
 import { DetailPaneContext } from './SplitView';
 import { Text } from './Text';
@@ -25,7 +25,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
   const isDesktop = useIsDesktop();
   const { goBack } = useAppNavigation();
   const routeName = useRoute().name;
-  const isTopLevel = isDesktop ? isHeaderRoute(routeName) : isTabRoute(routeName);
+  const isTopLevel = isTabRoute(routeName) && (isDesktop || !isOverflowTab(routeName));
   const hasBackButton = !use(DetailPaneContext) && !isTopLevel;
 
   return (

@@ -18,6 +18,8 @@ const MAX_HEIGHT_RATIO = 0.8;
 export interface SheetProps {
   title: string;
   subtitle?: string;
+  /** For the `aria-controls` of the control that opens the sheet. */
+  id?: string;
   /** Must unmount the sheet. */
   onClose: () => void;
   /** Makes a dismissal ask first. */
@@ -62,6 +64,7 @@ export function Sheet({
 }
 
 function SheetPanel({
+  id,
   title,
   subtitle,
   onClose,
@@ -90,6 +93,7 @@ function SheetPanel({
   // phone a focused field would open the keyboard, so the close button comes first.
   return (
     <View
+      id={id}
       style={[
         styles.panel,
         isDesktop ? styles.dialog : { marginTop: insets.top, paddingBottom: insets.bottom },

@@ -1,20 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { IconName } from '../../../types/icon';
 import { IconButton } from '../IconButton';
 import { InputBox } from '../InputBox';
+import type { PickerProps } from '../picker-props';
 import type { FieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
 import { useField } from './useField';
-
-interface PickerProps {
-  title: string;
-  value: string | null;
-  onChange: (value: string) => void;
-  onClose: () => void;
-}
 
 interface ParsedTextFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -27,7 +21,7 @@ interface ParsedTextFieldProps<Values extends FieldValues, Output> extends Field
   formatValue?: (value: string) => string;
   pickerIcon: IconName;
   pickerLabel: string;
-  renderPicker: (props: PickerProps) => ReactElement;
+  Picker: ComponentType<PickerProps>;
 }
 
 /**
@@ -41,7 +35,7 @@ export function ParsedTextField<Values extends FieldValues, Output>({
   formatValue = (value) => value,
   pickerIcon,
   pickerLabel,
-  renderPicker,
+  Picker,
   ...fieldProps
 }: ParsedTextFieldProps<Values, Output>): ReactElement {
   const field = useField<string, Values, Output>(fieldProps);
@@ -85,13 +79,14 @@ export function ParsedTextField<Values extends FieldValues, Output>({
           />
         }
       />
-      {isPickerOpen &&
-        renderPicker({
-          title: fieldProps.label,
-          value: parseText(field.value ?? ''),
-          onChange: field.onChange,
-          onClose: () => setIsPickerOpen(false),
-        })}
+      {isPickerOpen && (
+        <Picker
+          title={fieldProps.label}
+          value={parseText(field.value ?? '')}
+          onChange={field.onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </FieldFrame>
   );
 }

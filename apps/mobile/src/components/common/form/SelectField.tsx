@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useId, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -35,6 +35,7 @@ export function SelectField<Value, Values extends FieldValues, Output>({
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
   const field = useField<Value, Values, Output>(fieldProps);
+  const sheetId = useId();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = useMemo(
     () => options.find((option) => option.value === field.value)?.label,
@@ -49,6 +50,7 @@ export function SelectField<Value, Values extends FieldValues, Output>({
         aria-label={fieldProps.label}
         aria-haspopup="dialog"
         aria-expanded={isOpen}
+        aria-controls={isOpen ? sheetId : undefined}
         accessibilityValue={{ text: selectedLabel }}
         disabled={field.disabled}
         onPress={() => {
@@ -69,6 +71,7 @@ export function SelectField<Value, Values extends FieldValues, Output>({
       </Touchable>
       {isOpen && (
         <OptionSheet
+          id={sheetId}
           title={fieldProps.label}
           options={options}
           value={field.value}
