@@ -32,7 +32,33 @@ function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
   return time < '18:00' ? 'afternoon' : 'evening';
 }
 
-export function AgendaHeader({ date, summaries, onChangeDate }: AgendaHeaderProps): ReactElement {
+export function AgendaHeader(props: AgendaHeaderProps): ReactElement {
+  const { t } = useTranslation('agenda');
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  return (
+    <>
+      {/* The dark scheme's primary color is too bright for an area this large. */}
+      <ThemeContext value={THEMES.light}>
+        <HeaderBlock {...props} onOpenCalendar={() => setIsCalendarOpen(true)} />
+      </ThemeContext>
+      {isCalendarOpen && (
+        <DatePicker
+          title={t('pickDay')}
+          value={props.date}
+          onChange={props.onChangeDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function HeaderBlock({
+  date,
+  summaries,
+  onChangeDate,
+  onOpenCalendar,
+}: AgendaHeaderProps & { onOpenCalendar: () => void }): ReactElement {
   const { t } = useTranslation(['agenda', 'common']);
   const styles = useStyles();
   const locale = useLocale();
@@ -40,7 +66,6 @@ export function AgendaHeader({ date, summaries, onChangeDate }: AgendaHeaderProp
   const paddingLeft = usePagePadding();
   const [firstName] = useMember().name.split(' ');
   const dayPeriod = getDayPeriod(getLocalTime(useClock().getNow(), useCompany().timeZone));
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const isToday = date === today;
   const textProps = { color: 'onFill', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
 
@@ -59,7 +84,7 @@ export function AgendaHeader({ date, summaries, onChangeDate }: AgendaHeaderProp
           icon="calendar-month-outline"
           color="onFill"
           label={t('pickDay')}
-          onPress={() => setIsCalendarOpen(true)}
+          onPress={onOpenCalendar}
         />
       </View>
       <View style={styles.row}>
@@ -76,14 +101,6 @@ export function AgendaHeader({ date, summaries, onChangeDate }: AgendaHeaderProp
           </Touchable>
         </WeekStepper>
       </View>
-      {isCalendarOpen && (
-        <DatePicker
-          title={t('pickDay')}
-          value={date}
-          onChange={onChangeDate}
-          onClose={() => setIsCalendarOpen(false)}
-        />
-      )}
     </View>
   );
 }

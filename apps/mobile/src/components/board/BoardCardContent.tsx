@@ -46,7 +46,8 @@ export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
 const useStyles = createStyles(({ spacing, radii }) => ({
   card: {
     gap: spacing.xxs,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.xxs,
     paddingLeft: spacing.md,
     overflow: 'hidden',
     borderRadius: radii.control,
