@@ -12,6 +12,7 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
+import { ThemeContext, THEMES } from '../../theme/theme';
 import { DatePicker } from '../common/DatePicker';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
