@@ -1,14 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { translateError } from '../i18n/translate-error';
 import { translateIssue } from '../i18n/translate-issue';
 import { useAsyncAction } from './useAsyncAction';
-
-/** A local save finishes between the two taps of a double tap, so a lock alone is not enough. */
-const DOUBLE_TAP_WINDOW_MS = 600;
 
 interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -35,18 +31,10 @@ export function useAppForm<Input extends FieldValues, Output>({
     resolver: zodResolver(schema, { error: (issue) => translateIssue(issue) }),
     defaultValues,
   });
-  const lastSubmission = useRef({ serializedValues: '', finishedAtMs: 0 });
 
   async function submitValues(values: Output): Promise<void> {
-    const serializedValues = JSON.stringify(values);
-    const isDoubleTap =
-      serializedValues === lastSubmission.current.serializedValues &&
-      performance.now() - lastSubmission.current.finishedAtMs < DOUBLE_TAP_WINDOW_MS;
-    if (isDoubleTap) return;
-
     try {
       await onSubmit(values);
-      lastSubmission.current = { serializedValues, finishedAtMs: performance.now() };
     } catch (error) {
       form.setError('root', { message: translateError(error) });
     }

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoveredInset } from '../components/common/CoveredInset';
+import { TabPanel } from '../components/common/TabPanel';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { isOverflowTab } from '../types/routes';
 import { RouteGuard } from './RouteGuard';
@@ -41,5 +42,9 @@ function TabScreen({ name, children }: { name: string; children: ReactNode }): R
   const isMounted = useNavigationState(
     ({ routes, index }) => !isOverflowTab(name) || routes[index]?.name === name,
   );
-  return isMounted ? <RouteGuard routeName={name}>{children}</RouteGuard> : null;
+  return isMounted ? (
+    <TabPanel>
+      <RouteGuard routeName={name}>{children}</RouteGuard>
+    </TabPanel>
+  ) : null;
 }

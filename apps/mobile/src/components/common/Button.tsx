@@ -64,6 +64,7 @@ export function Button({
 
   return (
     <Touchable
+      isRepeatable={false}
       {...touchableProps}
       aria-busy={isBusy}
       disabled={disabled}

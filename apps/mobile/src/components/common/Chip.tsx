@@ -48,7 +48,7 @@ export function Chip({
       ]}
     >
       {icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />}
-      <Text variant="label" color={contentColor} style={styles.label}>
+      <Text variant="label" align="center" color={contentColor} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={ICON_SIZE} color={contentColor} />}

@@ -76,7 +76,12 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   },
   desktopHeader: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg },
   backButton: { marginLeft: -spacing.md },
-  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  titles: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   actions: { flexDirection: 'row', alignItems: 'center' },
   desktopActions: { gap: spacing.sm },
 }));

@@ -12,6 +12,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
+import { acceptPress } from './double-tap';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -20,6 +21,8 @@ export interface TouchableProps extends Omit<
   /** May be async: presses are ignored until it settles, and a rejection shows in a snackbar. */
   onPress: () => unknown;
   onLongPress?: () => void;
+  /** False makes a double tap one press. */
+  isRepeatable?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -30,6 +33,7 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   role = 'button',
   onPress,
+  isRepeatable = true,
   style,
   children,
   ...pressableProps
@@ -56,7 +60,7 @@ export function Touchable({
       borderless
       rippleColor={colors.pressOverlay}
       underlayColor={colors.pressOverlay}
-      onPress={() => run()}
+      onPress={(event) => acceptPress(event, run, isRepeatable) && run()}
       style={[styles.target, style]}
     >
       {({ hovered }) => (
