@@ -9,6 +9,7 @@ import { ROOT_TABLES, type RootRow } from '@suindara/shared/schemas/tables';
 
 import type { RandomSource } from '../platform/device';
 import type { QueuedOperation, QueueSubject } from '../storage/records';
+import { refersToMedia } from './media-keys';
 import type { OperationDraft } from './operation-draft';
 import { getConfirmedReadOnlySince } from './read-only';
 import { SaveError } from './save-error';
@@ -60,10 +61,6 @@ function assertOrderWritable(orderId: string | null, { retainedOrders }: Working
   if (orderId && retainedOrders.get(orderId)?.reason === 'missingOnServer') {
     throw new SaveError('order_not_found', `order ${orderId} is read-only: the server lacks it`);
   }
-}
-
-function refersToMedia({ rowId, payload }: OperationDraft, mediaKey: string): boolean {
-  return `${rowId} ${JSON.stringify(payload)}`.includes(parseMediaKey(mediaKey).mediaId);
 }
 
 /** Stamps the drafts and validates each on top of those before it. Throws a SaveError. */

@@ -1,6 +1,7 @@
 import { rollBackInterruptedSaves } from '../storage/append-operations';
 import type { LocalDatabase } from '../storage/local-database';
 import type { QueuedOperation } from '../storage/records';
+import { refersToMedia } from './media-keys';
 
 /** The server has not taken the operation yet, and it is pushed without the user's help. */
 export function isWaiting({ state }: Pick<QueuedOperation, 'state'>): boolean {
@@ -42,10 +43,26 @@ export function retryOperation(database: LocalDatabase, operationId: string): Pr
   });
 }
 
-/** An applied operation is past discarding: the server has it. */
+/** A Finish nests the rows of earlier operations, and needs their files even without them. */
+function transferMediaKeys(database: LocalDatabase, source: QueuedOperation): Promise<void> {
+  return database.operations.writeRecords(
+    [...database.operations.records].flatMap(([id, item]) => {
+      if (item === source || !isWaiting(item)) return [];
+      const mediaKeys = source.mediaKeys.filter((key) => refersToMedia(item.operation, key));
+      if (mediaKeys.length === 0) return [];
+      return [
+        [id, { ...item, mediaKeys: [...new Set([...item.mediaKeys, ...mediaKeys])] }] as const,
+      ];
+    }),
+  );
+}
+
+/** An applied operation cannot be discarded: the server has it. */
 export function discardOperation(database: LocalDatabase, operationId: string): Promise<void> {
   return database.runExclusive('queue', async () => {
-    if (database.operations.records.get(operationId)?.state === 'applied') return;
+    const item = database.operations.records.get(operationId);
+    if (!item || item.state === 'applied') return;
+    if (isWaiting(item)) await transferMediaKeys(database, item);
     await database.operations.removeRecords([operationId]);
   });
 }

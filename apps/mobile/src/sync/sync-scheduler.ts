@@ -38,9 +38,9 @@ export class SyncScheduler {
   }
 
   setOnline(isOnline: boolean): void {
-    const wasOnline = this.isOnline;
+    if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    if (!wasOnline) this.scheduleSync(0);
+    this.scheduleSync(0);
     this.options.onChange();
   }
 

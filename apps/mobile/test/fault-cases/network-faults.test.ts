@@ -5,6 +5,7 @@ import { startTestServer } from '../../../server/test/test-server';
 import { loadMedia, retryUpload } from '../../src/store/media-thunks';
 import { createCompany, joinCompany } from '../../src/store/session-thunks';
 import { selectUploadState } from '../../src/store/sync-items';
+import { discardOperation } from '../../src/store/sync-thunks';
 import {
   dropRequest,
   dropResponse,
@@ -179,6 +180,19 @@ describe('an upload', () => {
     await syncDevices(otherDevice, admin);
 
     expect(admin.listSyncItems()).toMatchObject([{ kind: 'operation', state: 'superseded' }]);
+  });
+
+  it('of a signature that a queued Finish nests survives discarding its own operation', async () => {
+    const { users, technicianA, orderId } = await createTestTeam(server);
+    const { signatureKey } = await performVisit(technicianA, orderId);
+    const item = technicianA
+      .getWorkingSet()
+      .queue.find(({ mediaKeys }) => mediaKeys.includes(signatureKey));
+
+    await technicianA.dispatch(discardOperation(item!.operation.id));
+    await technicianA.sync();
+
+    expect(await users.admin.api.media.downloadMedia(signatureKey)).toEqual(PNG_BYTES);
   });
 
   it('leaves nothing pending for a photo that was deleted before it synced', async () => {

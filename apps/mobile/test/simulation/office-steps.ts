@@ -74,9 +74,13 @@ export const OFFICE_STEPS: StepTable = {
   deleteRow: [
     2,
     (context) => {
-      const table = context.pickItem([...NAMED_TABLES, 'servicePlans', 'heldWork'] as const);
+      const table = context.pickItem([...NAMED_TABLES, 'servicePlans'] as const);
       return deleteRow(context.device, table, pickRow(context, table).id);
     },
+  ],
+  reviewHeldWork: [
+    2,
+    (context) => deleteRow(context.device, 'heldWork', pickRow(context, 'heldWork').id),
   ],
   setCompanySignature: [
     2,
