@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Client } from '@suindara/shared/schemas/client';
 
@@ -8,7 +9,13 @@ import { ChipRow } from '../common/ChipRow';
 import { DetailItem } from '../common/DetailItem';
 import { useContactActions } from './useContactActions';
 
-export function ClientSummaryCard({ client }: { client: Client }): ReactElement {
+interface ClientSummaryCardProps {
+  client: Client;
+  onEdit: () => void;
+}
+
+export function ClientSummaryCard({ client, onEdit }: ClientSummaryCardProps): ReactElement {
+  const { t } = useTranslation('common');
   const contactActions = useContactActions(client);
   return (
     <Card>
@@ -16,13 +23,13 @@ export function ClientSummaryCard({ client }: { client: Client }): ReactElement 
       {client.phone && <DetailItem icon="phone-outline" value={client.phone} />}
       {client.email && <DetailItem icon="email-outline" value={client.email} />}
       {client.notes && <DetailItem icon="note-text-outline" value={client.notes} />}
-      {contactActions.length > 0 && (
-        <ChipRow>
-          {contactActions.map(({ label, icon, onPress }) => (
-            <Chip key={label} label={label} icon={icon} onPress={onPress} />
-          ))}
-        </ChipRow>
-      )}
+
+      <ChipRow>
+        {contactActions.map(({ label, icon, onPress }) => (
+          <Chip key={label} label={label} icon={icon} onPress={onPress} />
+        ))}
+        <Chip label={t('actions.edit')} icon="pencil-outline" onPress={onEdit} />
+      </ChipRow>
     </Card>
   );
 }

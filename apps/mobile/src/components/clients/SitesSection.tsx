@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Client, ClientSite } from '@suindara/shared/schemas/client';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClientRows } from '../../hooks/useClientRows';
 import { ListRow } from '../common/ListRow';
+import { useOpenOrderForm } from '../orders/useOpenOrderForm';
 import { EditableSection } from './EditableSection';
 import { RowMenu } from './RowMenu';
 import { SiteSheet } from './SiteSheet';
@@ -13,7 +13,7 @@ import { useClientRowActions } from './useClientRowActions';
 
 export function SitesSection({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
-  const { navigate } = useAppNavigation();
+  const openOrderForm = useOpenOrderForm();
   const { deleteRow, disabledReason } = useClientRowActions('clientSites');
   const sites = useClientRows('clientSites', client.id);
   const [editor, setEditor] = useState<{ site?: ClientSite } | null>(null);
@@ -48,8 +48,7 @@ export function SitesSection({ client }: { client: Client }): ReactElement {
                     label: t('scheduleOrder'),
                     icon: 'calendar-plus',
                     disabledReason,
-                    onPress: () =>
-                      navigate('OrderEdit', { clientId: client.id, clientSiteId: site.id }),
+                    onPress: () => openOrderForm({ clientId: client.id, clientSiteId: site.id }),
                   },
                 ]}
                 deletePrompt={{

@@ -12,7 +12,6 @@ import { applyCorrections } from '@suindara/shared/rules/corrections';
 import { isCompletedOrder } from '@suindara/shared/rules/order-status';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { useOrders } from '../../hooks/useOrders';
 import { useRow } from '../../hooks/useRow';
@@ -24,6 +23,7 @@ import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
+import { useOpenOrderForm } from '../orders/useOpenOrderForm';
 
 const DAYS_SHOWN_AFTER_END = 60;
 
@@ -58,7 +58,7 @@ function WarrantyCard({ order, warranties }: OrderWarranties): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
   const today = useToday();
-  const { navigate } = useAppNavigation();
+  const openOrderForm = useOpenOrderForm();
   const site = useRow('clientSites', order.clientSiteId);
   const origin = [
     t('common:orderNumber', { number: formatOrderNumber(order) }),
@@ -67,7 +67,7 @@ function WarrantyCard({ order, warranties }: OrderWarranties): ReactElement {
   ];
 
   function scheduleReturn(): void {
-    navigate('OrderEdit', {
+    openOrderForm({
       parentOrderId: order.id,
       clientId: order.clientId,
       ...(site && { clientSiteId: site.id }),

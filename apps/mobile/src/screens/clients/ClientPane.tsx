@@ -15,8 +15,9 @@ import { WarrantiesSection } from '../../components/clients/WarrantiesSection';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { ActivityTrend } from '../../components/documents/ActivityTrend';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
 import { useClientRows } from '../../hooks/useClientRows';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRow } from '../../hooks/useRow';
 import { useToday } from '../../hooks/useToday';
@@ -30,7 +31,8 @@ interface ClientPaneProps {
 /** The client page, as a screen of its own or beside the list. */
 export function ClientPane({ clientId, onDeleted }: ClientPaneProps): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
-  const { navigate } = useAppNavigation();
+  const openOrderForm = useOpenOrderForm();
+  const isDesktop = useIsDesktop();
   const { deleteRow, disabledReason } = useClientRowActions('clients');
   const today = useToday();
   const client = useRow('clients', clientId);
@@ -52,13 +54,19 @@ export function ClientPane({ clientId, onDeleted }: ClientPaneProps): ReactEleme
   }
 
   const { name } = client;
+  const scheduleAction = { label: t('scheduleOrder'), onPress: () => openOrderForm({ clientId }) };
   const isUpcoming = (summary: OrderSummary): boolean =>
     isOpenOrder(summary) && summary.scheduledDate >= today;
   return (
     <Screen
       title={name}
       subtitle={client.document ?? undefined}
-      addAction={{ label: t('scheduleOrder'), onPress: () => navigate('OrderEdit', { clientId }) }}
+      addAction={isDesktop ? scheduleAction : undefined}
+      footer={
+        !isDesktop && (
+          <PrimaryAction icon="plus" disabledReason={disabledReason} {...scheduleAction} />
+        )
+      }
       actions={
         <RowMenu
           name={name}
@@ -73,7 +81,7 @@ export function ClientPane({ clientId, onDeleted }: ClientPaneProps): ReactEleme
         />
       }
     >
-      <ClientSummaryCard client={client} />
+      <ClientSummaryCard client={client} onEdit={() => setIsEditing(true)} />
       <OrderRowsSection
         title={t('nextVisit')}
         summaries={summaries.filter(isUpcoming).reverse()}
