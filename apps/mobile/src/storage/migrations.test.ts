@@ -3,7 +3,6 @@ import { describe, expect, it, vi } from 'vitest';
 import { createMemoryPlatform } from '../../../../dev/memory-platform';
 import { dropRequest } from '../../test/device/faulty-network';
 import { TestDevice } from '../../test/device/test-device';
-import { JPEG_BYTES } from '../../test/device/test-images';
 import formatVersion1 from '../../test/fixtures/device-storage-v1.json';
 import { loadMedia } from '../store/media-thunks';
 import { loadOrders } from '../store/order-thunks';
@@ -17,7 +16,7 @@ async function openStorageDump({ items, filePaths }: { items: object; filePaths:
   await keyValueStore.setItems(
     Object.entries(items).map(([key, value]) => [key, JSON.stringify(value)]),
   );
-  for (const path of filePaths) await fileStore.writeFile(path, JPEG_BYTES);
+  for (const path of filePaths) await fileStore.writeFile(path, Uint8Array.of(0));
   await tokenStore.setToken('token');
   return device.restart();
 }

@@ -1,19 +1,19 @@
-import { listMediaKeys } from '@suindara/shared/rules/order-keys';
-import type { CompanyFields } from '@suindara/shared/schemas/company';
+import { listMediaReferences } from '@suindara/shared/rules/media-access';
+import type { Company } from '@suindara/shared/schemas/company';
 import { parseMediaKey } from '@suindara/shared/schemas/media';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
 import type { OperationDraft } from './operation-draft';
 
-export function listCompanyMediaKeys(company: CompanyFields | null): string[] {
-  return [company?.repSignaturePath, company?.techSignaturePath, company?.logoPath].flatMap(
-    (mediaKey) => mediaKey ?? [],
-  );
+export function listCompanyMediaKeys(row: Company | null): string[] {
+  return row
+    ? listMediaReferences({ table: 'companies', row }).map(({ mediaKey }) => mediaKey)
+    : [];
 }
 
 /** The files that the order's documents print. */
-export function listOrderMediaKeys(order: ServiceOrder): string[] {
-  return [...listMediaKeys(order), ...listCompanyMediaKeys(order.issuerSnapshot)];
+export function listOrderMediaKeys(row: ServiceOrder): string[] {
+  return listMediaReferences({ table: 'serviceOrders', row }).map(({ mediaKey }) => mediaKey);
 }
 
 /** A photo row has its file's id, and other rows hold a key that contains that id. */

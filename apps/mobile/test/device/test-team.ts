@@ -4,9 +4,10 @@ import { createMemoryServer } from '../../../../dev/memory-server';
 import { setSubscriptionDates } from '../../../server/src/services/companies/subscription';
 import { createTestClock } from '../../../server/test/test-clock';
 import { createTestCompany } from '../../../server/test/test-company';
+import { PRODUCT_FIELDS } from '../../../server/test/test-orders';
 import type { TestServer } from '../../../server/test/test-server';
 import { type ServerAddress, startDevice, syncDevices } from './test-device';
-import { createOrder, PRODUCT_FIELDS, upsertRow } from './user-actions';
+import { createOrder, upsertRow } from './user-actions';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -5,20 +5,16 @@ import { buildMediaKey } from '@suindara/shared/schemas/media';
 import type { Payload } from '@suindara/shared/schemas/sync';
 import type { SyncTable } from '@suindara/shared/schemas/tables';
 
+import { APPLICATION_FIELDS, createImage } from '../../../server/test/test-orders';
 import { createRowLookup } from '../../src/sync/view/working-set';
 import type { TestDevice } from './test-device';
-import { JPEG_BYTES, PNG_BYTES } from './test-images';
 
 // What the screens save, as functions of a device.
 
-export const PRODUCT_FIELDS = {
-  name: 'Deltacid 25',
-  activeIngredient: 'Deltametrina',
-  registrationNumber: '0.0000.0001',
-  chemicalGroup: 'Piretroide',
-  antidote: 'Tratamento sintomático',
-  concentration: '25 g/L',
-};
+/** The bytes that these actions save under `mediaKey`. */
+export async function createImageBytes(mediaKey: string) {
+  return new Uint8Array(await createImage(mediaKey));
+}
 
 export async function upsertRow(
   device: TestDevice,
@@ -65,29 +61,23 @@ export function startOrder(device: TestDevice, orderId: string) {
   return updateOrder(device, orderId, { startedAt: device.getNow() });
 }
 
-export function addProduct(device: TestDevice, orderId: string, fields: Payload = {}) {
+export function addProduct(device: TestDevice, orderId: string) {
   const [product] = device.getWorkingSet().tables.products.values();
   return upsertRow(device, 'productApplications', {
     orderId,
     productId: product.id,
     productSnapshot: product,
-    quantity: '50',
-    unit: 'ml',
-    dilution: '10 ml/L',
-    batch: 'L-001',
-    batchExpiry: '12/2030',
-    area: 'Cozinha',
-    ...fields,
+    ...APPLICATION_FIELDS,
   });
 }
 
 /** Returns the photo's media key. */
-export async function addPhoto(device: TestDevice, orderId: string, bytes = JPEG_BYTES) {
+export async function addPhoto(device: TestDevice, orderId: string) {
   const rowId = randomUUID();
   const mediaKey = buildMediaKey('photos', rowId);
   await device.save(
     [{ table: 'photos', rowId, op: 'upsert', payload: { orderId } }],
-    [{ mediaKey, bytes }],
+    [{ mediaKey, bytes: await createImageBytes(mediaKey) }],
   );
   return mediaKey;
 }
@@ -98,7 +88,7 @@ export async function addSignature(device: TestDevice, orderId: string) {
   const mediaKey = buildMediaKey('signatures', rowId);
   await device.save(
     [{ table: 'signatures', rowId, op: 'upsert', payload: { orderId, signerName: 'Maria' } }],
-    [{ mediaKey, bytes: PNG_BYTES }],
+    [{ mediaKey, bytes: await createImageBytes(mediaKey) }],
   );
   return mediaKey;
 }
@@ -109,7 +99,7 @@ export async function setCompanySignature(device: TestDevice, field = 'repSignat
   const rowId = device.getWorkingSet().member.companyId;
   await device.save(
     [{ table: 'companies', rowId, op: 'upsert', payload: { [field]: mediaKey } }],
-    [{ mediaKey, bytes: PNG_BYTES }],
+    [{ mediaKey, bytes: await createImageBytes(mediaKey) }],
   );
   return mediaKey;
 }

@@ -7,13 +7,13 @@ import { loadMedia } from '../../src/store/media-thunks';
 import { signOut } from '../../src/store/session-thunks';
 import { dropRequest } from '../device/faulty-network';
 import { syncDevices, type TestDevice } from '../device/test-device';
-import { PNG_BYTES } from '../device/test-images';
 import { createTestTeam, DAY_MS, renewSubscription } from '../device/test-team';
 import {
   addPhoto,
   addProduct,
   addSignature,
   createClient,
+  createImageBytes,
   createOrder,
   finishOrder,
   getMemberId,
@@ -151,7 +151,9 @@ describe('a removed member', () => {
     await technicianA.sync();
     await technicianA.waitUntil(() => technicianA.getSession().wasRemoved);
 
-    expect(await users.admin.api.media.downloadMedia(signatureKey)).toEqual(PNG_BYTES);
+    expect(await users.admin.api.media.downloadMedia(signatureKey)).toEqual(
+      await createImageBytes(signatureKey),
+    );
   });
 
   it('who has joined another company pushes nothing into it', async () => {
@@ -223,7 +225,9 @@ describe('a database restored from an older backup', () => {
       }
     }
     expect((await admin.getOrder(newOrderId)).number).toBeGreaterThan(3);
-    expect(await technicianA.dispatch(loadMedia(signatureKey))).toMatchObject({ bytes: PNG_BYTES });
+    expect(await technicianA.dispatch(loadMedia(signatureKey))).toMatchObject({
+      bytes: await createImageBytes(signatureKey),
+    });
     const correction = { orderId, reason: 'Erro', values: { clientInstructions: 'Arejar' } };
     await expect(upsertRow(admin, 'orderCorrections', correction)).rejects.toMatchObject({
       code: 'order_not_found',

@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { PRODUCT_FIELDS } from '../../../server/test/test-orders';
 import { startTestServer } from '../../../server/test/test-server';
 import {
   discardOperation,
@@ -8,19 +9,18 @@ import {
 } from '../../src/store/sync-thunks';
 import type { Interceptor } from '../device/faulty-network';
 import { startDevice, syncDevices } from '../device/test-device';
-import { JPEG_BYTES, PNG_BYTES } from '../device/test-images';
 import { createTestTeam, DAY_MS } from '../device/test-team';
 import {
   addPhoto,
   addProduct,
   addSignature,
   createClient,
+  createImageBytes,
   createOrder,
   deleteRow,
   finishOrder,
   getMemberId,
   performVisit,
-  PRODUCT_FIELDS,
   startOrder,
   updateOrder,
   upsertRow,
@@ -91,8 +91,12 @@ describe('a Finish recorded offline', () => {
       },
     ]);
     const { downloadMedia } = users.attendant.api.media;
-    expect(await downloadMedia(secondVisit.photoKey)).toEqual(JPEG_BYTES);
-    expect(await downloadMedia(secondVisit.signatureKey)).toEqual(PNG_BYTES);
+    expect(await downloadMedia(secondVisit.photoKey)).toEqual(
+      await createImageBytes(secondVisit.photoKey),
+    );
+    expect(await downloadMedia(secondVisit.signatureKey)).toEqual(
+      await createImageBytes(secondVisit.signatureKey),
+    );
     expect(technicianA.listSyncItems().at(-1)).toMatchObject({
       state: 'rejected',
       lastError: 'order_completed',

@@ -13,10 +13,10 @@ import {
   respondWithError,
 } from '../device/faulty-network';
 import { startDevice, syncDevices, TestDevice } from '../device/test-device';
-import { JPEG_BYTES, PNG_BYTES } from '../device/test-images';
 import { createTestTeam } from '../device/test-team';
 import {
   addPhoto,
+  createImageBytes,
   createOrder,
   deleteRow,
   performVisit,
@@ -126,7 +126,9 @@ describe('a failing server', () => {
     expect(technicianA.getSession()).toMatchObject({ status: 'ready', isExpired: false });
     expect(await technicianA.listOrderIds({ fromDate: '2027-03-10' })).toEqual([orderId]);
     expect(await technicianA.getOrder(orderId)).toMatchObject({ number: 1 });
-    expect(await technicianA.dispatch(loadMedia(mediaKey))).toMatchObject({ bytes: PNG_BYTES });
+    expect(await technicianA.dispatch(loadMedia(mediaKey))).toMatchObject({
+      bytes: await createImageBytes(mediaKey),
+    });
   });
 });
 
@@ -143,7 +145,9 @@ describe('an upload', () => {
     technicianA.network.clearFaults();
     await technicianA.sync();
 
-    expect(await users.admin.api.media.downloadMedia(photoKey)).toEqual(JPEG_BYTES);
+    expect(await users.admin.api.media.downloadMedia(photoKey)).toEqual(
+      await createImageBytes(photoKey),
+    );
   });
 
   it('fails after five attempts while online, and waits for Retry', async () => {
@@ -192,7 +196,9 @@ describe('an upload', () => {
     await technicianA.dispatch(discardOperation(item!.operation.id));
     await technicianA.sync();
 
-    expect(await users.admin.api.media.downloadMedia(signatureKey)).toEqual(PNG_BYTES);
+    expect(await users.admin.api.media.downloadMedia(signatureKey)).toEqual(
+      await createImageBytes(signatureKey),
+    );
   });
 
   it('leaves nothing pending for a photo that was deleted before it synced', async () => {
