@@ -96,3 +96,6 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     shadows: { card: '0 1px 3px rgba(0, 0, 0, 0.4)', raised: '0 6px 20px rgba(0, 0, 0, 0.6)' },
   },
 };
+
+/** The mark and the Agenda header keep the colors of the app icon in both color schemes. */
+export const BRAND_COLORS = PALETTES.light.tones.primary;

@@ -8,6 +8,7 @@ import type { ReactElement, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useListTabOrder } from '../../hooks/useListTabOrder';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
@@ -38,6 +39,7 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const itemProps = useListTabOrder();
   const padding = {
     paddingHorizontal: usePagePadding(),
     paddingTop: SPACING.md,
@@ -68,6 +70,7 @@ export function List<Item>({
       {...listProps}
       renderItem={(info) => (
         <View
+          {...itemProps}
           style={
             variant === 'cards'
               ? styles.cardItem

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { PALETTES } from '../../theme/colors';
+import { BRAND_COLORS } from '../../theme/colors';
 import { OWL_MARK_PATH, OWL_MARK_VIEW_BOX } from '../../theme/owl-mark';
 
-// The mark keeps the colors of the app icon in both color schemes.
-const BRAND_COLORS = PALETTES.light.tones.primary;
 const FACE_RATIO = 0.68;
 const CORNER_RATIO = 0.24;
 

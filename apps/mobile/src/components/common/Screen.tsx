@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { usePagePadding } from '../../hooks/usePagePadding';
+import { BRAND_COLORS } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { Button } from './Button';
 import { Fab, type FabProps } from './Fab';
 import { ScreenHeader } from './ScreenHeader';
@@ -22,7 +22,7 @@ export interface ScreenProps {
   subtitle?: string;
   /** Controls at the end of the title bar. */
   actions?: ReactNode;
-  /** Replaces the title bar with a primary-colored block, which the status bar then matches. */
+  /** Replaces the title bar with a block in the brand color, which the status bar then matches. */
   header?: ReactNode;
   /** Stays below the header while the content scrolls: a SearchBar, filter chips. */
   toolbar?: ReactNode;
@@ -65,8 +65,8 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View style={[header ? styles.primaryInset : styles.surfaceInset, { height: insets.top }]}>
-        {header && insets.top > 0 && <PrimaryStatusBar />}
+      <View style={[header ? styles.brandInset : styles.surfaceInset, { height: insets.top }]}>
+        {header && insets.top > 0 && <LightStatusBar />}
       </View>
       <View style={!header && !isAddActionInHeader ? undefined : column}>
         {header ?? (
@@ -110,16 +110,14 @@ export function Screen({
   );
 }
 
-/** The primary color is dark in the light scheme and light in the dark scheme. */
-function PrimaryStatusBar(): ReactElement | null {
-  const { colorScheme } = useTheme();
-  return useIsFocused() ? <StatusBar style={colorScheme} /> : null;
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
-const useStyles = createStyles(({ colors, tones, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   surfaceInset: { backgroundColor: colors.surface },
-  primaryInset: { backgroundColor: tones.primary.color },
+  brandInset: { backgroundColor: BRAND_COLORS.color },
   toolbar: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
   body: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg },

@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import type { SnackbarRequest } from '../../providers/FeedbackProvider';
 import { createStyles } from '../../theme/create-styles';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
-/** Clears the tab bar and a footer with the primary action. */
-const BOTTOM_OFFSET = 80;
+/** Clears the primary action and, on phones, a tab bar below it. */
+const BOTTOM_OFFSETS = { phone: 132, desktop: 80 };
 
 export function Snackbar({ message, action, isError, dismiss }: SnackbarRequest): ReactElement {
   const styles = useStyles();
+  const bottom = BOTTOM_OFFSETS[useIsDesktop() ? 'desktop' : 'phone'];
   const { run: runAction } = useAsyncAction(() => action?.onPress());
   return (
     <PaperSnackbar
@@ -22,7 +24,7 @@ export function Snackbar({ message, action, isError, dismiss }: SnackbarRequest)
       action={action && { label: action.label, contentStyle: styles.action, onPress: runAction }}
       onDismiss={dismiss}
       pointerEvents={action ? 'auto' : 'none'}
-      wrapperStyle={[styles.wrapper, !action && styles.passiveWrapper]}
+      wrapperStyle={[styles.wrapper, { bottom }, !action && styles.passiveWrapper]}
       style={styles.snackbar}
     >
       {message}
@@ -31,11 +33,7 @@ export function Snackbar({ message, action, isError, dismiss }: SnackbarRequest)
 }
 
 const useStyles = createStyles(({ spacing, radii, sizes, shadows }) => ({
-  wrapper: {
-    bottom: BOTTOM_OFFSET,
-    alignSelf: 'center',
-    maxWidth: sizes.dialogMaxWidth,
-  },
+  wrapper: { alignSelf: 'center', maxWidth: sizes.dialogMaxWidth },
   passiveWrapper: { pointerEvents: 'none' },
   snackbar: {
     marginHorizontal: spacing.lg,
