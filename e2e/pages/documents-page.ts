@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { extractPdfText } from '../../apps/server/test/pdf-text';
+import { captureDownload } from '../support/downloads';
 
 export class DocumentsPage {
   constructor(private readonly page: Page) {}
@@ -20,7 +19,7 @@ export class DocumentsPage {
   }
 
   getMissingItems() {
-    return this.page.getByRole('group', { name: /^Missing items|missing for RDC/ });
+    return this.page.getByRole('group', { name: /^(Missing items|RDC 622)/ });
   }
 
   getShareButton() {
@@ -34,11 +33,17 @@ export class DocumentsPage {
 
   /** Requires a connection and a synced order. */
   async downloadPdf() {
-    const [download] = await Promise.all([
-      this.page.waitForEvent('download'),
+    const file = await captureDownload(this.page, () =>
       this.page.getByRole('button', { name: 'Download PDF' }).click(),
-    ]);
-    const bytes = await readFile(await download.path());
-    return { fileName: download.suggestedFilename(), bytes, text: await extractPdfText(bytes) };
+    );
+    return { ...file, text: await extractPdfText(file.bytes) };
+  }
+
+  /** Resolves with the text of the dialog, which lists the changes. */
+  async confirmRevision() {
+    const dialog = this.page.getByLabel(/^Create a new revision/);
+    const text = await dialog.innerText();
+    await dialog.getByRole('button', { name: 'Confirm' }).click();
+    return text;
   }
 }

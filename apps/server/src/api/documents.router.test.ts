@@ -5,8 +5,9 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { createDocumentScenario } from '../../test/document-scenario';
 import { extractPdfText } from '../../test/pdf-text';
 import { startTestServer } from '../../test/test-server';
+import { createLogger } from '../logger';
 
-const server = await startTestServer();
+const server = await startTestServer({ logger: createLogger('silent') });
 afterAll(server.close);
 
 async function createPrintableScenario() {

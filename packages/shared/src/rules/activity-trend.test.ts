@@ -5,7 +5,7 @@ import {
   buildCorrection,
   buildEquipmentInstall,
 } from '../../test/completed-order';
-import { buildActivityTrend, getReadingSymbol } from './activity-trend';
+import { buildActivityTrend, getReadingSymbol, selectMostActiveStations } from './activity-trend';
 
 function buildVisit(
   day: number,
@@ -56,6 +56,10 @@ it('grades options and counts, and leaves unread stations out of the totals', ()
     ['4', '5'],
   ]);
   expect(trend.stations[3]!.readings.map(({ level }) => level)).toEqual(['low', 'high']);
+  expect(selectMostActiveStations(trend.stations, 2)).toMatchObject([
+    { id: 'station-2' },
+    { id: 'station-10' },
+  ]);
   expect(trend.visits).toMatchObject([
     { inspectedCount: 2, activeCount: 2, highCount: 1 },
     { inspectedCount: 3, activeCount: 2, highCount: 1 },

@@ -115,3 +115,14 @@ export function buildActivityTrend(orders: CompletedOrder[]): ActivityTrend | nu
   const maxActiveCount = Math.max(1, ...visits.map((visit) => visit.activeCount));
   return { visits, firstVisit, lastVisit, maxActiveCount, stations: listStations(visits) };
 }
+
+const SCORES_BY_LEVEL: Record<ActivityLevel, number> = { none: 0, low: 1, high: 2, unknown: 0 };
+
+/** The `limit` stations with the most activity over all visits, in their original order. */
+export function selectMostActiveStations(stations: TrendStation[], limit: number): TrendStation[] {
+  const getScore = ({ readings }: TrendStation): number =>
+    readings.reduce((score, { level }) => score + SCORES_BY_LEVEL[level], 0);
+  const rankedStations = [...stations].sort((left, right) => getScore(right) - getScore(left));
+  const selectedStations = new Set(rankedStations.slice(0, limit));
+  return stations.filter((station) => selectedStations.has(station));
+}

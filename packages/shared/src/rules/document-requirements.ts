@@ -1,6 +1,6 @@
 import type { DocumentType } from '../schemas/document';
-import type { CompletedOrder, ServiceOrder } from '../schemas/service-order';
 import type { IssuerSnapshot } from '../schemas/order-snapshots';
+import type { CompletedOrder, ServiceOrder } from '../schemas/service-order';
 import { listMissingIssuerFields, type RequiredIssuerField } from './issuer-snapshot';
 
 /** An item without which a document is not generated. */

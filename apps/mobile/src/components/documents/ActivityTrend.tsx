@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinValues } from '@suindara/shared/documents/printed-values';
 import { buildActivityTrend, TREND_VISIT_COUNT } from '@suindara/shared/rules/activity-trend';
 import { isCompletedOrder } from '@suindara/shared/rules/order-status';
 import type { ServiceLocation } from '@suindara/shared/schemas/client';
@@ -35,8 +36,11 @@ export function ActivityTrend(location: ServiceLocation): ReactElement | null {
 
   return (
     <Section
-      title={site ? `${t('trend.title')} · ${site.name}` : t('trend.title')}
-      description={t('trend.description', { count: trend.visits.length })}
+      title={t('trend.title')}
+      description={joinValues(
+        site?.name ?? null,
+        t('trend.description', { count: trend.visits.length }),
+      )}
       action={<ActivityReportButton trend={trend} location={location} />}
     >
       <Card>

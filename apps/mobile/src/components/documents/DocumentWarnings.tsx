@@ -9,6 +9,10 @@ import { listMissingRegulatedItems } from '@suindara/shared/rules/document-requi
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createStyles } from '../../theme/create-styles';
 import { Banner } from '../common/Banner';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { Text } from '../common/Text';
 import type { OrderDocument } from './useOrderDocument';
 
 interface DocumentWarningsProps extends OrderDocument {
@@ -48,11 +52,17 @@ export function DocumentWarnings({
         />
       )}
       {onShowMissingItems && missingItems.length > 0 && (
-        <Banner
-          tone="warning"
-          title={t('regulated.title', { count: missingItems.length })}
-          action={{ label: t('regulated.show'), onPress: onShowMissingItems }}
-        />
+        <RowGroup>
+          <ListRow
+            leading={<Icon name="alert-outline" color="warning" />}
+            title={t('regulated.title', { count: missingItems.length })}
+            onPress={onShowMissingItems}
+          >
+            <Text variant="small" color="warning" numberOfLines={2}>
+              {missingItems.map((item) => t(`missing.items.${item}`)).join(', ')}
+            </Text>
+          </ListRow>
+        </RowGroup>
       )}
       {missingPhotoCount > 0 && (
         <Banner tone="warning" message={t('media.photos', { count: missingPhotoCount })} />

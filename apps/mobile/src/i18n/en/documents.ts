@@ -34,10 +34,9 @@ export default {
     },
   },
   regulated: {
-    title_one: '{{count}} item missing for RDC 622/2022',
-    title_other: '{{count}} items missing for RDC 622/2022',
+    title_one: 'RDC 622: {{count}} item missing',
+    title_other: 'RDC 622: {{count}} items missing',
     hint: 'You can share the document now. It cites the resolution only when nothing is missing.',
-    show: 'See what is missing',
   },
   media: {
     signaturesTitle: 'Signatures not on this device yet',
@@ -102,10 +101,11 @@ export default {
   },
   trend: {
     title: 'Activity trend',
-    description_one: 'Station readings of the last visit',
-    description_other: 'Station readings of the last {{count}} visits',
+    description_one: 'Last visit',
+    description_other: 'Last {{count}} visits',
     report: 'PDF report',
     visitSummary: '{{date}}: activity at {{activeCount}} of {{inspectedCount}} stations',
+    mostActive: 'Most active stations',
     showAll: 'Show all {{count}} stations',
   },
 };

@@ -36,10 +36,9 @@ export default {
     },
   },
   regulated: {
-    title_one: 'Falta {{count}} item da RDC 622/2022',
-    title_other: 'Faltam {{count}} itens da RDC 622/2022',
+    title_one: 'RDC 622: falta {{count}} item',
+    title_other: 'RDC 622: faltam {{count}} itens',
     hint: 'Você já pode compartilhar o documento. Ele só cita a resolução quando não falta nada.',
-    show: 'Ver o que falta',
   },
   media: {
     signaturesTitle: 'As assinaturas ainda não estão neste aparelho',
@@ -104,10 +103,11 @@ export default {
   },
   trend: {
     title: 'Evolução da atividade',
-    description_one: 'Leituras dos pontos na última visita',
-    description_other: 'Leituras dos pontos nas últimas {{count}} visitas',
+    description_one: 'Última visita',
+    description_other: 'Últimas {{count}} visitas',
     report: 'Relatório em PDF',
     visitSummary: '{{date}}: atividade em {{activeCount}} de {{inspectedCount}} pontos',
+    mostActive: 'Pontos mais ativos',
     showAll: 'Mostrar os {{count}} pontos',
   },
 } satisfies typeof en;

@@ -7,7 +7,7 @@ const STYLE_ELEMENT = new Html(`<style>
   :root { --page: #141414; --surface: #1f1f1f; --text: #fff; --muted: #a6a6a6; --divider: #303030; --success: #49aa19; --warning: #d87a16; }
 }
 * { box-sizing: border-box; margin: 0; }
-body { padding: 16px; background: var(--page); color: var(--text); font: 1rem/1.4 system-ui, Roboto, sans-serif; overflow-wrap: anywhere; }
+body { padding: 16px; background: var(--page); color: var(--text); font: 1rem/1.4 -apple-system, 'Segoe UI', Roboto, sans-serif; overflow-wrap: anywhere; }
 main { display: grid; gap: 16px; max-width: 480px; margin: 3vh auto; padding: 24px; border-radius: 12px; background: var(--surface); box-shadow: 0 1px 3px #0002; }
 header { display: grid; justify-items: center; gap: 8px; text-align: center; }
 h1 { font-size: 1.5rem; line-height: 1.2; }
@@ -15,7 +15,7 @@ header p, dt, small { color: var(--muted); }
 dt, small { display: block; font-size: 0.875rem; font-weight: 400; }
 dl > div { padding: 10px 0; border-top: 1px solid var(--divider); }
 dd { font-weight: 600; }
-dd p { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 12px; margin-top: 4px; }
+dd p + p { margin-top: 6px; }
 .success { color: var(--success); }
 .warning { color: var(--warning); }
 </style>`);

@@ -51,5 +51,5 @@ export function FieldGroup({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  fields: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  fields: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { computeAppliedConcentration } from '@suindara/shared/formats/concentration';
 import type { CorrectionDraft } from '@suindara/shared/rules/correction-draft';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
-import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 import { QUANTITY_UNITS } from '@suindara/shared/schemas/order-children';
+import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
 import { ChoiceField } from '../../common/form/ChoiceField';
 import { FieldRow } from '../../common/form/FieldRow';

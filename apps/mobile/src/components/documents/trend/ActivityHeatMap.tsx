@@ -7,6 +7,7 @@ import {
   ACTIVITY_LEVELS,
   type ActivityTrend,
   getReadingSymbol,
+  selectMostActiveStations,
   type TrendReading,
   type TrendStation,
 } from '@suindara/shared/rules/activity-trend';
@@ -63,12 +64,14 @@ function StationRow({ latestInstall, readings }: TrendStation): ReactElement {
 export function ActivityHeatMap({ trend: { stations } }: { trend: ActivityTrend }): ReactElement {
   const { t } = useTranslation('documents');
   const styles = useStyles();
-  const { levels } = useDocumentLanguage().texts.activity;
+  const { heatMap, levels } = useDocumentLanguage().texts.activity;
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_STATION_COUNT);
+  const isCollapsed = stations.length > visibleCount;
   return (
     <>
+      <Text variant="label">{isCollapsed ? t('trend.mostActive') : heatMap}</Text>
       <View style={styles.rows}>
-        {stations.slice(0, visibleCount).map((station) => (
+        {selectMostActiveStations(stations, visibleCount).map((station) => (
           <StationRow key={station.id} {...station} />
         ))}
       </View>
@@ -84,7 +87,7 @@ export function ActivityHeatMap({ trend: { stations } }: { trend: ActivityTrend 
           </View>
         ))}
       </View>
-      {stations.length > visibleCount && (
+      {isCollapsed && (
         <Button
           label={t('trend.showAll', { count: stations.length })}
           onPress={() => setVisibleCount(Infinity)}

@@ -28,8 +28,8 @@ export function TrendRow({
 
 const useStyles = createStyles(({ spacing }) => ({
   narrowRow: { gap: spacing.xxs, paddingBottom: spacing.xs },
-  wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  wideHeading: { flex: 1 },
+  wideRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  wideHeading: { flex: 1, paddingTop: spacing.xxs },
   cells: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
   wideCells: { flex: 2 },
 }));
