@@ -52,7 +52,6 @@ async function generateServiceWorker(additionalServerPaths?: string[]): Promise<
     swDest: path.join(OUTPUT_DIRECTORY, 'service-worker.js'),
     globDirectory: OUTPUT_DIRECTORY,
     globPatterns: ['**/*'],
-    // This replaces the default, which skips the fonts that Expo exports below node_modules.
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
     // A name with a content hash needs no revision, so the HTTP cache can supply the file.
