@@ -10,7 +10,8 @@ navigator.serviceWorker.addEventListener('controllerchange', () => {
   if (canReload) window.location.reload();
 });
 
-const registration = await navigator.serviceWorker.register('/service-worker.js');
+await navigator.serviceWorker.register('/service-worker.js');
+const registration = await navigator.serviceWorker.ready;
 
 /** The request fails while offline; the next check repeats it. */
 function checkForRelease() {

@@ -61,7 +61,10 @@ export function ExportScreen(): ReactElement {
           tone="warning"
           title={t('partialFiles.title')}
           message={t('partialFiles.message')}
-          action={{ label: t('partialFiles.regenerate'), onPress: form.submit }}
+          action={{
+            label: t('partialFiles.regenerate'),
+            onPress: () => generateFiles(result.range),
+          }}
         />
       )}
       <Section title={t('period')} description={t('periodHint')}>
