@@ -111,6 +111,39 @@ export function defineDerivedRowTests(server: ContractServer) {
     );
   });
 
+  it("gives a client's edited address to its plans and unstarted orders", async () => {
+    const { admin, buildOrder, buildPlan, clientId, schedule, today } =
+      await createSyncCompany(server);
+    const [clientSiteId] = await admin.applyOperations(
+      buildUpsert('clientSites', { clientId, ...CLIENT_FIELDS }),
+    );
+    const keptOrders = [
+      buildOrder({ status: 'in_progress' }),
+      buildOrder({ clientSiteId }),
+      buildOrder({ address: 'Rua Z' }),
+    ];
+    await admin.applyOperations(buildPlan({ endDate: today }), buildOrder(), ...keptOrders);
+    await admin.applyOperations(
+      buildUpsert('clients', { address: 'Rua B' }, clientId),
+      buildOrder({ address: 'Rua B' }),
+      buildUpsert('clients', { address: 'Rua C' }, clientId),
+    );
+
+    const orders = await admin.pullRows('serviceOrders');
+    expect(orders.map(({ address }) => address).sort()).toEqual([
+      'Rua C',
+      'Rua C',
+      'Rua C',
+      'Rua Z',
+      schedule.address,
+      schedule.address,
+    ]);
+    for (const { rowId, payload } of keptOrders)
+      expect((await admin.pullOrder(rowId)).address).toBe(payload.address);
+    expect(orders.filter(({ isDetachedFromPlan }) => isDetachedFromPlan)).toEqual([]);
+    expect(admin.listRows('servicePlans')).toMatchObject([{ address: 'Rua C' }]);
+  });
+
   it('creates the next visit as soon as the only upcoming one is closed', async () => {
     const { admin, buildPlan, today } = await createSyncCompany(server);
     await admin.applyOperations(buildPlan({ intervalUnit: 'month', intervalCount: 6 }));

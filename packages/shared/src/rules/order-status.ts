@@ -1,5 +1,7 @@
 import type { CompletedOrder, OrderStatus, ServiceOrder } from '../schemas/service-order';
 
+export const OPEN_ORDER_STATUSES: OrderStatus[] = ['scheduled', 'in_progress'];
+
 export function getOrderStatus(
   order: Pick<ServiceOrder, 'finishedAt' | 'cancelledAt' | 'startedAt'>,
 ): OrderStatus {
@@ -13,7 +15,7 @@ export function isCompletedOrder(order: ServiceOrder): order is CompletedOrder {
 }
 
 export function isOpenOrder(order: Pick<ServiceOrder, 'status'>): boolean {
-  return order.status === 'scheduled' || order.status === 'in_progress';
+  return OPEN_ORDER_STATUSES.includes(order.status);
 }
 
 export function isOverdueOrder(

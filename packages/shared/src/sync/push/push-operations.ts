@@ -11,6 +11,7 @@ import { WorkingSet } from '../working-set';
 import { backfillIssuerSnapshots } from './backfill-issuer-snapshots';
 import { loadAffectedRows } from './load-affected-rows';
 import { parseOperation } from './parse-operation';
+import { type AddressChange, listAddressChanges, propagateAddresses } from './propagate-addresses';
 import { releaseHeldRows } from './release-held-rows';
 
 function buildReplayResult({ operationId: id, outcome }: OperationReceipt): OperationResult {
@@ -41,6 +42,7 @@ export async function pushOperations(
   const readOnlySince = getReadOnlySince(transaction.company, now);
   const results: OperationResult[] = [];
   const newReceipts: OperationReceipt[] = [];
+  const addressChanges: AddressChange[] = [];
   for (const entry of entries) {
     const receipt = receipts.get(entry.id);
     if ('outcome' in entry) {
@@ -52,7 +54,10 @@ export async function pushOperations(
       const context = { rows: workingSet, company, actor, now, readOnlySince, createDocumentCode };
       const { changes, outcome, ...details } = applyOperation(entry, context);
       results.push({ id: entry.id, outcome, ...details });
-      for (const change of changes) workingSet.applyChange(change);
+      for (const change of changes) {
+        addressChanges.push(...listAddressChanges(change, workingSet));
+        workingSet.applyChange(change);
+      }
       if (outcome === 'applied' || outcome === 'superseded') {
         const newReceipt = { memberId: actor.id, operationId: entry.id, outcome };
         receipts.set(entry.id, newReceipt);
@@ -66,6 +71,7 @@ export async function pushOperations(
   }
 
   releaseHeldRows(workingSet, actor.id, now);
+  await propagateAddresses(addressChanges, workingSet, store);
   await reconcileAffectedPlans(workingSet, transaction);
   await refreshPreviousVisits(workingSet, store);
   await commitChanges(workingSet, transaction, newReceipts);
