@@ -3,7 +3,6 @@ import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { getLaterStamp } from '@suindara/shared/rules/operations/stamps';
 import { getTargetOrderId } from '@suindara/shared/rules/operations/target-order';
 import type { Company } from '@suindara/shared/schemas/company';
-import { parseMediaKey } from '@suindara/shared/schemas/media';
 import type { Payload } from '@suindara/shared/schemas/sync';
 import { ROOT_TABLES, type RootRow } from '@suindara/shared/schemas/tables';
 

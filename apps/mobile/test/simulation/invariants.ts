@@ -92,7 +92,7 @@ async function assertDeviceAgrees(device: TestDevice, serverRows: RowsByTable) {
     assert.deepEqual(
       listIds(tables[table].values()),
       listIds(expectedRows[table]),
-      `a ${member.role} holds other ${table} than the role allows`,
+      `${table} ids differ from those that role ${member.role} allows`,
     );
     assert.deepEqual(sortById(tables[table].values()), sortById(expectedRows[table]));
   }
@@ -103,7 +103,7 @@ async function assertDeviceAgrees(device: TestDevice, serverRows: RowsByTable) {
   assert.deepEqual(
     orderIds,
     listIds(expectedOrders),
-    `a ${member.role} holds other orders than the role allows`,
+    `serviceOrders ids differ from those that role ${member.role} allows`,
   );
   assert.deepEqual(await device.dispatch(loadOrders(orderIds)), expectedOrders);
   for (const [id, order] of device.getWorkingSet().confirmedOrders) {

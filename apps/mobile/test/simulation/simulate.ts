@@ -25,6 +25,8 @@ const STEP_COUNT = 60;
 interface Step {
   name: string;
   choices: number[];
+  /** A user action then happens between a pull's response and its storing. */
+  isDuringPull: boolean;
 }
 
 const stepArbitrary: fc.Arbitrary<Step> = fc.record({
@@ -32,6 +34,7 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
     ...Object.entries(STEPS).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) })),
   ),
   choices: fc.array(fc.nat(839), { minLength: 4, maxLength: 4 }),
+  isDuringPull: fc.constantFrom(false, false, false, false, true),
 });
 
 // A failing run shrinks by replacing steps with null.
@@ -40,7 +43,19 @@ const scenarioArbitrary = fc.array(fc.option(fc.noShrink(stepArbitrary), { freq:
   maxLength: STEP_COUNT,
 });
 
-async function runStep(world: World, { name, choices }: Step, index: number) {
+async function runDuringPull(device: TestDevice, runAction: () => Promise<unknown>) {
+  let action: Promise<unknown> | undefined;
+  device.network.interceptNextRequest('/sync/pull', async (_config, forward) => {
+    const response = await forward();
+    await Promise.allSettled([(action ??= runAction())]);
+    return response;
+  });
+  await device.sync();
+  // An armed fault may have ended the sync before its pull.
+  await (action ??= runAction());
+}
+
+async function runStep(world: World, { name, choices, isDuringPull }: Step, index: number) {
   const remainingChoices = [...choices];
   function pickItem<Item>(items: readonly Item[]) {
     if (items.length === 0) throw new NoTargetError();
@@ -49,8 +64,12 @@ async function runStep(world: World, { name, choices }: Step, index: number) {
   const isOffice = (device: TestDevice) => device.getWorkingSet().member.role !== 'technician';
   const device = pickItem(name in OFFICE_STEPS ? world.devices.filter(isOffice) : world.devices);
   const company = world.companies.find(({ devices }) => devices.includes(device))!;
+  const runAction = async () =>
+    STEPS[name][1]({ world, company, device, label: `Step ${index}`, pickItem });
   try {
-    await STEPS[name][1]({ world, company, device, label: `Step ${index}`, pickItem });
+    await (isDuringPull && !(name in SYSTEM_STEPS)
+      ? runDuringPull(device, runAction)
+      : runAction());
   } catch (error) {
     // The user is told that nothing was saved, so nothing is promised.
     if (![NoTargetError, SaveError, StorageError].some((type) => error instanceof type))

@@ -2,7 +2,7 @@ import type { Company } from '@suindara/shared/schemas/company';
 import type { Member } from '@suindara/shared/schemas/member';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 import type { PullProgress } from '@suindara/shared/schemas/sync';
-import type { RootRows, RootTable } from '@suindara/shared/schemas/tables';
+import type { RootRow, RootRows, RootTable } from '@suindara/shared/schemas/tables';
 
 import type { OrderSummary } from '../../storage/order-summary';
 import type {
@@ -53,15 +53,11 @@ export function getLoadedOrder(orders: OrderMaps, id: string): ServiceOrder | nu
 
 /** Of the orders, it finds only the loaded ones. */
 export function createRowLookup(tables: Tables, orders?: OrderMaps): RowLookup {
-  return {
-    getRow<Table extends RootTable>(table: Table, id: string) {
-      const row =
-        table === 'serviceOrders'
-          ? orders && getLoadedOrder(orders, id)
-          : tables[table as ResidentTable].get(id);
-      return (row ?? undefined) as RootRows[Table] | undefined;
-    },
-  };
+  const getRow = (table: RootTable, id: string): RootRow | undefined =>
+    table === 'serviceOrders'
+      ? ((orders && getLoadedOrder(orders, id)) ?? undefined)
+      : tables[table].get(id);
+  return { getRow } as RowLookup;
 }
 
 export function requireCompany({ company }: Pick<WorkingSet, 'company'>): Company {
