@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { usePermission } from '../../hooks/usePermission';
 import { Avatar } from '../common/Avatar';
 import { ChoiceChips } from '../common/ChoiceChips';
@@ -11,6 +12,7 @@ import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
 import { type OrderSection, OrderSectionList } from '../orders/OrderSectionList';
 import { WorkloadCount } from '../orders/WorkloadCount';
 import { NextDayPreview } from './NextDayPreview';
+import { TodayNotices } from './TodayNotices';
 import type { AgendaDay } from './useAgendaDay';
 
 const AVATAR_SIZE = 28;
@@ -19,17 +21,11 @@ interface AgendaListProps {
   day: AgendaDay;
   selectedOrderId?: string;
   onChangeDate: (date: string) => void;
-  /** Shown above the orders. */
-  notices: ReactNode;
 }
 
-export function AgendaList({
-  day,
-  selectedOrderId,
-  onChangeDate,
-  notices,
-}: AgendaListProps): ReactElement {
+export function AgendaList({ day, selectedOrderId, onChangeDate }: AgendaListProps): ReactElement {
   const { t } = useTranslation(['agenda', 'common']);
+  const isDesktop = useIsDesktop();
   const canViewAllOrders = usePermission('viewAllOrders');
   const { date, technicians, technicianFilter, overdueSummaries } = day;
 
@@ -68,7 +64,7 @@ export function AgendaList({
       emptyState={emptyState}
       header={
         <>
-          {notices}
+          {day.isToday && !isDesktop && <TodayNotices />}
           {technicians.length > 1 && (
             <ChoiceChips
               isScrollable

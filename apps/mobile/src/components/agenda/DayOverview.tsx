@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCompany } from '../../hooks/useCompany';
 import { useRow } from '../../hooks/useRow';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
@@ -13,28 +14,33 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
+import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { countByStatus, type TechnicianGroup } from '../orders/summary-groups';
 import { DayProgress } from './DayProgress';
+import { TodayNotices } from './TodayNotices';
+import type { AgendaDay } from './useAgendaDay';
+import { WeekChart } from './WeekChart';
 
 const MIN_TILE_WIDTH = 200;
 const PROGRESS_WIDTH = 160;
 
-/** The day's totals by status, and where each technician is. */
-export function DayOverview({ groups }: { groups: TechnicianGroup[] }): ReactElement {
+/** The desktop pane while no order is selected: totals by status, and where each technician is. */
+export const DayOverview = memo(function DayOverview({ day }: { day: AgendaDay }): ReactElement {
   const { t } = useTranslation(['agenda', 'common']);
   const styles = useStyles();
-  const summaries = groups.flatMap((group) => group.summaries);
+  const company = useCompany();
 
   return (
-    <>
+    <Screen title={t('overview.title')} subtitle={company.name} width="wide">
+      {day.isToday && <TodayNotices />}
       <View style={styles.tiles}>
         {ORDER_STATUSES.map((status) => (
           <Card key={status} style={styles.tile}>
             <IconTile {...ORDER_STATUS_APPEARANCE[status]} />
             <View>
-              <Text variant="display">{countByStatus(summaries, status)}</Text>
+              <Text variant="display">{countByStatus(day.daySummaries, status)}</Text>
               <Text variant="small" color="secondary">
                 {t(`overview.totals.${status}`)}
               </Text>
@@ -44,14 +50,15 @@ export function DayOverview({ groups }: { groups: TechnicianGroup[] }): ReactEle
       </View>
       <Section title={t('overview.team')}>
         <RowGroup>
-          {groups.map((group) => (
+          {day.groups.map((group) => (
             <TechnicianRow key={group.technicianId} {...group} />
           ))}
         </RowGroup>
       </Section>
-    </>
+      <WeekChart selectedDate={day.date} weekSummaries={day.weekSummaries} />
+    </Screen>
   );
-}
+});
 
 function TechnicianRow({ name, summaries }: TechnicianGroup): ReactElement {
   const { t } = useTranslation('agenda');

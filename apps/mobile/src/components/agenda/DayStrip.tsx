@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,43 +24,59 @@ export function DayStrip({
   weekSummaries,
   onChangeDate,
 }: DayStripProps): ReactElement {
-  const { t } = useTranslation(['agenda', 'orders']);
+  const { t } = useTranslation('agenda');
   const styles = useStyles();
-  const locale = useLocale();
   const today = useToday();
-
   return (
     <View role="radiogroup" aria-label={t('pickDay')} style={styles.strip}>
-      {listWeekDates(selectedDate).map((date) => {
-        const isSelected = date === selectedDate;
-        const count = countWorkload(filterByDate(weekSummaries, date));
-        const unselectedColor = date === today ? 'primary' : undefined;
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={`${formatDate(date, locale, 'weekdayLong')}, ${t('orders:count', { count })}`}
-            onPress={() => onChangeDate(date)}
-            style={[
-              styles.cell,
-              date === today && styles.todayCell,
-              isSelected && styles.primaryFill,
-            ]}
-          >
-            <DayCaption date={date} color={isSelected ? 'onFill' : unselectedColor} />
-            <View
-              style={[
-                styles.dot,
-                count > 0 && (isSelected ? styles.selectedDot : styles.primaryFill),
-              ]}
-            />
-          </Touchable>
-        );
-      })}
+      {listWeekDates(selectedDate).map((date, weekdayIndex) => (
+        <DayCell
+          key={weekdayIndex}
+          date={date}
+          count={countWorkload(filterByDate(weekSummaries, date))}
+          isToday={date === today}
+          isSelected={date === selectedDate}
+          onSelect={onChangeDate}
+        />
+      ))}
     </View>
   );
 }
+
+interface DayCellProps {
+  date: string;
+  count: number;
+  isToday: boolean;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+}
+
+const DayCell = memo(function DayCell({
+  date,
+  count,
+  isToday,
+  isSelected,
+  onSelect,
+}: DayCellProps): ReactElement {
+  const { t } = useTranslation('orders');
+  const styles = useStyles();
+  const locale = useLocale();
+  const unselectedColor = isToday ? 'primary' : undefined;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDate(date, locale, 'weekdayLong')}, ${t('count', { count })}`}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, isToday && styles.todayCell, isSelected && styles.primaryFill]}
+    >
+      <DayCaption date={date} color={isSelected ? 'onFill' : unselectedColor} />
+      <View
+        style={[styles.dot, count > 0 && (isSelected ? styles.selectedDot : styles.primaryFill)]}
+      />
+    </Touchable>
+  );
+});
 
 const useStyles = createStyles(({ tones, spacing, radii }) => ({
   // Seven touch targets need more than the padded width of a 360-point screen.

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { dateSchema } from '@suindara/shared/schemas/fields';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -7,8 +9,9 @@ import { useToday } from '../../hooks/useToday';
 export function useDateParam(param: string | undefined): [string, (date: string) => void] {
   const today = useToday();
   const { setParams } = useAppNavigation<'Agenda'>();
-  return [
-    dateSchema.safeParse(param).data ?? today,
-    (date) => setParams({ date: date === today ? undefined : date, orderId: undefined }),
-  ];
+  const setDate = useCallback(
+    (date: string) => setParams({ date: date === today ? undefined : date, orderId: undefined }),
+    [setParams, today],
+  );
+  return [dateSchema.safeParse(param).data ?? today, setDate];
 }

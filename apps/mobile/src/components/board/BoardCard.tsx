@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -18,6 +18,8 @@ export const BoardCard = memo(function BoardCard({ summary, flag }: BoardEntry):
   const { navigate } = useAppNavigation();
   const client = useRow('clients', summary.clientId);
   const { gesture, isDragging, isPressSuppressed } = useCardDrag(summary);
+  // The menus of a full week cost as much as its cards, so they mount after the first paint.
+  const hasMenu = useDeferredValue(summary.status !== 'completed', false);
   const stateLabel = flag ? t(`flags.${flag}`) : t(`common:statuses.${summary.status}`);
 
   function openOrder(): void {
@@ -37,9 +39,11 @@ export const BoardCard = memo(function BoardCard({ summary, flag }: BoardEntry):
           </Touchable>
         </View>
       </GestureDetector>
-      <View style={styles.menu}>
-        <OrderActionsMenu order={summary} />
-      </View>
+      {hasMenu && (
+        <View style={styles.menu}>
+          <OrderActionsMenu order={summary} />
+        </View>
+      )}
     </View>
   );
 });

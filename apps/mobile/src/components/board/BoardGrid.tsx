@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,12 +18,16 @@ import { DropTarget } from './DropTarget';
 import { useCellActions } from './useCellActions';
 
 const NAME_COLUMN_WIDTH = 124;
+/** Later rows are usually below the viewport, so they render after the first paint. */
+const EAGER_ROW_COUNT = 2;
 
 /** The desktop board: technicians by days, with every order as a card. */
 export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactElement {
   const { t } = useTranslation('agenda');
   const styles = useStyles();
   const today = useToday();
+  const deferredRows = useDeferredValue(rows, []);
+  const displayedRows = [...rows.slice(0, EAGER_ROW_COUNT), ...deferredRows.slice(EAGER_ROW_COUNT)];
 
   return (
     <View style={styles.page}>
@@ -43,19 +47,8 @@ export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactEleme
           ))}
         </View>
         <DragArea weekSummaries={summaries} contentStyle={styles.rows}>
-          {rows.map((row) => (
-            <View key={row.technicianId} style={styles.row}>
-              <View style={styles.nameCell}>
-                <Avatar name={row.name} />
-                <Text role="heading" aria-level={2} variant="label">
-                  {row.name}
-                </Text>
-                <WorkloadCount summaries={row.summaries} />
-              </View>
-              {row.cells.map((cell, index) => (
-                <GridCell key={index} cell={cell} />
-              ))}
-            </View>
+          {displayedRows.map((row, index) => (
+            <GridRow key={index} row={row} />
           ))}
         </DragArea>
       </Card>
@@ -65,6 +58,24 @@ export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactEleme
     </View>
   );
 }
+
+const GridRow = memo(function GridRow({ row }: { row: BoardLayout['rows'][number] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.nameCell}>
+        <Avatar name={row.name} />
+        <Text role="heading" aria-level={2} variant="label">
+          {row.name}
+        </Text>
+        <WorkloadCount summaries={row.summaries} />
+      </View>
+      {row.cells.map((cell, weekdayIndex) => (
+        <GridCell key={weekdayIndex} cell={cell} />
+      ))}
+    </View>
+  );
+});
 
 function GridCell({ cell }: { cell: BoardCell }): ReactElement {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import { type RefObject, use, useMemo, useRef, useState } from 'react';
+import { type RefObject, use, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
@@ -48,6 +48,12 @@ export function useCardDrag(summary: OrderSummary): CardDrag {
       ? pan.minDistance(ACTIVATION_DISTANCE)
       : pan.activateAfterLongPress(LONG_PRESS_DURATION_MS);
   }, [controller, haptics, isEnabled, summary]);
+
+  // A pull can unmount the card in the middle of a drag, and the gesture then never ends.
+  useEffect(
+    () => (isDragging ? () => controller?.endDrag(false) : undefined),
+    [controller, isDragging],
+  );
 
   return { gesture, isDragging, isPressSuppressed };
 }

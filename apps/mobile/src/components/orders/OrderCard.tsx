@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
@@ -17,13 +17,13 @@ import { useOrderLabels } from './useOrderLabels';
 
 export interface OrderCardProps {
   summary: OrderSummary;
-  onPress: () => void;
+  onPress: (orderId: string) => void;
   isSelected?: boolean;
   showDate?: boolean;
   showTechnician?: boolean;
 }
 
-export function OrderCard({
+export const OrderCard = memo(function OrderCard({
   summary,
   onPress,
   isSelected,
@@ -38,7 +38,7 @@ export function OrderCard({
   const titleColor = status === 'cancelled' ? 'secondary' : 'text';
 
   return (
-    <Card onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
+    <Card onPress={() => onPress(summary.id)} style={[styles.card, isSelected && styles.selected]}>
       <View style={[styles.statusBar, { backgroundColor: statusColor }]} />
       {status === 'in_progress' && <View style={styles.activeBorder} />}
       <View style={styles.header}>
@@ -63,7 +63,7 @@ export function OrderCard({
       <OrderFlags summary={summary} />
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ tones, spacing, radii }) => ({
   card: { gap: spacing.xs, padding: spacing.card, paddingLeft: spacing.card + spacing.xs },

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -59,10 +59,11 @@ export function OrderSectionList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  function openOrder(orderId: string): void {
-    if (isDesktop) setParams({ orderId });
-    else navigate('OrderDetail', { orderId });
-  }
+  const openOrder = useCallback(
+    (orderId: string) =>
+      isDesktop ? setParams({ orderId }) : navigate('OrderDetail', { orderId }),
+    [isDesktop, navigate, setParams],
+  );
 
   return (
     <List
@@ -86,7 +87,7 @@ export function OrderSectionList({
             isSelected={isDesktop && summary.id === selectedOrderId}
             showDate={section.showDate}
             showTechnician={section.showTechnician}
-            onPress={() => openOrder(summary.id)}
+            onPress={openOrder}
           />
         ) : (
           <SectionHeading section={section} />

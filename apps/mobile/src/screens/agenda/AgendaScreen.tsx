@@ -1,23 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaHeader } from '../../components/agenda/AgendaHeader';
 import { AgendaList } from '../../components/agenda/AgendaList';
-import { AttentionRow } from '../../components/agenda/AttentionRow';
 import { DayOverview } from '../../components/agenda/DayOverview';
 import { DayStrip } from '../../components/agenda/DayStrip';
 import { useAgendaDay } from '../../components/agenda/useAgendaDay';
 import { useDateParam } from '../../components/agenda/useDateParam';
-import { WeekChart } from '../../components/agenda/WeekChart';
 import { Screen } from '../../components/common/Screen';
 import { SplitView } from '../../components/common/SplitView';
-import { LicenseExpiryBanner } from '../../components/company/LicenseExpiryBanner';
-import { SetupChecklist } from '../../components/company/SetupChecklist';
-import { NextOrderCard } from '../../components/execution/NextOrderCard';
 import { useDraftRecovery } from '../../components/execution/useDraftRecovery';
 import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
-import { useCompany } from '../../hooks/useCompany';
-import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../types/routes';
 import { OrderDetailPane } from '../orders/detail/OrderDetailPane';
@@ -27,8 +20,7 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
   const orderId = route.params?.orderId;
   const [date, setDate] = useDateParam(route.params?.date);
   const day = useAgendaDay(date);
-  const company = useCompany();
-  const isDesktop = useIsDesktop();
+  const deferredDay = useDeferredValue(day);
   const canSchedule = usePermission('scheduleOrders');
   const openOrderForm = useOpenOrderForm();
   useDraftRecovery(orderId);
@@ -37,14 +29,6 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
     label: t('orders:newOrder'),
     onPress: () => openOrderForm({ date, technicianId: day.technicianFilter ?? undefined }),
   };
-  const notices = day.isToday && (
-    <>
-      <LicenseExpiryBanner />
-      <NextOrderCard />
-      <SetupChecklist />
-      {canSchedule && <AttentionRow />}
-    </>
-  );
 
   return (
     <SplitView
@@ -66,22 +50,12 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
           <AgendaList
             day={day}
             selectedOrderId={orderId}
-            notices={!isDesktop && notices}
+
             onChangeDate={setDate}
           />
         </Screen>
       }
-      detail={
-        orderId ? (
-          <OrderDetailPane orderId={orderId} />
-        ) : (
-          <Screen title={t('overview.title')} subtitle={company.name} width="wide">
-            {notices}
-            <DayOverview groups={day.groups} />
-            <WeekChart selectedDate={date} weekSummaries={day.weekSummaries} />
-          </Screen>
-        )
-      }
+      detail={orderId ? <OrderDetailPane orderId={orderId} /> : <DayOverview day={deferredDay} />}
     />
   );
 }
