@@ -5,6 +5,8 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  'color',
+  'cpf-cnpj-validator',
   'expo',
   'immer',
   'react-native',
