@@ -23,7 +23,7 @@ export function DateField<Values extends FieldValues, Output>(
       formatValue={(value) => formatDateText(value, locale)}
       pickerIcon="calendar-month-outline"
       pickerLabel={t('fields.openCalendar')}
-      renderPicker={(pickerProps) => <DatePicker {...pickerProps} />}
+      Picker={DatePicker}
     />
   );
 }
