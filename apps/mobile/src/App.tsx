@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppFrame } from './components/common/AppFrame';
 import { SessionSwitch } from './navigation/SessionSwitch';
 import type { AppServices } from './platform/app-services';
 import { type AppSlots, AppSlotsContext } from './providers/app-slots';
@@ -9,7 +10,6 @@ import { DataProvider } from './providers/DataProvider';
 import { FeedbackProvider } from './providers/FeedbackProvider';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
-import { AppFrame } from './components/common/AppFrame';
 
 interface AppProps {
   services: AppServices;

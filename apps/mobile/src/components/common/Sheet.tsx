@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
@@ -42,6 +44,7 @@ export function Sheet({
   ...panelProps
 }: SheetProps): ReactElement {
   const isDesktop = useIsDesktop();
+  const isInsideRoute = !!use(NavigationRouteContext);
   const confirmDiscard = useConfirmDiscard();
   const [isVisible, setIsVisible] = useState(true);
   const { run: dismiss } = useAsyncAction(async () => {
@@ -59,8 +62,15 @@ export function Sheet({
     >
       <SheetPanel {...panelProps} onClose={dismiss} />
       <FeedbackHost />
+      {isInsideRoute && hasUnsavedChanges && <RouteRemovalGuard />}
     </Overlay>
   );
+}
+
+/** A browser's Back button removes the screen below the sheet, and the sheet with it. */
+function RouteRemovalGuard(): null {
+  useUnsavedChangesGuard(true);
+  return null;
 }
 
 function SheetPanel({

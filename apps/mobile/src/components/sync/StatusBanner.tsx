@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePagePadding } from '../../hooks/usePagePadding';
 import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
@@ -9,7 +10,6 @@ import type { IconName } from '../../types/icon';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { usePagePadding } from '../../hooks/usePagePadding';
 
 export interface StatusBannerProps {
   tone: Tone;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { translateErrorCode } from '../../i18n/translate-error';
@@ -34,7 +35,9 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const formatInstant = useFormatInstant();
+  const { navigate } = useAppNavigation();
   const { state, subject, isHeld } = item;
+  const { orderId } = subject;
 
   const change = t(`changes.${getChangeKind(item)}`);
   const isDeletion = item.kind === 'operation' && item.operation.op === 'delete';
@@ -63,7 +66,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
         title: t('discard.title', { change: title }),
         message: [description, t(isHeld ? 'discard.heldMessage' : 'discard.message')]
           .filter(Boolean)
-          .join('\n'),
+          .join('\n\n'),
         confirmLabel: t('common:actions.discard'),
         isDestructive: true,
       });
@@ -104,7 +107,16 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactElement {
         </Text>
       )}
       {state === 'superseded' && (
-        <Button label={t('common:actions.dismiss')} onPress={removeItem} />
+        <ButtonRow>
+          <Button label={t('common:actions.dismiss')} onPress={removeItem} />
+          {orderId && (
+            <Button
+              variant="tonal"
+              label={t('openOrder')}
+              onPress={() => navigate('OrderDetail', { orderId })}
+            />
+          )}
+        </ButtonRow>
       )}
       {(state === 'rejected' || state === 'failed') && (
         <ButtonRow>

@@ -9,6 +9,7 @@ import { translateErrorCode } from '../../i18n/translate-error';
 import { Banner } from '../common/Banner';
 import { ProgressBar } from '../common/ProgressBar';
 import { StatusCard } from '../common/StatusCard';
+import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { describeSyncStatus } from './describe-sync-status';
 
@@ -19,15 +20,15 @@ export function SyncSummary(): ReactElement {
   const redownloadAction = useRedownloadAction();
   const lastSyncedAt = useLastSyncedAt();
   const status = useSyncStatus();
-  const { historyProgress, errorCode, storageErrorCode } = status;
-  const { phase, tone, icon, summary } = describeSyncStatus(status, t);
+  const { pendingCount, historyProgress, errorCode, storageErrorCode } = status;
+  const { phase, tone, icon, title } = describeSyncStatus(status, t);
 
   return (
     <>
       <StatusCard
         icon={icon}
         tone={tone}
-        title={summary}
+        title={title}
         description={
           lastSyncedAt ? t('lastSync', { time: formatInstant(lastSyncedAt) }) : t('neverSynced')
         }
@@ -37,6 +38,9 @@ export function SyncSummary(): ReactElement {
             label={t('phases.downloading')}
             progress={historyProgress.loadedCount / historyProgress.totalCount}
           />
+        )}
+        {pendingCount > 0 && (
+          <Tag icon="clock-outline" label={t('pendingCount', { count: pendingCount })} />
         )}
         <Text variant="small" color="secondary">
           {t(`hints.${phase}`)}

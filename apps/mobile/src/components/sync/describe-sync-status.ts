@@ -20,6 +20,7 @@ interface SyncDescription {
   phase: SyncPhase;
   tone: Tone;
   icon: IconName;
+  title: string;
   /** One line, which always includes the pending count when there is one. */
   summary: string;
 }
@@ -41,11 +42,12 @@ function getSyncPhase(status: SyncStatus): SyncPhase {
 export function describeSyncStatus(status: SyncStatus, t: TFunction<'sync'>): SyncDescription {
   const phase = getSyncPhase(status);
   const { pendingCount, historyProgress } = status;
+  const title = t(`phases.${phase}`, {
+    count: phase === 'failed' ? countFailures(status) : status.supersededCount,
+  });
   const summaryParts = [
     phase === 'failed' && !status.isOnline && t('phases.offline'),
-    t(`phases.${phase}`, {
-      count: phase === 'failed' ? countFailures(status) : status.supersededCount,
-    }),
+    title,
     pendingCount > 0 && t('pendingCount', { count: pendingCount }),
     phase === 'downloading' &&
       historyProgress?.totalCount &&
@@ -54,6 +56,7 @@ export function describeSyncStatus(status: SyncStatus, t: TFunction<'sync'>): Sy
   return {
     ...APPEARANCE_BY_PHASE[phase],
     phase,
+    title,
     summary: summaryParts.filter(Boolean).join(' · '),
   };
 }

@@ -16,6 +16,8 @@ export default {
   signOut: 'Sign out',
   signOutWarning: {
     title: 'Sign out and lose unsent work?',
+    message_zero:
+      'This device may hold changes that were never sent. Signing out erases them for good.',
     message_one:
       '{{count}} change exists only on this device. Signing out erases it for good. To keep it, sync first.',
     message_other:

@@ -42,6 +42,7 @@ export default {
   readOnlyReason: 'Read-only until the subscription is renewed.',
   offlineReason: 'This needs an internet connection.',
   fields: {
+    hasErrors: 'Check the fields marked in red.',
     optional: 'optional',
     select: 'Select',
     none: 'None',

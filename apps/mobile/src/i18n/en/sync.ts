@@ -102,6 +102,7 @@ export default {
     logoFile: 'Company logo',
   },
   deletion: 'Removal: {{change}}',
+  openOrder: 'Open order',
   held: 'Your work was kept for the office to review.',
   discard: {
     title: 'Discard “{{change}}”?',

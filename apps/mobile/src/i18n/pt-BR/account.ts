@@ -18,6 +18,8 @@ export default {
   signOut: 'Sair',
   signOutWarning: {
     title: 'Sair e perder o que não foi enviado?',
+    message_zero:
+      'Este aparelho pode ter alterações que nunca foram enviadas. Ao sair, elas são apagadas de vez.',
     message_one:
       '{{count}} alteração existe apenas neste aparelho. Ao sair, ela é apagada de vez. Para mantê-la, sincronize antes.',
     message_other:

@@ -44,6 +44,7 @@ export default {
   readOnlyReason: 'Somente leitura até a assinatura ser renovada.',
   offlineReason: 'É preciso estar conectado à internet.',
   fields: {
+    hasErrors: 'Confira os campos marcados em vermelho.',
     optional: 'opcional',
     select: 'Selecionar',
     none: 'Nenhum',

@@ -104,6 +104,7 @@ export default {
     logoFile: 'Logotipo da empresa',
   },
   deletion: 'Exclusão: {{change}}',
+  openOrder: 'Abrir OS',
   held: 'Seu trabalho foi guardado para o escritório revisar.',
   discard: {
     title: 'Descartar “{{change}}”?',

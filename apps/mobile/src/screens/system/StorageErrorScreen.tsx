@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardScreen } from '../../components/auth/CardScreen';
+import { SignOutLink } from '../../components/auth/SignOutLink';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { PrimaryAction } from '../../components/common/PrimaryAction';
@@ -18,7 +19,7 @@ export function StorageErrorScreen(): ReactElement {
   const { storageErrorCode } = useSession();
 
   return (
-    <CardScreen title={t('storage.openFailed')}>
+    <CardScreen title={t('storage.openFailed')} links={<SignOutLink />}>
       <Banner tone="error" message={translateErrorCode(storageErrorCode)} />
       <PrimaryAction label={t('common:actions.retry')} onPress={() => dispatch(restoreSession())} />
       {storageErrorCode === 'storage_unreadable' && <Button {...redownloadAction} />}

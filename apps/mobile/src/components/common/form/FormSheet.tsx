@@ -14,11 +14,11 @@ export function FormSheet<Input extends FieldValues, Output>({
   footer,
   ...sheetProps
 }: SheetProps & SubmitActionProps<Input, Output>): ReactElement {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return (
     <Form form={form} isDisabled={!!disabledReason}>
       <Sheet
-        hasUnsavedChanges={isDirty}
+        hasUnsavedChanges={isDirty && !isSubmitting}
         {...sheetProps}
         footer={
           <>

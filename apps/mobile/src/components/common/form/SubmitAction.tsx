@@ -6,6 +6,7 @@ import type { AppForm } from '../../../hooks/useAppForm';
 import type { Tone } from '../../../theme/colors';
 import { Banner } from '../Banner';
 import { PrimaryAction } from '../PrimaryAction';
+import { Text } from '../Text';
 
 export interface SubmitActionProps<Input extends FieldValues, Output> {
   form: AppForm<Input, Output>;
@@ -28,6 +29,12 @@ export function SubmitAction<Input extends FieldValues, Output>({
   return (
     <>
       {errors.root && <Banner tone="error" message={errors.root.message} />}
+      {/* A phone scrolls to an invalid field only when it is a text input. */}
+      {!errors.root && Object.keys(errors).length > 0 && (
+        <Text variant="small" color="error" align="center">
+          {t('fields.hasErrors')}
+        </Text>
+      )}
       <PrimaryAction
         label={submitLabel ?? t('actions.save')}
         tone={submitTone}
