@@ -41,7 +41,7 @@ export class DocumentsPage {
 
   /** Resolves with the text of the dialog, which lists the changes. */
   async confirmRevision() {
-    const dialog = this.page.getByLabel(/^Create a new revision/);
+    const dialog = this.page.getByRole('dialog', { name: /^Create a new revision/ });
     const text = await dialog.innerText();
     await dialog.getByRole('button', { name: 'Confirm' }).click();
     return text;

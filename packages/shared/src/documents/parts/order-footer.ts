@@ -5,6 +5,10 @@ import type { DocumentContext } from '../document-context';
 import { formatInstant, joinValues } from '../printed-values';
 import { renderImage } from './blocks';
 
+// The margins around the code are its quiet zone. Every mask is valid, and scoring all eight
+// would take longer than rendering the rest of the document.
+const QR_CODE_OPTIONS = { ecc: 'M', border: 0, pixelSize: 1, maskPattern: 2 } as const;
+
 export function buildVerificationUrl(publicUrl: string, documentCode: string): string {
   return `${publicUrl.replace(/\/$/, '')}/verify/${documentCode}`;
 }
@@ -14,8 +18,7 @@ export function renderVerification(
   note?: HtmlContent,
 ): Html {
   const url = buildVerificationUrl(publicUrl, order.documentCode);
-  // The margins around the block are the code's quiet zone.
-  const qrCode = new Html(renderSVG(url, { ecc: 'M', border: 0, pixelSize: 1 }));
+  const qrCode = new Html(renderSVG(url, QR_CODE_OPTIONS));
   return html`<div class="verification">
     ${qrCode}
     <p>
