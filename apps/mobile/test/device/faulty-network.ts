@@ -34,12 +34,13 @@ export const respondAsCaptivePortal: Interceptor = async (config) => ({
 });
 
 export function respondWithError(code: ErrorCode, headers = {}): Interceptor {
+  const body = JSON.stringify({ code, message: code, requestId: 'test' });
   return async (config) => ({
     config,
     status: STATUS_BY_ERROR_CODE[code],
     statusText: '',
     headers: { [PROTOCOL_HEADER]: String(PROTOCOL_VERSION), ...headers },
-    data: JSON.stringify({ code, message: code, requestId: 'test' }),
+    data: config.responseType === 'arraybuffer' ? Buffer.from(body) : body,
   });
 }
 

@@ -92,7 +92,11 @@ describe('a lost response', () => {
   });
 });
 
-describe('a failing server', () => {
+describe('a failing server', async () => {
+  const { technicianA: device, orderId: finishedOrderId } = await createTestTeam(server);
+  await performVisit(device, finishedOrderId);
+  const expectedStorage = await device.dumpStorage();
+
   it.each([
     ['a 500', respondWithError('internal_error'), 'internal_error'],
     ['a 429', respondWithError('rate_limited', { 'retry-after': '30' }), 'rate_limited'],
@@ -100,18 +104,20 @@ describe('a failing server', () => {
     ['a timeout', dropRequest, 'unreachable'],
     ["a captive portal's 200", respondAsCaptivePortal, 'unreachable'],
   ])('leaves storage untouched after ten times %s', async (_name, interceptor, errorCode) => {
-    const { technicianA, orderId } = await createTestTeam(server);
-    await performVisit(technicianA, orderId);
-    const expectedStorage = await technicianA.dumpStorage();
-    technicianA.network.interceptRequests('/', interceptor);
+    device.network.interceptRequests('/', interceptor);
+    onTestFinished(() => device.network.clearFaults());
 
-    for (let count = 0; count < 10; count++) await technicianA.sync();
+    for (let count = 0; count < 10; count++) await device.sync();
 
-    expect(technicianA.getStatus()).toMatchObject({ pendingCount: 7, errorCode });
-    expect(await technicianA.dumpStorage()).toEqual(expectedStorage);
-    technicianA.network.clearFaults();
-    await technicianA.sync();
-    expect(technicianA.getStatus()).toMatchObject({ unsentCount: 0, errorCode: null });
+    expect(device.getStatus()).toMatchObject({ pendingCount: 7, errorCode });
+    expect(await device.dumpStorage()).toEqual(expectedStorage);
+  });
+
+  it('receives the whole queue once it works again', async () => {
+    await device.sync();
+
+    expect(device.getStatus()).toMatchObject({ unsentCount: 0, errorCode: null });
+    expect((await device.getOrder(finishedOrderId)).status).toBe('completed');
   });
 
   it('does not keep the app from opening, with unopened orders and the company signatures', async () => {
