@@ -1,5 +1,8 @@
 import { ApiError } from '@suindara/shared/api/api-error';
-import { loadDocumentImages } from '@suindara/shared/documents/document-images';
+import {
+  listUnavailableMediaKeys,
+  loadDocumentImages,
+} from '@suindara/shared/documents/document-images';
 import type { PrintableDocument } from '@suindara/shared/documents/printable-document';
 import { PDF_MIME_TYPE } from '@suindara/shared/schemas/document';
 
@@ -25,6 +28,8 @@ export function useDocumentOutput(
 
   async function renderHtml(): Promise<string> {
     const images = await loadDocumentImages(document.mediaKeys, loadDataUri);
+    const [missingKey] = listUnavailableMediaKeys(images, 'signatures');
+    if (missingKey) throw new ApiError('document_incomplete', `${missingKey} is not available`);
     return document.renderHtml(images, documents.marginSource);
   }
 

@@ -88,6 +88,7 @@ export default {
     save: 'Save correction',
     question: 'Create a new revision of order {{number}}?',
     saved: 'Revision saved',
+    futureDate: 'Enter today or an earlier date',
     unchanged: 'Change at least one value to save a correction.',
     notCompleted: 'Only a completed order can be corrected',
     visit: 'Visit',

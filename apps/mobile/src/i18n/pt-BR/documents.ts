@@ -90,6 +90,7 @@ export default {
     save: 'Salvar correção',
     question: 'Criar uma nova revisão da OS {{number}}?',
     saved: 'Revisão salva',
+    futureDate: 'Informe a data de hoje ou uma anterior',
     unchanged: 'Altere pelo menos um valor para salvar uma correção.',
     notCompleted: 'Só é possível corrigir uma OS concluída',
     visit: 'Visita',

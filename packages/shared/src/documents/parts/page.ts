@@ -22,9 +22,12 @@ interface PageOptions extends DocumentLanguage {
 // 2 points less than the page area, so that rounding never adds a blank page.
 const MIN_CONTENT_HEIGHT = PAGE_FORMAT.height - 2 * PAGE_FORMAT.margin - 2;
 
+// WebKit has no margin boxes, ignores break rules in a flex container, and prints a CSS pixel at
+// 0.8 points instead of 0.75, which the smaller root size offsets.
+const WEBKIT_PAGE_STYLES = '@page { size: A4; } @media print { :root { font-size: 7.9pt; } }';
+
 function buildPageStyles({ marginSource, runningFooter, texts }: PageOptions): string {
-  // The engine is WebKit, which has no margin boxes and ignores break rules in a flex container.
-  if (marginSource === 'engine') return '@page { size: A4; }';
+  if (marginSource === 'engine') return WEBKIT_PAGE_STYLES;
   return `
 @page {
   size: A4;

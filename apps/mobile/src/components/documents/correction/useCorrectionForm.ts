@@ -8,12 +8,14 @@ import {
   diffCorrectionDraft,
 } from '@suindara/shared/rules/correction-draft';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
+import { dateSchema } from '@suindara/shared/schemas/fields';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
 import { type AppForm, useAppForm } from '../../../hooks/useAppForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
 import { useRowReader } from '../../../hooks/useRowReader';
+import { useToday } from '../../../hooks/useToday';
 import { createQuantitySchema } from '../../execution/products/quantity-schema';
 import { useSaveCorrection } from './useSaveCorrection';
 
@@ -23,16 +25,24 @@ export function useCorrectionForm(order: CompletedOrder): AppForm<CorrectionDraf
   const { goBack } = useAppNavigation();
   const rows = useRowReader();
   const saveCorrection = useSaveCorrection();
+  const today = useToday();
+  const executionDate = getExecutionDate(order);
   const productSchema = correctionDraftSchema.shape.productApplications.element.extend({
     quantity: createQuantitySchema(locale),
   });
 
   const form: AppForm<CorrectionDraft> = useAppForm({
-    schema: correctionDraftSchema.extend({ productApplications: z.array(productSchema) }),
+    schema: correctionDraftSchema.extend({
+      executionDate: dateSchema.refine(
+        (date) => date <= today || date === executionDate,
+        t('correction.futureDate'),
+      ),
+      productApplications: z.array(productSchema),
+    }),
     defaultValues: {
       ...order,
       reason: '',
-      executionDate: getExecutionDate(order),
+      executionDate,
       productApplications: order.productApplications.map((row) => ({
         ...row,
         quantity: formatQuantity(row.quantity, locale),
