@@ -1,3 +1,5 @@
+import { hasErrorCode } from '@suindara/shared/api/api-error';
+
 import * as queue from '../sync/queue';
 import type { AppThunk } from './app-store';
 
@@ -6,7 +8,11 @@ export function loadMediaUri(mediaKey: string): AppThunk<Promise<string | null>>
   return async (_dispatch, _getState, { engine }) => {
     if (!engine) return null;
     const { isOnline, mediaDownloader, mediaFiles } = engine.context;
-    return isOnline() ? mediaDownloader.fetchFileUri(mediaKey) : mediaFiles.getFileUri(mediaKey);
+    if (!isOnline()) return mediaFiles.getFileUri(mediaKey);
+    return mediaDownloader.fetchFileUri(mediaKey).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'unreachable')) throw error;
+      return null;
+    });
   };
 }
 

@@ -14,7 +14,7 @@ export class MediaDownloader {
     this.files = files;
   }
 
-  /** The file's URI, after downloading it if need be; null when the server cannot provide it. */
+  /** The file's URI, after downloading it if need be; null when the server answers with an error. */
   async fetchFileUri(mediaKey: string): Promise<string | null> {
     const uri = await this.files.getFileUri(mediaKey);
     if (uri) return uri;
@@ -38,7 +38,7 @@ export class MediaDownloader {
       const bytes = await this.api.downloadMedia(mediaKey);
       if (!this.isStopped) await this.files.writeFile(mediaKey, bytes);
     } catch (error) {
-      if (error instanceof ApiError) return null;
+      if (error instanceof ApiError && error.code !== 'unreachable') return null;
       throw error;
     }
     return this.files.getFileUri(mediaKey);

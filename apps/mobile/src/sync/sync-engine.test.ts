@@ -165,6 +165,24 @@ describe('a company with history', async () => {
 });
 
 describe('the media cache', () => {
+  it("counts the company's signatures as part of the first sync", async () => {
+    const server = createMemoryTestServer();
+    const { users, admin } = await createTestTeam(server);
+    await setCompanySignature(admin);
+    await admin.sync();
+    const device = await new TestDevice(server).restart();
+    let statusDuringDownload;
+    device.network.interceptNextRequest('/signatures', (config, forward) => {
+      statusDuringDownload = device.getStatus();
+      return dropRequest(config, forward);
+    });
+
+    await device.signIn(users.technicianA);
+
+    expect(statusDuringDownload).toMatchObject({ isSyncing: true });
+    expect(device.getStatus().errorCode).toBe('unreachable');
+  });
+
   it('evicts the oldest uploaded files, never an unsent or a company file, and downloads them again', async () => {
     const server = createMemoryTestServer();
     const { admin, technicianA, orderId } = await createTestTeam(server);

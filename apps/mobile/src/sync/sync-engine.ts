@@ -48,7 +48,8 @@ export class SyncEngine {
   private listener: EngineListener | null = null;
   private unsubscribeFromConnectivity: (() => void) | null = null;
   private isInForeground = true;
-  private isRequestedByUser = false;
+  /** Set when the running sync was asked for or has something to transfer; cleared at its end. */
+  private isSyncVisible = false;
 
   private constructor(services: EngineServices, session: EngineSession, database: LocalDatabase) {
     const api = services.api.createSessionApi(session.token, session.companyId);
@@ -60,7 +61,7 @@ export class SyncEngine {
     this.scheduler = new SyncScheduler({
       runPass: () => runSyncPass(this.context),
       getIdleDelayMs: () => this.getIdleDelayMs(),
-      onChange: () => this.listener?.onStateChange(this.getState()),
+      onChange: () => this.publishState(),
     });
     this.context = {
       api,
@@ -112,11 +113,10 @@ export class SyncEngine {
   }
 
   /** Ignores the connectivity state and every backoff. It never rejects: the state has the error. */
-  async syncNow(): Promise<void> {
+  syncNow(): Promise<void> {
     this.context.uploadFailureTimes.clear();
-    this.isRequestedByUser = true;
-    await this.scheduler.runSync();
-    this.isRequestedByUser = false;
+    this.isSyncVisible = true;
+    return this.scheduler.runSync();
   }
 
   setForeground(isInForeground: boolean): void {
@@ -124,7 +124,7 @@ export class SyncEngine {
     this.isInForeground = isInForeground;
     if (!this.listener) return;
     // The device's clock may have been changed in the meantime.
-    this.listener.onStateChange(this.getState());
+    this.publishState();
     if (isInForeground) this.requestSync();
     // Only the displayed time of the last sync depends on this write.
     else void Promise.allSettled([this.context.clock.storeSample()]);
@@ -149,18 +149,23 @@ export class SyncEngine {
     return Math.min(...uploads.map((upload) => getUploadDelayMs(this.context, upload)));
   }
 
-  private getState(): SyncState {
-    const { clock, database } = this.context;
-    const hasTransfers =
-      database.getCheckpoint()?.hasMore !== false ||
+  private hasTransfers(): boolean {
+    return (
+      this.context.database.getCheckpoint()?.hasMore !== false ||
       this.workingSet.queue.some(({ state }) => state === 'pending' || state === 'applied') ||
-      this.getNextUploadDelayMs() === 0;
-    return {
+      this.getNextUploadDelayMs() === 0
+    );
+  }
+
+  private publishState(): void {
+    const { clock } = this.context;
+    this.isSyncVisible = this.scheduler.isRunning() && (this.isSyncVisible || this.hasTransfers());
+    this.listener?.onStateChange({
       isOnline: this.scheduler.isOnline,
-      isSyncing: this.scheduler.isRunning() && (this.isRequestedByUser || hasTransfers),
+      isSyncing: this.isSyncVisible,
       lastSyncedAt: clock.getLastSyncedAt(),
       isClockWrong: clock.isDeviceClockWrong(),
       ...classifyError(this.scheduler.error),
-    };
+    });
   }
 }
