@@ -4,6 +4,7 @@ import { DOCUMENT_TYPES } from '@suindara/shared/schemas/document';
 
 import { createApp } from '../../src/app';
 import { htmlPdfRenderer } from '../html-pdf-renderer';
+import { listRoutes } from '../list-routes';
 import { getOutcome } from '../request-outcomes';
 import { addTestMember, COMPANY_REQUEST } from '../test-company';
 import { uploadImage } from '../test-orders';
@@ -229,13 +230,6 @@ const MATRIX = [
       api.clients.previewImport('clientes.csv', Buffer.from('Nome;Endereço\nMercado Sol;Rua A, 1')),
   },
 ];
-
-function listRoutes(router): string[] {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (!route) return handle.stack ? listRoutes(handle) : [];
-    return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
-  });
-}
 
 test('the matrix has an entry for every route of the app', () => {
   const routes = listRoutes(createApp(server.dependencies).router);
