@@ -12,11 +12,11 @@ import { joinValues } from './printed-values';
 import { NOTICE_STYLES } from './styles/notice-styles';
 
 // Each value has a fixed share of the page and shrinks to fit it, so the notice is always one page.
-const PRODUCTS_BOX: TextBox = { width: 61, height: 20, maxFontSize: 3.6 };
-const TWO_COLUMN_PRODUCTS_BOX: TextBox = { width: 30, height: 38, maxFontSize: 2 };
+const PRODUCTS_BOX: TextBox = { width: 61, height: 19, maxFontSize: 3.6 };
+const TWO_COLUMN_PRODUCTS_BOX: TextBox = { width: 30, height: 36, maxFontSize: 2 };
 const PHONE_BOX: TextBox = { width: 56, height: 7, maxFontSize: 5.6 };
 const COMPANY_BOX: TextBox = { width: 48, height: 5, maxFontSize: 2.4 };
-const LICENSE_BOX: TextBox = { width: 29, height: 3.6, maxFontSize: 2.8 };
+const LICENSE_BOX: TextBox = { width: 43, height: 3.2, maxFontSize: 2.6 };
 const REFERENCE_BOX: TextBox = { width: 53, height: 2.6, maxFontSize: 1 };
 
 const MAX_SINGLE_COLUMN_PRODUCTS = 10;

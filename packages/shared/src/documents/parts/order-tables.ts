@@ -66,10 +66,10 @@ export function renderEquipmentSection(
   return renderTableSection({
     rows,
     columns: [
-      [heading, 25, (row) => html`<b>${formatEquipmentName(row, context)}</b>`],
-      [fields.equipmentCount, 9, (row) => row.quantity],
-      [fields.location, 31, (row) => row.location],
-      [fields.value, 35, renderReading],
+      [heading, 24, (row) => html`<b>${formatEquipmentName(row, context)}</b>`],
+      [fields.equipmentCount, 7, (row) => row.quantity],
+      [fields.location, 28, (row) => row.location],
+      [fields.value, 41, renderReading],
     ],
   });
 }

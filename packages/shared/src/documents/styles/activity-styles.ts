@@ -10,6 +10,7 @@ section:last-child { break-inside: avoid; }
 .low { background: #b4b8be; font-weight: 700; }
 .high { background: var(--ink); color: #fff; font-weight: 700; }
 .unknown { color: var(--muted); }
+.visit-grid:has(.chart) thead { display: table-footer-group; }
 .visit-grid .chart td { vertical-align: bottom; }
 .visit-grid .chart td + td { padding: 0.3rem 0.45rem 0; border-bottom: 0.75pt solid; }
 .bar { height: calc(var(--share) * 7.5rem); }

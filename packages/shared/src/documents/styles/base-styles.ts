@@ -34,7 +34,7 @@ small, dt, th { color: var(--muted); font-size: 0.88rem; font-weight: 400; }
 .facts dl > :first-child dd { font-size: 1.4rem; font-weight: 700; line-height: 1.2; }
 .facts dd small { display: inline-block; }
 
-section { margin-top: 1.5rem; }
+section { margin-top: 1.9rem; }
 h2 { padding-bottom: 0.3rem; border-bottom: 0.75pt solid; font-size: 1.15rem; break-after: avoid; }
 section > p { margin-top: 0.45rem; }
 

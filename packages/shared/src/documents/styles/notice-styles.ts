@@ -14,8 +14,9 @@ dt { color: inherit; font-size: 2rem; }
 .emergency dd, .company, .license-numbers dd { font-weight: 700; }
 .company { display: flex; align-items: center; justify-content: space-between; gap: 2rem; margin: 1.2rem 0 0.6rem; }
 .company img { flex: none; max-width: 11rem; max-height: 4.6rem; }
-.license-numbers { display: grid; grid-template-columns: 1fr 1fr; gap: 2rem; margin-bottom: 1.4rem; }
-.license-numbers dt { font-size: 1.5rem; }
+.license-numbers { margin-bottom: 1.4rem; }
+.license-numbers > div { display: grid; grid-template-columns: 18rem 1fr; align-items: baseline; }
+.license-numbers dt { font-size: 1.6rem; }
 @media screen and (max-width: 640px) {
   :root { font-size: 1.47vw; }
   dt, .verification * { font-size: 12px !important; }
