@@ -13,6 +13,7 @@ import { SitesSection } from '../../components/clients/SitesSection';
 import { useClientRowActions } from '../../components/clients/useClientRowActions';
 import { WarrantiesSection } from '../../components/clients/WarrantiesSection';
 import { EmptyState } from '../../components/common/EmptyState';
+import { PrimaryAction } from '../../components/common/PrimaryAction';
 import { Screen } from '../../components/common/Screen';
 import { ActivityTrend } from '../../components/documents/ActivityTrend';
 import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
