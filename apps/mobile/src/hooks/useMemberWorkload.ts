@@ -1,3 +1,4 @@
+import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 import { isManagedByPlan } from '@suindara/shared/rules/plan-orders';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
@@ -35,7 +36,7 @@ export function useMemberWorkload(memberId: string): MemberWorkload {
   const today = useToday();
   const { summaries, isLoading } = useOrderSummaries({
     technicianId: memberId,
-    statuses: ['scheduled', 'in_progress'],
+    statuses: OPEN_ORDER_STATUSES,
   });
   const plans = useRows('servicePlans').filter(
     ({ technicianId, endDate }) => technicianId === memberId && (endDate ?? today) >= today,

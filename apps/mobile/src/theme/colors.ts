@@ -52,7 +52,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       outline: '#8c8c8c',
       border: '#d9d9d9',
       divider: '#f0f0f0',
-      hoverOverlay: 'rgba(0, 0, 0, 0.04)',
+      hoverOverlay: 'rgba(0, 48, 140, 0.05)',
       pressOverlay: 'rgba(0, 0, 0, 0.12)',
       backdrop: '#000000',
       inverseSurface: '#262626',

@@ -4,10 +4,13 @@ import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
 
 /** `colors` is not spread from Paper's defaults, so a role that is left out fails to compile. */
-export function createPaperTheme({ colorScheme, colors, tones }: Theme): MD3Theme {
+export function createPaperTheme({ colorScheme, colors, tones, typography }: Theme): MD3Theme {
+  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { primary, error, neutral } = tones;
   return {
-    ...(colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    ...baseTheme,
+    // The calendar sets its days in bodySmall.
+    fonts: { ...baseTheme.fonts, bodySmall: { ...baseTheme.fonts.bodySmall, ...typography.body } },
     colors: {
       primary: primary.color,
       onPrimary: primary.onColor,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
@@ -22,7 +23,12 @@ export function PrimaryAction({
   return (
     <View style={styles.container}>
       {!!disabledReason && (
-        <Text variant="small" color="secondary" align="center">
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color="secondary"
+          align="center"
+        >
           {disabledReason}
         </Text>
       )}

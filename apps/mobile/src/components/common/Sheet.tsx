@@ -10,6 +10,7 @@ import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -111,11 +112,22 @@ function SheetPanel({
       ]}
     >
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={3}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" color="secondary" numberOfLines={3}>
+          <Text
+            variant="small"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            color="secondary"
+            numberOfLines={3}
+          >
             {subtitle}
           </Text>
         )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AppForm } from '../../../hooks/useAppForm';
 import type { Tone } from '../../../theme/colors';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { Banner } from '../Banner';
 import { PrimaryAction } from '../PrimaryAction';
 import { Text } from '../Text';
@@ -31,7 +32,12 @@ export function SubmitAction<Input extends FieldValues, Output>({
       {errors.root && <Banner tone="error" message={errors.root.message} />}
       {/* A phone scrolls to an invalid field only when it is a text input. */}
       {!errors.root && Object.keys(errors).length > 0 && (
-        <Text variant="small" color="error" align="center">
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color="error"
+          align="center"
+        >
           {t('fields.hasErrors')}
         </Text>
       )}

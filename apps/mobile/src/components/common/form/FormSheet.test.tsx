@@ -1,0 +1,84 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { updateAccountSchema } from '@suindara/shared/schemas/account';
+
+import { useAppForm } from '../../../hooks/useAppForm';
+import { FeedbackProvider } from '../../../providers/FeedbackProvider';
+import { FormSheet } from './FormSheet';
+import { TextField } from './TextField';
+
+function NameForm({ onSubmit, onClose }) {
+  const form = useAppForm({ schema: updateAccountSchema, defaultValues: { name: '' }, onSubmit });
+  return (
+    <FormSheet form={form} title="Edit name" onClose={onClose}>
+      <TextField name="name" label="Name" />
+    </FormSheet>
+  );
+}
+
+async function renderFilledForm({ text = ' Ana ', onSubmit = jest.fn(), onClose = jest.fn() }) {
+  render(
+    <SafeAreaProvider initialSafeAreaInsets={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      <FeedbackProvider>
+        <NameForm onSubmit={onSubmit} onClose={onClose} />
+      </FeedbackProvider>
+    </SafeAreaProvider>,
+  );
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), text));
+}
+
+function pressButton(name: string) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('shows the error beside a blank field and does not submit', async () => {
+  const onSubmit = jest.fn();
+  await renderFilledForm({ text: '  ', onSubmit });
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('This field is required');
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it('submits the parsed values once while a save is pending', async () => {
+  const onSubmit = jest.fn(() => new Promise(() => {}));
+  await renderFilledForm({ onSubmit });
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(onSubmit.mock.calls).toEqual([[{ name: 'Ana' }]]);
+});
+
+it('keeps the typed text after a failed save, and clears the error on retry', async () => {
+  const onSubmit = jest.fn().mockRejectedValueOnce({ code: 'storage_full' });
+  await renderFilledForm({ onSubmit });
+
+  await pressButton('Save');
+  expect(screen.getByText(/this device is out of space/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana');
+
+  await pressButton('Save');
+  expect(screen.queryByText(/this device is out of space/)).toBeNull();
+  expect(onSubmit).toHaveBeenCalledTimes(2);
+});
+
+it('closes on the hardware back button only after the user discards the input', async () => {
+  const onClose = jest.fn();
+  await renderFilledForm({ onClose });
+  const pressHardwareBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  pressHardwareBack();
+  await pressButton('Keep editing');
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(onClose).not.toHaveBeenCalled();
+
+  pressHardwareBack();
+  await pressButton('Discard');
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
