@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Client } from '@suindara/shared/schemas/client';
 
-import { searchClients } from '../store/row-selectors';
+import { indexClients, searchClients } from '../store/row-selectors';
 import { useRows } from './useRows';
 
 /** The matching clients, sorted by name; all of them for a blank `query`. */
 export function useClientSearch(query: string): Client[] {
   const clients = useRows('clients');
+  useEffect(() => indexClients(clients), [clients]);
   return useMemo(() => searchClients(clients, query), [clients, query]);
 }

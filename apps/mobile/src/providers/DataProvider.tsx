@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { Provider } from 'react-redux';
 
 import type { AppServices } from '../platform/app-services';
@@ -18,10 +18,11 @@ export function DataProvider({ services, children }: DataProviderProps): ReactEl
   const [store] = useState(() => createAppStore(services));
 
   useEffect(() => {
+    const reportAppState = (appState: AppStateStatus): void =>
+      store.dispatch(setForeground(appState !== 'background'));
+    reportAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', reportAppState);
     const stopSession = store.dispatch(startSession());
-    const subscription = AppState.addEventListener('change', (appState) =>
-      store.dispatch(setForeground(appState === 'active')),
-    );
     return () => {
       subscription.remove();
       void stopSession();

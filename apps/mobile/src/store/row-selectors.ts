@@ -10,6 +10,7 @@ import type { RootState } from './app-store';
 import { selectWorkingSet } from './session-selectors';
 
 const SORTED_NUMBER_LENGTH = 8;
+const CLIENTS_INDEXED_PER_TASK = 200;
 
 /** Caches per row object, so that a change to one row of 20,000 normalizes one text. */
 function cacheByRow<Row extends object>(buildText: (row: Row) => string): (row: Row) => string {
@@ -64,4 +65,18 @@ export function searchClients(clients: Client[], query: string): Client[] {
   if (!normalizeSearchText(query)) return clients;
   const matchesQuery = createSearchMatcher(query);
   return clients.filter((client) => matchesQuery(getClientSearchText(client)));
+}
+
+/** Prepares `searchClients` in short tasks, ahead of the first keystroke. The result cancels it. */
+export function indexClients(clients: Client[]): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function scheduleTask(startIndex: number): void {
+    timer = setTimeout(() => {
+      const endIndex = startIndex + CLIENTS_INDEXED_PER_TASK;
+      clients.slice(startIndex, endIndex).forEach(getClientSearchText);
+      if (endIndex < clients.length) scheduleTask(endIndex);
+    });
+  }
+  scheduleTask(0);
+  return () => clearTimeout(timer);
 }
