@@ -17,7 +17,7 @@ declare module 'i18next' {
   }
 }
 
-export function getDeviceLocale(): Locale {
+function getDeviceLocale(): Locale {
   return getLocales()[0].languageCode === 'pt' ? 'pt-BR' : 'en';
 }
 

@@ -5,7 +5,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListTabOrder } from '../../hooks/useListTabOrder';
@@ -65,6 +65,8 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       // Anchoring would keep the previous first item in view when a search or filter changes.
       maintainVisibleContentPosition={{ disabled: true }}
+      // A list without an enabled control could not otherwise be scrolled from the keyboard.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerStyle={padding}
       ListHeaderComponent={headerView}
       {...listProps}

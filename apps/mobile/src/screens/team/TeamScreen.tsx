@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Invite } from '@suindara/shared/schemas/account';
 import type { Member, Role } from '@suindara/shared/schemas/member';
 
-import { Banner } from '../../components/common/Banner';
+import { ErrorState } from '../../components/common/ErrorState';
 import { ListRow } from '../../components/common/ListRow';
 import { LoadingState } from '../../components/common/LoadingState';
 import { PrimaryAction } from '../../components/common/PrimaryAction';
@@ -22,7 +22,6 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useRows } from '../../hooks/useRows';
 import { useServerData } from '../../hooks/useServerData';
 import { useSessionApi } from '../../hooks/useSessionApi';
-import { translateError } from '../../i18n/translate-error';
 
 type OpenSheet =
   | { name: 'newInvite' }
@@ -79,15 +78,7 @@ export function TeamScreen(): ReactElement {
         </RowGroup>
       </Section>
       <Section title={t('openInvites')}>
-        {!!error && (
-          <Banner
-            tone="neutral"
-            icon="cloud-off-outline"
-            message={translateError(error)}
-            action={{ label: t('common:actions.retry'), onPress: reload }}
-          />
-        )}
-        {!error && !team && <LoadingState />}
+        {!team && (error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />)}
         {team && (
           <RowGroup>
             {team.invites.length === 0 && (

@@ -6,28 +6,19 @@ import { Form } from './Form';
 import { SubmitAction, type SubmitActionProps } from './SubmitAction';
 
 /** A Sheet whose primary action submits `form`. The form's `onSubmit` closes it after saving. */
-export function FormSheet<Input extends FieldValues, Output>({
-  form,
-  submitLabel,
-  submitTone,
-  disabledReason,
-  footer,
-  ...sheetProps
-}: SheetProps & SubmitActionProps<Input, Output>): ReactElement {
+export function FormSheet<Input extends FieldValues, Output>(
+  props: SheetProps & SubmitActionProps<Input, Output>,
+): ReactElement {
+  const { form, disabledReason, footer } = props;
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return (
     <Form form={form} isDisabled={!!disabledReason}>
       <Sheet
         hasUnsavedChanges={isDirty && !isSubmitting}
-        {...sheetProps}
+        {...props}
         footer={
           <>
-            <SubmitAction
-              form={form}
-              submitLabel={submitLabel}
-              submitTone={submitTone}
-              disabledReason={disabledReason}
-            />
+            <SubmitAction {...props} />
             {footer}
           </>
         }
