@@ -8,9 +8,13 @@ export class ResidentCollection<Value> extends Collection<Value> {
   /** Replaced, never mutated. An unchanged record keeps its reference. */
   records: ReadonlyMap<string, Value> = new Map();
 
+  /** Reads the records that memory lacks and drops those that storage lacks; rereads no other. */
   async loadAllRecords(): Promise<void> {
-    const storedIds = await this.store.listIds();
-    await this.refreshRecords([...new Set([...storedIds, ...this.records.keys()])]);
+    const storedIds = new Set(await this.store.listIds());
+    await this.refreshRecords([
+      ...[...storedIds].filter((id) => !this.records.has(id)),
+      ...[...this.records.keys()].filter((id) => !storedIds.has(id)),
+    ]);
   }
 
   protected cacheEntries(entries: readonly RecordEntry<Value>[]): boolean {
