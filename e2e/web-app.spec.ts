@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { startTemporaryServer } from '../dev/server/dev-server';
 import { AppShellPage } from './pages/app-shell-page';
 import { SignInPage } from './pages/sign-in-page';
 import { expect, test, WEB_DIRECTORY } from './support/fixtures';
-import { startTemporaryServer } from '../dev/server/dev-server';
 
 async function waitForServiceWorker(page: Page) {
   await expect

@@ -24,6 +24,8 @@ describe('formatCsvRow', () => {
     '＝1',
     '00451',
     '24E05',
+    '1:100',
+    '12/24',
     '3222300120011',
   ])('marks %j as text', (text) => {
     expect(formatCsvRow([text], 'pt-BR')).toBe(`'${text}\r\n`);

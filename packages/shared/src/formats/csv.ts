@@ -1,8 +1,9 @@
 import type { Locale } from '../schemas/company';
 import { formatQuantity } from './quantity';
 
-/** Text, an integer, a decimal string, a YYYY-MM-DD date, or nothing. */
-export type CsvValue = string | number | { decimal: string } | { date: string } | null | undefined;
+/** A string is free text; the tagged variants are values for the spreadsheet to interpret. */
+export type CsvValue =
+  string | number | { decimal: string } | { date: string } | { time: string } | null | undefined;
 
 /** Without it, Excel decodes a UTF-8 file as Windows-1252. */
 export const BYTE_ORDER_MARK = '\ufeff';
@@ -14,8 +15,8 @@ const DIALECTS = {
 } satisfies Record<Locale, object>;
 
 const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
-/** Codes, such as batches, that Excel would strip of leading zeros or show as 1.2E+12. */
-const NUMERIC_CODE_PATTERN = /^(0\d+|\d{12,}|\d+e\d+)$/i;
+/** Batches and dilutions that Excel would rewrite as a number, a time (1:100) or a date (12/24). */
+const NUMERIC_CODE_PATTERN = /^(0\d+|\d{12,}|\d+[e:]\d+|\d\d?[/-]\d\d?)$/i;
 
 /** A leading apostrophe makes a spreadsheet keep the cell as text. */
 function escapeText(text: string): string {
@@ -28,6 +29,7 @@ function formatCell(value: CsvValue, locale: Locale): string {
   if (value === null || value === undefined) return '';
   if (typeof value === 'string') return escapeText(value);
   if (typeof value === 'number') return String(value);
+  if ('time' in value) return value.time;
   return 'decimal' in value
     ? formatQuantity(value.decimal, locale)
     : value.date.replace(/^(\d{4})-(\d\d)-(\d\d)$/, DIALECTS[locale].dateReplacement);

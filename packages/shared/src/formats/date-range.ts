@@ -9,9 +9,9 @@ export interface DateRange {
 export const DATE_RANGE_PRESETS = [
   'thisMonth',
   'lastMonth',
-  'last12Months',
   'thisYear',
   'lastYear',
+  'last12Months',
 ] as const;
 export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
 

@@ -80,7 +80,7 @@ export function CatalogSheet<Input extends FieldValues, Output extends FieldValu
           variant="text"
           tone="error"
           icon="trash-can-outline"
-          label={t('common:actions.delete')}
+          label={t(`${table}.delete`)}
           onPress={() => deleteRow(row)}
         />
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { REGULATED_ISSUER_FIELDS } from '@suindara/shared/rules/document-requirements';
 import { type CompanyFields, LOCALES } from '@suindara/shared/schemas/company';
 
+import { useCompany } from '../../hooks/useCompany';
 import { ChoiceField } from '../common/form/ChoiceField';
 import { DateField } from '../common/form/DateField';
 import { TextField } from '../common/form/TextField';
@@ -24,6 +25,7 @@ interface CompanyFieldProps extends CompanyForm {
 export function CompanyField({ name, form, saveImage }: CompanyFieldProps): ReactElement {
   const { t } = useTranslation(['company', 'common']);
   const { control } = form;
+  const savedValue = useCompany()[name];
   const value = useWatch({ control, name });
   const [licenseWarning] = useLicenseWarnings({ [name]: value });
   const fieldProps = {
@@ -31,7 +33,7 @@ export function CompanyField({ name, form, saveImage }: CompanyFieldProps): Reac
     name,
     label: t(`fields.${name}`),
     isOptional: name === 'representativeName',
-    hint: REGULATED_FIELDS.has(name) ? t('hints.regulated') : undefined,
+    hint: REGULATED_FIELDS.has(name) && !savedValue ? t('hints.regulated') : undefined,
   };
 
   switch (name) {

@@ -8,12 +8,10 @@ import { usePermission } from '../../hooks/usePermission';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { createStyles } from '../../theme/create-styles';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { RowGroup } from '../common/RowGroup';
-import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useSetupSteps } from './useSetupSteps';
 
@@ -51,7 +49,8 @@ function StepList({ setIsHidden }: StepListProps): ReactElement | null {
     });
   }
 
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const pendingSteps = steps.filter(({ isDone }) => !isDone);
+  const doneCount = steps.length - pendingSteps.length;
   const progressLabel = t('setup.progress', { doneCount, stepCount: steps.length });
   return (
     <RowGroup>
@@ -72,24 +71,15 @@ function StepList({ setIsHidden }: StepListProps): ReactElement | null {
           style={styles.hideButton}
         />
       </View>
-      {steps.map(({ name, isDone, openScreen }) =>
-        isDone ? (
-          <ListRow
-            key={name}
-            title={t(`setup.steps.${name}.title`)}
-            leading={<Icon name="check-circle" color="success" />}
-            trailing={<Tag tone="success" label={t('setup.done')} />}
-          />
-        ) : (
-          <ListRow
-            key={name}
-            title={t(`setup.steps.${name}.title`)}
-            description={t(`setup.steps.${name}.description`)}
-            leading={<Icon name="circle-outline" />}
-            onPress={openScreen}
-          />
-        ),
-      )}
+      {pendingSteps.map(({ name, icon, openScreen }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`setup.steps.${name}.title`)}
+          description={t(`setup.steps.${name}.description`)}
+          onPress={openScreen}
+        />
+      ))}
     </RowGroup>
   );
 }

@@ -9,12 +9,14 @@ import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRows } from '../../hooks/useRows';
 import { useSessionApi } from '../../hooks/useSessionApi';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import type { IconName } from '../../types/icon';
 
 const COMPANY_DATA_FIELDS = [...REGULATED_ISSUER_FIELDS.certificate, 'poisonCenterPhone'] as const;
 const SIGNATURE_FIELDS = ['techSignaturePath', 'repSignaturePath'] as const;
 
 interface SetupStep {
   name: 'companyData' | 'signatures' | 'product' | 'invite' | 'order';
+  icon: IconName;
   isDone: boolean;
   openScreen: () => void;
 }
@@ -52,16 +54,33 @@ export function useSetupSteps(): SetupStep[] | null {
   return [
     {
       name: 'companyData',
+      icon: 'domain',
       isDone: !missingDataField,
       openScreen: () => navigate('CompanySettings', { field: missingDataField }),
     },
     {
       name: 'signatures',
+      icon: 'draw',
       isDone: !missingSignatureField,
       openScreen: () => navigate('CompanySettings', { field: missingSignatureField }),
     },
-    { name: 'product', isDone: products.length > 0, openScreen: () => navigate('ProductCatalog') },
-    { name: 'invite', isDone: hasInvited, openScreen: () => navigate('Team') },
-    { name: 'order', isDone: summaries.length > 0, openScreen: () => navigate('OrderEdit') },
+    {
+      name: 'product',
+      icon: 'flask-outline',
+      isDone: products.length > 0,
+      openScreen: () => navigate('ProductCatalog'),
+    },
+    {
+      name: 'invite',
+      icon: 'account-plus-outline',
+      isDone: hasInvited,
+      openScreen: () => navigate('Team'),
+    },
+    {
+      name: 'order',
+      icon: 'calendar-plus',
+      isDone: summaries.length > 0,
+      openScreen: () => navigate('OrderEdit'),
+    },
   ];
 }

@@ -68,9 +68,14 @@ export async function buildExportFiles(job: ExportJob): Promise<ExportFiles> {
     return { table, entry, chunks: [header], rowCount: 0 };
   });
 
+  const loadBatch = (offset: number): Promise<readonly ServiceOrder[]> =>
+    job.loadOrders(job.orderIds.slice(offset, offset + ORDERS_PER_BATCH));
+  let nextBatch = loadBatch(0);
   for (let offset = 0; offset < job.orderIds.length; offset += ORDERS_PER_BATCH) {
     job.onProgress(offset / job.orderIds.length);
-    const orders = await job.loadOrders(job.orderIds.slice(offset, offset + ORDERS_PER_BATCH));
+    const orders = await nextBatch;
+    // Storage reads the next batch on its own thread while this one is formatted.
+    nextBatch = loadBatch(offset + ORDERS_PER_BATCH);
     const recordsByTable = formatExportRows(orders, job);
     for (const output of outputs) {
       const records = recordsByTable[output.table];

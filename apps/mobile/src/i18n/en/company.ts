@@ -32,7 +32,7 @@ export default {
   },
   hints: {
     techManagerRegistry: 'Council and number, such as CRBio 054321/01-D',
-    poisonCenterPhone: 'Anvisa’s Disque-Intoxicação is 0800 722 6001.',
+    poisonCenterPhone: 'Disque-Intoxicação: 0800 722 6001',
     timeZone: 'Sets the dates and times of the agenda and the documents.',
     regulated: 'Required by RDC 622/2022',
     blocksCertificate: 'The certificate cannot be issued without it.',
@@ -68,15 +68,14 @@ export default {
     progress: '{{doneCount}} of {{stepCount}} done',
     hide: 'Hide checklist',
     hidden: 'Checklist hidden',
-    done: 'Done',
     steps: {
       companyData: {
         title: 'Complete the company data',
-        description: 'Address, licenses and technical manager',
+        description: 'Legal name, address and licenses',
       },
       signatures: {
         title: 'Add the signatures',
-        description: 'Technical manager and representative',
+        description: 'The certificate needs both',
       },
       product: { title: 'Register your first product', description: 'With the data on its label' },
       invite: { title: 'Invite your team', description: 'Optional if you work alone' },

@@ -14,6 +14,7 @@ export default {
     search: 'Buscar serviços',
     add: 'Novo serviço',
     edit: 'Editar serviço',
+    delete: 'Excluir serviço',
     emptyTitle: 'Nenhum serviço',
     emptyHint: 'Cadastre os serviços da empresa para escolhê-los ao agendar.',
     notice:
@@ -31,6 +32,7 @@ export default {
     search: 'Buscar pragas',
     add: 'Nova praga',
     edit: 'Editar praga',
+    delete: 'Excluir praga',
     emptyTitle: 'Nenhuma praga',
     emptyHint: 'Cadastre as pragas-alvo que os técnicos marcam durante o serviço.',
     notice:
@@ -47,6 +49,7 @@ export default {
     search: 'Buscar produtos',
     add: 'Novo produto',
     edit: 'Editar produto',
+    delete: 'Excluir produto',
     emptyTitle: 'Nenhum produto ainda',
     emptyHint: 'Cadastre cada produto uma vez, pelo rótulo, e use-o em todas as OS.',
     labelHint: 'Copie os dados do rótulo. Eles saem no certificado.',
@@ -64,6 +67,7 @@ export default {
     search: 'Buscar equipamentos',
     add: 'Novo equipamento',
     edit: 'Editar equipamento',
+    delete: 'Excluir equipamento',
     emptyTitle: 'Nenhum equipamento ainda',
     emptyHint: 'Adicione um dos mais comuns com um toque ou crie o seu.',
     suggestions: 'Sugestões',

@@ -40,7 +40,7 @@ export default {
   },
   hints: {
     techManagerRegistry: 'Conselho e número. Ex.: CRBio 054321/01-D',
-    poisonCenterPhone: 'O Disque-Intoxicação da Anvisa é 0800 722 6001.',
+    poisonCenterPhone: 'Disque-Intoxicação: 0800 722 6001',
     timeZone: 'Define as datas e os horários da agenda e dos documentos.',
     regulated: 'Exigência da RDC 622/2022',
     blocksCertificate: 'Sem este item, o certificado não pode ser emitido.',
@@ -76,15 +76,14 @@ export default {
     progress: '{{doneCount}} de {{stepCount}} passos',
     hide: 'Ocultar primeiros passos',
     hidden: 'Primeiros passos ocultados',
-    done: 'Feito',
     steps: {
       companyData: {
         title: 'Complete os dados da empresa',
-        description: 'Endereço, licenças e responsável',
+        description: 'Razão social, endereço e licenças',
       },
       signatures: {
         title: 'Colete as assinaturas',
-        description: 'Responsável técnico e representante',
+        description: 'O certificado precisa das duas',
       },
       product: { title: 'Cadastre o primeiro produto', description: 'Com os dados do rótulo' },
       invite: { title: 'Convide sua equipe', description: 'Opcional para quem trabalha só' },

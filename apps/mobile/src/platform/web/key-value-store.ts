@@ -1,3 +1,5 @@
+import { unwrap } from 'idb';
+
 import type { KeyValueStore } from '../storage';
 import { commitWrites, createPrefixRange, openDatabase } from './database';
 
@@ -7,9 +9,12 @@ export const keyValueStore: KeyValueStore = {
     return (await database.get('values', key)) ?? null;
   },
   async getItems(keys) {
-    const { store } = (await openDatabase()).transaction('values');
-    const values = await Promise.all(keys.map((key) => store.get(key)));
-    return values.map((value) => value ?? null);
+    const transaction = (await openDatabase()).transaction('values');
+    // Raw requests, because a promise and two listeners per key dominate a read of thousands.
+    const store = unwrap(transaction.store);
+    const requests = keys.map((key) => store.get(key) as IDBRequest<string | undefined>);
+    await transaction.done;
+    return requests.map(({ result }) => result ?? null);
   },
   setItem: (key, value) => commitWrites('values', (store) => [store.put(value, key)]),
   setItems: (entries) =>

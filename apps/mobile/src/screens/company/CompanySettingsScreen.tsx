@@ -1,38 +1,46 @@
-import { type ReactElement, useRef } from 'react';
+import { Fragment, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import type { CompanyFields } from '@suindara/shared/schemas/company';
 
 import { Card } from '../../components/common/Card';
+import { FieldRow } from '../../components/common/form/FieldRow';
 import { FormScreen } from '../../components/common/form/FormScreen';
 import { Section } from '../../components/common/Section';
 import { CompanyField } from '../../components/company/CompanyField';
 import { useCompanyForm } from '../../components/company/useCompanyForm';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/routes';
 
+/** The fields of a row are side by side on desktop. */
 const SECTIONS = [
-  { name: 'identity', fields: ['name', 'legalName', 'taxId', 'phone', 'address'] },
+  { name: 'identity', rows: [['name', 'legalName'], ['taxId', 'phone'], ['address']] },
   {
     name: 'licenses',
-    fields: [
-      'license',
-      'licenseExpiryDate',
-      'environmentalLicense',
-      'environmentalLicenseExpiryDate',
+    rows: [
+      ['license', 'licenseExpiryDate'],
+      ['environmentalLicense', 'environmentalLicenseExpiryDate'],
     ],
   },
-  { name: 'techManager', fields: ['techManagerName', 'techManagerRegistry', 'techSignaturePath'] },
-  { name: 'representative', fields: ['representativeName', 'repSignaturePath'] },
-  { name: 'documents', fields: ['poisonCenterPhone', 'logoPath', 'documentLocale', 'timeZone'] },
-] as const satisfies { name: string; fields: (keyof CompanyFields)[] }[];
+  {
+    name: 'techManager',
+    rows: [['techManagerName', 'techManagerRegistry'], ['techSignaturePath']],
+  },
+  { name: 'representative', rows: [['representativeName'], ['repSignaturePath']] },
+  {
+    name: 'documents',
+    rows: [['poisonCenterPhone'], ['logoPath'], ['documentLocale', 'timeZone']],
+  },
+] as const satisfies { name: string; rows: (keyof CompanyFields)[][] }[];
 
 export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>): ReactElement {
   const { t } = useTranslation(['company', 'common']);
   const companyForm = useCompanyForm();
   const isReadOnly = useIsReadOnly();
+  const Row = useIsDesktop() ? FieldRow : Fragment;
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
@@ -49,11 +57,11 @@ export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>)
       disabledReason={isReadOnly ? t('common:readOnlyReason') : null}
       scrollViewRef={scrollViewRef}
     >
-      {SECTIONS.map(({ name, fields }) => (
+      {SECTIONS.map(({ name, rows }) => (
         <View
           key={name}
           onLayout={
-            fields.some((field) => field === route.params?.field) ? scrollToSection : undefined
+            rows.flat().some((field) => field === route.params?.field) ? scrollToSection : undefined
           }
         >
           <Section
@@ -61,8 +69,12 @@ export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>)
             description={t(`sections.${name}.description`)}
           >
             <Card>
-              {fields.map((field) => (
-                <CompanyField key={field} name={field} {...companyForm} />
+              {rows.map((fields) => (
+                <Row key={fields[0]}>
+                  {fields.map((field) => (
+                    <CompanyField key={field} name={field} {...companyForm} />
+                  ))}
+                </Row>
               ))}
             </Card>
           </Section>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { getPresetRange, isSameRange } from '@suindara/shared/formats/date-range';
 
 import { Banner } from '../../components/common/Banner';
-import { Card } from '../../components/common/Card';
 import { SubmitAction } from '../../components/common/form/SubmitAction';
 import { PrimaryAction } from '../../components/common/PrimaryAction';
 import { ProgressBar } from '../../components/common/ProgressBar';
@@ -32,23 +31,30 @@ export function ExportScreen(): ReactElement {
   const result = lastResult && isSameRange(lastResult.range, selectedRange) ? lastResult : null;
   const files = result?.csvFiles.some(({ rowCount }) => rowCount > 0) ? result : null;
 
-  return (
-    <Screen
-      title={t('title')}
-      footer={
+  function renderFooter(): ReactElement {
+    if (files) return <ArchiveAction archive={files.archive} />;
+    if (progress !== null) {
+      return (
         <>
-          {progress !== null && <ProgressBar progress={progress} label={t('generating')} />}
-          {result && !files && (
-            <Banner tone="neutral" title={t('noOrders.title')} message={t('noOrders.hint')} />
-          )}
-          {files ? (
-            <ArchiveAction archive={files.archive} />
-          ) : (
-            <SubmitAction form={form} submitLabel={t('generate')} />
-          )}
+          <Text variant="bodyStrong" align="center">
+            {t('generating')}
+          </Text>
+          <ProgressBar progress={progress} label={t('generating')} />
         </>
-      }
-    >
+      );
+    }
+    return (
+      <>
+        {result && (
+          <Banner tone="neutral" title={t('noOrders.title')} message={t('noOrders.hint')} />
+        )}
+        <SubmitAction form={form} submitLabel={t('generate')} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('title')} footer={renderFooter()}>
       {isHistoryPartial && (
         <Banner
           tone="warning"
@@ -68,9 +74,7 @@ export function ExportScreen(): ReactElement {
         />
       )}
       <Section title={t('period')} description={t('periodHint')}>
-        <Card>
-          <DateRangeFields form={form} />
-        </Card>
+        <DateRangeFields form={form} />
       </Section>
       <ExportFileList files={files?.csvFiles} />
     </Screen>

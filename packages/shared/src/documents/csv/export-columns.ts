@@ -40,9 +40,11 @@ export const ORDER_COLUMNS: Columns<ExportedOrder> = {
   serviceNames: ({ snapshot }) => snapshot.serviceNames.join(', '),
   pestNames: ({ order }) => order.orderPests.map(({ pestName }) => pestName).join(', '),
   scheduledDate: ({ order }) => ({ date: order.scheduledDate }),
-  scheduledTime: ({ order }) => order.scheduledTime,
-  startedAt: ({ order, timeZone }) => order.startedAt && getLocalTime(order.startedAt, timeZone),
-  finishedAt: ({ order, timeZone }) => order.finishedAt && getLocalTime(order.finishedAt, timeZone),
+  scheduledTime: ({ order }) => ({ time: order.scheduledTime }),
+  startedAt: ({ order, timeZone }) =>
+    order.startedAt && { time: getLocalTime(order.startedAt, timeZone) },
+  finishedAt: ({ order, timeZone }) =>
+    order.finishedAt && { time: getLocalTime(order.finishedAt, timeZone) },
   signerName: ({ order }) => order.signatures.at(-1)?.signerName,
   officeNotes: ({ order }) => order.notes,
   technicianNotes: ({ order }) => order.technicianNotes,
