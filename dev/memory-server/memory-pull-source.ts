@@ -88,9 +88,7 @@ export function createMemoryPullSource(database: MemoryDatabase, member: Member)
         byteCount += Buffer.byteLength(json);
       }
       const lastKey = entries[values.length - 1]?.key;
-      return Promise.resolve(
-        lastKey ? { json: values.join(','), rowCount: values.length, byteCount, lastKey } : null,
-      );
+      return Promise.resolve(lastKey ? { values, byteCount, lastKey } : null);
     },
   };
 }

@@ -19,19 +19,17 @@ export function createOrder(
   schedule: ScheduleFields,
   stamp: string,
 ): ServiceOrder {
-  const execution = {
+  return {
+    number: null,
+    status: getOrderStatus({
+      startedAt: null,
+      finishedAt: null,
+      cancelledAt: schedule.cancelledAt,
+    }),
     startedAt: null,
     finishedAt: null,
     clientInstructions: null,
     technicianNotes: null,
-  };
-  return {
-    ...identity,
-    ...schedule,
-    ...execution,
-    ...createEmptyChildren(),
-    number: null,
-    status: getOrderStatus({ ...schedule, ...execution }),
     updatedAt: stamp,
     scheduleUpdatedAt: stamp,
     executionUpdatedAt: null,
@@ -47,5 +45,8 @@ export function createOrder(
     servicePlanId: null,
     planOccurrenceDate: null,
     isDetachedFromPlan: false,
+    ...createEmptyChildren(),
+    ...identity,
+    ...schedule,
   };
 }

@@ -64,8 +64,7 @@ async function readSection(
   const lastRow = rows.at(-1);
   if (!lastRow) return null;
   return {
-    json: rows.map(({ json }) => json).join(','),
-    rowCount: rows.length,
+    values: rows.map(({ json }) => json),
     byteCount: lastRow.endOffset,
     lastKey: { syncVersion: lastRow.syncVersion, id: lastRow.id },
   };

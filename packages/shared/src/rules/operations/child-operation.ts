@@ -4,7 +4,6 @@ import {
   assertPhotoCount,
   assertRowCount,
   findChildRow,
-  parseChildRow,
   removeChildRow,
   setChildRow,
 } from './child-rows';
@@ -14,6 +13,7 @@ import {
   type OperationEffect,
   SUPERSEDED_EFFECT,
 } from './effects';
+import { parseChildRow } from './parse-child-row';
 import { resolveStamp } from './stamps';
 import { assertNotCompleted, createOrderChange, getExecutableOrder } from './target-order';
 

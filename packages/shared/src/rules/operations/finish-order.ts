@@ -18,7 +18,7 @@ import {
 } from '../completion-snapshot';
 import { listMissingFinishRequirements } from '../finish-requirements';
 import { resolveIssuerSnapshot } from '../issuer-snapshot';
-import { assertPhotoCount, parseNestedChildren } from './child-rows';
+import { assertPhotoCount } from './child-rows';
 import {
   createAppliedEffect,
   type OperationContext,
@@ -26,6 +26,7 @@ import {
   OperationRejection,
 } from './effects';
 import { holdDisplacedRows } from './held-work';
+import { parseNestedChildren } from './parse-child-row';
 import { parseFields } from './payload';
 import { resolveStamp } from './stamps';
 import { createOrderChange } from './target-order';

@@ -17,13 +17,12 @@ import {
   assertRowCount,
   createEmptyChildren,
   findChildRow,
-  parseChildRow,
-  parseNestedChildren,
   removeChildRow,
   setChildRow,
 } from './child-rows';
 import { type OperationContext, OperationRejection, type RowChange } from './effects';
 import { normalizeOrderPayload } from './order-payload';
+import { parseChildRow, parseNestedChildren } from './parse-child-row';
 import { hasChangedFields, parseFields } from './payload';
 import { findOwnRow } from './references';
 import { resolveStamp } from './stamps';

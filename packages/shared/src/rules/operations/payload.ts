@@ -15,6 +15,14 @@ export function parseFields<Schema extends z.ZodType>(
   throw new OperationRejection('invalid_payload', `${issue?.path.join('.')}: ${issue?.message}`);
 }
 
+/** Equals `{ ...fields, ...overrides }`, which is several times slower on Node 20. */
+export function mergeFields<Fields extends object, Overrides extends object>(
+  fields: Fields,
+  overrides: Overrides,
+): Fields & Overrides {
+  return Object.assign({}, fields, overrides);
+}
+
 export function hasAnyField(payload: Payload, schema: z.ZodObject): boolean {
   return Object.keys(schema.shape).some((field) => field in payload);
 }

@@ -22,7 +22,7 @@ export const REFERENCE_FIELDS: readonly (readonly [field: string, table: RootTab
 
 /** The strings in a field that holds one id or a list of ids. */
 export function listStrings(value: unknown): string[] {
-  return [value].flat().filter((item) => typeof item === 'string');
+  return (Array.isArray(value) ? value : [value]).filter((item) => typeof item === 'string');
 }
 
 /** Reads a row of the actor's company, and rejects the operation if `id` is another company's. */

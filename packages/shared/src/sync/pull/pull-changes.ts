@@ -49,12 +49,15 @@ async function advanceProgress(
   };
 }
 
-function serializeTables(sections: Page['sections']): string {
-  const entries = ROOT_TABLES.map((table) => {
-    const values = sections.filter((section) => section.table === table).map(({ json }) => json);
-    return `"${table}":[${values.join(',')}]`;
+/** The fragments of a JSON object with one array per table. */
+function listJsonFragments(sections: Page['sections']): string[] {
+  const separateWithCommas = (items: string[][]): string[] =>
+    items.flatMap((fragments, index) => (index === 0 ? fragments : [',', ...fragments]));
+  const properties = ROOT_TABLES.map((table) => {
+    const values = sections.flatMap((section) => (section.table === table ? section.values : []));
+    return [`"${table}":[`, ...separateWithCommas(values.map((value) => [value])), ']'];
   });
-  return `{${entries.join(',')}}`;
+  return ['{', ...separateWithCommas(properties), '}'];
 }
 
 /**
@@ -95,9 +98,13 @@ export async function pullChanges(request: PullRequest, source: PullSource): Pro
     publicUrl,
     company,
   };
-  const changes = serializeTables(page.sections.filter(({ selection }) => selection !== 'revoked'));
-  const removals = serializeTables(
-    page.sections.filter(({ selection }) => selection === 'revoked'),
-  );
-  return `${JSON.stringify(envelope).slice(0, -1)},"changes":${changes},"removals":${removals}}`;
+  // One join, so that the megabytes of a page are copied once.
+  return [
+    JSON.stringify(envelope).slice(0, -1),
+    ',"changes":',
+    ...listJsonFragments(page.sections.filter(({ selection }) => selection !== 'revoked')),
+    ',"removals":',
+    ...listJsonFragments(page.sections.filter(({ selection }) => selection === 'revoked')),
+    '}',
+  ].join('');
 }

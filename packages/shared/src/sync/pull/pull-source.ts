@@ -16,9 +16,8 @@ export interface SectionQuery extends PullSection, Omit<PullPosition, 'sectionIn
 }
 
 export interface SectionRows {
-  /** The rows, or the ids of a `revoked` section, as comma-separated JSON values. */
-  json: string;
-  rowCount: number;
+  /** The JSON text of each row, or of each id in a `revoked` section. */
+  values: string[];
   byteCount: number;
   lastKey: RowKey;
 }

@@ -43,10 +43,10 @@ export async function readPage(
     if (!rows) continue;
 
     page.sections.push({ ...section, ...rows });
-    if (hasOrders) page.orderCount += rows.rowCount;
-    remainingRowCount -= rows.rowCount;
+    if (hasOrders) page.orderCount += rows.values.length;
+    remainingRowCount -= rows.values.length;
     remainingByteCount -= rows.byteCount;
-    if (rows.rowCount === maxRowCount || remainingByteCount <= 0) {
+    if (rows.values.length === maxRowCount || remainingByteCount <= 0) {
       return { ...page, nextPosition: { ...position, sectionIndex, lastKey: rows.lastKey } };
     }
   }
