@@ -11,7 +11,7 @@ export default {
     hint: 'This document is generated once these items are complete.',
     openOrder: 'Open the order',
     openSettings: 'Fill in under Company Settings',
-    updateOrder: 'Filled in since. Update this order',
+    updateOrder: 'Update this order',
     addCorrection: 'Add it with a correction',
     askAdmin: 'Ask an administrator: {{names}}',
     noticeNotNeeded: 'A visit without an application needs no notice',

@@ -13,7 +13,7 @@ export default {
     hint: 'Este documento é gerado assim que estes itens estiverem completos.',
     openOrder: 'Abrir a OS',
     openSettings: 'Preencher nos dados da empresa',
-    updateOrder: 'Já preenchido. Atualizar esta OS',
+    updateOrder: 'Atualizar esta OS',
     addCorrection: 'Incluir com uma correção',
     askAdmin: 'Peça a um administrador: {{names}}',
     noticeNotNeeded: 'Uma visita sem aplicação dispensa o aviso',

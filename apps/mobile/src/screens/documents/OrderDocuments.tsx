@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { DOCUMENT_TYPES } from '@suindara/shared/schemas/document';
 
+import { Card } from '../../components/common/Card';
 import { ChoiceChips } from '../../components/common/ChoiceChips';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
@@ -22,7 +23,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { createStyles } from '../../theme/create-styles';
 
-const SIDE_PANEL_WIDTH = 340;
+const SIDE_PANEL_WIDTH = 328;
 
 export function OrderDocuments(selection: DocumentSelection): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
@@ -68,7 +69,7 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
     return (
       <Screen {...screenProps} width="wide" isScrollable={false}>
         <View style={styles.columns}>
-          {preview}
+          <Card style={styles.paper}>{preview}</Card>
           <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
             {actions}
             <DocumentWarnings {...orderDocument} />
@@ -102,6 +103,7 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   columns: { flex: 1, flexDirection: 'row' },
+  paper: { flex: 1, overflow: 'hidden', margin: spacing.md, marginLeft: spacing.xxl, padding: 0 },
   sidePanel: { flexGrow: 0, flexShrink: 0, width: SIDE_PANEL_WIDTH },
   sidePanelContent: {
     gap: spacing.lg,

@@ -1,17 +1,14 @@
 import { PAGE_FORMAT } from '../page-format';
 
-/** The preview: an A4 sheet where one fits, and a single readable column on a phone. */
+/** The preview: the printed layout where it fits, and a single readable column on a phone. */
 export const SCREEN_STYLES = `
 @media screen {
-  article { background: #fff; }
-}
-@media screen and (min-width: 641px) {
-  :root { padding: 12px 24px 24px; }
-  article { max-width: ${PAGE_FORMAT.width}pt; margin: auto; padding: ${PAGE_FORMAT.margin}pt; box-shadow: 0 1px 6px #0003; }
+  body { background: #fff; }
+  article { max-width: ${PAGE_FORMAT.width}pt; margin: auto; padding: 32px; }
 }
 @media screen and (max-width: 640px) {
   :root { font-size: 14px; }
-  article { display: block; min-height: 100vh; padding: 20px 16px; }
+  article { display: block; min-height: 0; padding: 20px 16px; }
   .letterhead { flex-wrap: wrap; gap: 0.9rem; }
   .letterhead img { max-width: 7rem; max-height: 3.6rem; }
   .issuer strong { font-size: 1.25rem; }
