@@ -22,7 +22,7 @@ export async function assertAppPortIsFree(port: number): Promise<void> {
   await once(server.close(), 'close');
 }
 
-/** Starts the bundler of the development app, with no calls to Expo's hosted services. */
+/** Starts the bundler of the development app, without an Expo account or telemetry. */
 export function spawnExpo({ port, apiUrl, isOnLan }: ExpoOptions): ChildProcess {
   const expoArguments = ['start', '--port', String(port), isOnLan ? '--lan' : '--localhost'];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
