@@ -30,7 +30,6 @@ export function listUnsettledItems(
 /** Picks up what another tab stored without announcing it. The caller holds the `queue` lock. */
 export async function reloadQueue(database: LocalDatabase): Promise<void> {
   await rollBackInterruptedSaves(database);
-
   await database.operations.loadAllRecords();
   await database.uploads.loadAllRecords();
 }

@@ -14,8 +14,7 @@ import type { SyncContext } from './sync-context';
 
 async function runSteps(context: SyncContext): Promise<boolean> {
   await reloadStoredState(context);
-  const pushedItems = listPushableItems(context.getWorkingSet());
-  await pushOperations(context, pushedItems);
+  const hasPushed = await pushOperations(context);
   const isCaughtUp = await pullPage(context);
   if (isCaughtUp) {
     await sweepStaleRows(context);
@@ -26,8 +25,7 @@ async function runSteps(context: SyncContext): Promise<boolean> {
   await downloadCompanyMedia(context);
   const hasAttemptedUpload = await uploadNextFile(context);
   // The pull may have brought the payment for which deferred operations were waiting.
-  const isUnblocked =
-    pushedItems.length === 0 && listPushableItems(context.getWorkingSet()).length > 0;
+  const isUnblocked = !hasPushed && listPushableItems(context.getWorkingSet()).length > 0;
   return !isCaughtUp || hasAttemptedUpload || isUnblocked;
 }
 

@@ -19,6 +19,7 @@ export interface SyncContext {
   random: RandomSource;
   /** When each upload that is in backoff last failed, in milliseconds, by media key. */
   uploadFailureTimes: Map<string, number>;
+  /** Current also while a load of several chunks has yet to report its change. */
   getWorkingSet: () => WorkingSet;
   isOnline: () => boolean;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 
@@ -122,6 +123,23 @@ describe('a company with history', async () => {
     );
     expect(await admin.listOrderIds({ statuses: ['scheduled', 'in_progress'] })).toEqual([orderId]);
     expect(admin.storage.readKeys).toHaveLength(2);
+  });
+
+  it('answers a query whose shards a longer query is loading', async () => {
+    await admin.restart();
+    const { keyValueStore } = admin.platform;
+    const { getItems } = keyValueStore;
+    const slowRead = vi
+      .spyOn(keyValueStore, 'getItems')
+      .mockImplementation((keys) => setImmediate().then(() => getItems(keys)));
+    onTestFinished(() => slowRead.mockRestore());
+
+    const results = await Promise.all([
+      admin.listOrderIds(),
+      admin.listOrderIds({ toDate: '2020-01-02' }),
+    ]);
+
+    expect(results.map(({ length }) => length)).toEqual([1101, 2]);
   });
 
   it('keeps a bounded number of orders loaded, the watched ones among them', async () => {

@@ -43,8 +43,6 @@ export class SyncEngine {
   readonly context: SyncContext;
   private readonly services: EngineServices;
   private readonly scheduler: SyncScheduler;
-  private readonly buildWorkingSet: () => WorkingSet;
-  private workingSet: WorkingSet;
   private listener: EngineListener | null = null;
   private unsubscribeFromConnectivity: (() => void) | null = null;
   private isInForeground = true;
@@ -54,10 +52,8 @@ export class SyncEngine {
   private constructor(services: EngineServices, session: EngineSession, database: LocalDatabase) {
     const api = services.api.createSessionApi(session.token, session.companyId);
     const mediaFiles = new MediaFiles(services.fileStore, session);
-    const getWorkingSet = (): WorkingSet => this.workingSet;
+    const getWorkingSet = createWorkingSetBuilder(database, session.member);
     this.services = services;
-    this.buildWorkingSet = createWorkingSetBuilder(database, session.member);
-    this.workingSet = this.buildWorkingSet();
     this.scheduler = new SyncScheduler({
       runPass: () => runSyncPass(this.context),
       getIdleDelayMs: () => this.getIdleDelayMs(),
@@ -93,10 +89,9 @@ export class SyncEngine {
   }
 
   start(listener: EngineListener): void {
-    const { database, orderLoader } = this.context;
+    const { database, getWorkingSet, orderLoader } = this.context;
     const publishWorkingSet = (): void => {
-      this.workingSet = this.buildWorkingSet();
-      listener.onWorkingSetChange(this.workingSet);
+      listener.onWorkingSetChange(getWorkingSet());
       orderLoader.loadQueuedOrders().catch(listener.onReadError);
     };
     this.listener = listener;
@@ -139,20 +134,22 @@ export class SyncEngine {
   }
 
   private getIdleDelayMs(): number {
-    const isLive =
-      this.isInForeground && hasPermission(this.workingSet.member.role, 'viewAllOrders');
+    const { member } = this.context.getWorkingSet();
+    const isLive = this.isInForeground && hasPermission(member.role, 'viewAllOrders');
     return Math.min(isLive ? LIVE_SYNC_INTERVAL_MS : SYNC_INTERVAL_MS, this.getNextUploadDelayMs());
   }
 
   private getNextUploadDelayMs(): number {
-    const uploads = [...this.workingSet.uploads.values()];
+    const uploads = [...this.context.database.uploads.records.values()];
     return Math.min(...uploads.map((upload) => getUploadDelayMs(this.context, upload)));
   }
 
   private hasTransfers(): boolean {
     return (
       this.context.database.getCheckpoint()?.hasMore !== false ||
-      this.workingSet.queue.some(({ state }) => state === 'pending' || state === 'applied') ||
+      this.context
+        .getWorkingSet()
+        .queue.some(({ state }) => state === 'pending' || state === 'applied') ||
       this.getNextUploadDelayMs() === 0
     );
   }

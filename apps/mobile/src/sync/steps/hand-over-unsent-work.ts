@@ -3,7 +3,7 @@ import { hasErrorCode } from '@suindara/shared/api/api-error';
 import { StorageError } from '../../storage/storage-error';
 import { discardUpload, isWaiting, reloadQueue } from '../queue';
 import type { SyncContext } from '../sync-context';
-import { pushOperations } from './push-operations';
+import { sendOperations } from './push-operations';
 import { sendFile } from './upload-next-file';
 
 async function sendAllFiles(context: SyncContext): Promise<void> {
@@ -42,7 +42,7 @@ function closeIfDrained({ database, getWorkingSet }: SyncContext): Promise<boole
 export async function handOverUnsentWork(context: SyncContext): Promise<void> {
   try {
     do {
-      await pushOperations(context, context.getWorkingSet().queue.filter(isWaiting));
+      await sendOperations(context, context.getWorkingSet().queue.filter(isWaiting));
       await sendAllFiles(context);
     } while (!(await closeIfDrained(context)));
   } catch (error) {

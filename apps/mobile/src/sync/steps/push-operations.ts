@@ -77,7 +77,7 @@ async function storeResults(database: LocalDatabase, results: OperationResult[])
 }
 
 /** Sends the operations in order, and stores each outcome. */
-export async function pushOperations(
+export async function sendOperations(
   { api, database }: SyncContext,
   items: readonly QueuedOperation[],
 ): Promise<void> {
@@ -86,4 +86,14 @@ export async function pushOperations(
     const { results } = await api.sync.pushOperations(takeBatch(operations));
     await database.runExclusive('queue', () => storeResults(database, results));
   }
+}
+
+/** Returns whether there was anything to push. */
+export async function pushOperations(context: SyncContext): Promise<boolean> {
+  // The lock keeps a save that is still being written, and may be rolled back, out of the push.
+  const items = await context.database.runExclusive('queue', () =>
+    Promise.resolve(listPushableItems(context.getWorkingSet())),
+  );
+  await sendOperations(context, items);
+  return items.length > 0;
 }

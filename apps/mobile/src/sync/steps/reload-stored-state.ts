@@ -5,7 +5,6 @@ import type { SyncContext } from '../sync-context';
 /** Another tab may have held the sync lock last, and may have been closed in the middle of a step. */
 export async function reloadStoredState({ database, orderLoader }: SyncContext): Promise<void> {
   await Promise.all([
-    // The lock keeps the first operations of a running save from being pushed without the rest.
     database.runExclusive('queue', () => reloadQueue(database)),
     database.retainedOrders.loadAllRecords(),
     database.checkpoints.refreshRecords([SINGLETON_ID]),
