@@ -141,7 +141,7 @@ export class OrderDetailPage {
 
   /** Long lists render only the rows near the viewport. */
   private async scrollUntilRendered(locator: Locator) {
-    await this.page.getByRole('tabpanel').hover();
+    await this.page.getByRole('tabpanel').last().hover();
     await expect(async () => {
       if ((await locator.count()) === 0) await this.page.mouse.wheel(0, 300);
       await expect(locator).toBeAttached({ timeout: 200 });

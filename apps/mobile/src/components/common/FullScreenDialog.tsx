@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
@@ -28,7 +29,7 @@ interface FullScreenDialogProps {
 export function FullScreenDialog({
   title,
   controls,
-  hasUnsavedChanges,
+  hasUnsavedChanges = false,
   onClose,
   children,
 }: FullScreenDialogProps): ReactElement {
@@ -40,6 +41,7 @@ export function FullScreenDialog({
   const { run: dismiss } = useAsyncAction(async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   });
+  useUnsavedChangesGuard(hasUnsavedChanges);
 
   return (
     <Overlay label={title} placement="anchored" onDismiss={dismiss}>

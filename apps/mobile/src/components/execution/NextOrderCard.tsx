@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { findNextOrder } from '@suindara/shared/rules/execution/next-order';
+import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
@@ -29,7 +30,7 @@ export function NextOrderCard(): ReactElement | null {
   const today = useToday();
   const { summaries } = useOrderSummaries({
     technicianId: useMember().id,
-    statuses: ['scheduled', 'in_progress'],
+    statuses: OPEN_ORDER_STATUSES,
     // A night service is still in progress after midnight.
     fromDate: addDays(today, -1),
     toDate: today,

@@ -22,6 +22,8 @@ export default {
     dismiss: 'Remove from this device',
     reassigned:
       'This order is now assigned to someone else. You can still finish the work you started.',
+    missingOnServer:
+      'The server was restored from a backup and no longer has this visit. Only this device keeps it, so save its documents.',
     dismissTitle: 'Remove order {{number}} from this device?',
     dismissMessage: 'You will no longer be able to finish it.',
     cancelledWhileStarted:

@@ -23,6 +23,8 @@ export default {
     dismiss: 'Remover deste aparelho',
     reassigned:
       'Esta OS passou para outro técnico. Você ainda pode finalizar o serviço que iniciou.',
+    missingOnServer:
+      'O servidor foi restaurado de um backup e não tem mais esta visita. Ela só existe neste aparelho: guarde os documentos.',
     dismissTitle: 'Remover a OS {{number}} deste aparelho?',
     dismissMessage: 'Você não poderá mais finalizá-la.',
     cancelledWhileStarted: 'O escritório cancelou esta OS. Finalize apenas se o serviço foi feito.',

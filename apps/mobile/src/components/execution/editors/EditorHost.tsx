@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -23,6 +24,7 @@ import { EDITOR_DEFINITIONS } from './editor-definitions';
 /** Renders the open editor of an order, and reopens the one that a stored draft belongs to. */
 export function EditorHost({ children }: PropsWithChildren): ReactElement {
   const { order, selectTab } = useExecution();
+  const navigation = useNavigation();
   const { random } = useServices();
   const [storedDraft, setStoredDraft] = useStoredDraft();
   const [editor, setEditor] = useState<Editor | null>(
@@ -38,6 +40,14 @@ export function EditorHost({ children }: PropsWithChildren): ReactElement {
   const storeDraft: typeof setStoredDraft = useCallback(
     (draft) => setStoredDraft(draft).catch(() => undefined),
     [setStoredDraft],
+  );
+
+  // Leaving the screen over an open editor is a confirmed discard. Any other unmount keeps the draft.
+  useEffect(
+    () => () => {
+      if (editor && !navigation.isFocused()) void storeDraft(null);
+    },
+    [editor, navigation, storeDraft],
   );
 
   const actions = useMemo(

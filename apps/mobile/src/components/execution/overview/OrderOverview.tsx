@@ -13,7 +13,7 @@ import { Card } from '../../common/Card';
 import { OrderOfficeNotices } from '../../orders/OrderOfficeNotices';
 import { useExecution } from '../execution-context';
 import { OrderFacts } from './OrderFacts';
-import { ReassignedBanner } from './ReassignedBanner';
+import { RetainedOrderBanner } from './RetainedOrderBanner';
 
 /** Notices and facts. During the work, a phone keeps the facts in the header's sheet instead. */
 export function OrderOverview(): ReactElement {
@@ -28,7 +28,7 @@ export function OrderOverview(): ReactElement {
   const lastAttempt = order.visitAttempts.at(-1);
   return (
     <>
-      <ReassignedBanner />
+      <RetainedOrderBanner />
       {(order.status === 'cancelled' || !!order.deletedAt) && (
         <Banner
           tone={isEditable ? 'warning' : 'neutral'}

@@ -11,14 +11,16 @@ import { dismissReassignedOrder } from '../../../store/sync-thunks';
 import { Banner } from '../../common/Banner';
 import { useExecution } from '../execution-context';
 
-/** For an order that was started on this device and then given to another technician. */
-export function ReassignedBanner(): ReactElement | null {
+/** Explains why the device keeps an order that the server no longer sends to it. */
+export function RetainedOrderBanner(): ReactElement | null {
   const { t } = useTranslation(['execution', 'common']);
   const { navigate } = useAppNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { order } = useExecution();
-  if (!useOrder(order.id).isReassigned) return null;
+  const { isReassigned, isMissingOnServer } = useOrder(order.id);
+  if (isMissingOnServer) return <Banner tone="warning" message={t('order.missingOnServer')} />;
+  if (!isReassigned) return null;
 
   async function dismissOrder(): Promise<void> {
     const isConfirmed = await confirm({
