@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createMemoryTestServer, createTestTeam } from '../../test/device/test-team';
 import { addProduct, createClient, deleteRow, upsertRow } from '../../test/device/user-actions';
-import { searchClients, selectRows } from './row-selectors';
+import { clientSearch, selectRows } from './row-selectors';
 
 const { admin, clientId, orderId } = await createTestTeam(createMemoryTestServer());
 for (const name of ['Loja 10', 'Ótica Sul', 'loja 2', 'Água Viva']) await createClient(admin, name);
@@ -32,9 +32,10 @@ describe('selectRows', () => {
   });
 });
 
-describe('searchClients', () => {
+describe('clientSearch', () => {
   it.each(['central PADARIA', '11222333000181', '11.222.333', '11987654321', '(11) 98765-4321'])(
     'finds the client by %s',
-    (query) => expect(searchClients(listClients(), query)).toMatchObject([{ id: clientId }]),
+    (query) =>
+      expect(clientSearch.filterItems(listClients(), query)).toMatchObject([{ id: clientId }]),
   );
 });
