@@ -4,41 +4,22 @@ import sharp from 'sharp';
 
 import type { SessionApi } from '@suindara/shared/api/client';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
-import type { Payload, SyncOperation } from '@suindara/shared/schemas/sync';
-import { ROOT_TABLES, type RowsByTable, type SyncTable } from '@suindara/shared/schemas/tables';
+import type { SyncOperation } from '@suindara/shared/schemas/sync';
+import { ROOT_TABLES, type RowsByTable } from '@suindara/shared/schemas/tables';
 
+import {
+  APPLICATION_FIELDS,
+  buildUpsert,
+  PRODUCT_FIELDS,
+} from '../../../packages/shared/test/operations';
+
+/** A client with personal data, which the log tests search for. */
 export const CLIENT_FIELDS = {
   name: 'Padaria Central',
   document: '529.982.247-25',
   email: 'contato@padaria.example.com',
   address: 'Rua das Flores, 100',
 };
-
-export const PRODUCT_FIELDS = {
-  name: 'Deltamax 25',
-  activeIngredient: 'Deltametrina',
-  registrationNumber: '0.0000.0001',
-  chemicalGroup: 'Piretroide',
-  antidote: 'Tratamento sintomático',
-  concentration: '25 g/L',
-};
-
-export const APPLICATION_FIELDS = {
-  quantity: '2.5',
-  unit: 'L',
-  dilution: '10 ml/L',
-  batch: 'L-01',
-  batchExpiry: '12/2035',
-  area: 'Cozinha',
-};
-
-export function createUpsert(
-  table: SyncTable,
-  payload: Payload,
-  rowId: string = randomUUID(),
-): SyncOperation {
-  return { id: randomUUID(), table, rowId, op: 'upsert', payload };
-}
 
 /** Pushes the operations, and throws unless all are applied. */
 export async function saveOperations(api: SessionApi, ...operations: SyncOperation[]) {
@@ -87,13 +68,13 @@ export async function saveReferenceRows(adminApi: SessionApi, technicianId: stri
   const { member } = await adminApi.account.getAccount();
   await saveOperations(
     adminApi,
-    createUpsert('companies', companyImages, member.companyId),
-    createUpsert('clients', CLIENT_FIELDS, clientId),
-    createUpsert('serviceTypes', { name: 'Controle de lacraias' }, serviceTypeId),
-    createUpsert('pests', { name: 'Lacraia' }, pestId),
-    createUpsert('products', PRODUCT_FIELDS, productId),
-    createUpsert('equipmentTypes', { name: 'Placa adesiva' }, equipmentTypeId),
-    createUpsert('monitoringStations', { clientId, equipmentTypeId, number: 1 }, stationId),
+    buildUpsert('companies', companyImages, member.companyId),
+    buildUpsert('clients', CLIENT_FIELDS, clientId),
+    buildUpsert('serviceTypes', { name: 'Controle de lacraias' }, serviceTypeId),
+    buildUpsert('pests', { name: 'Lacraia' }, pestId),
+    buildUpsert('products', PRODUCT_FIELDS, productId),
+    buildUpsert('equipmentTypes', { name: 'Placa adesiva' }, equipmentTypeId),
+    buildUpsert('monitoringStations', { clientId, equipmentTypeId, number: 1 }, stationId),
   );
   await Promise.all(Object.values(companyImages).map((key) => uploadImage(adminApi, key)));
   const visitDetails = {
@@ -117,7 +98,7 @@ export async function saveReferenceRows(adminApi: SessionApi, technicianId: stri
 type ReferenceRows = Awaited<ReturnType<typeof saveReferenceRows>>;
 
 export function createOrderUpsert({ visitDetails }: ReferenceRows) {
-  return createUpsert('serviceOrders', { ...visitDetails, scheduledDate: '2026-03-10' });
+  return buildUpsert('serviceOrders', { ...visitDetails, scheduledDate: '2026-03-10' });
 }
 
 /** Saves an order with a pest, a product, a station reading, a photo and a signature. */
@@ -152,7 +133,9 @@ export async function saveCompletedOrder(
   const photoKey = buildMediaKey('photos', photoId);
   const signatureKey = buildMediaKey('signatures', signatureId);
   await saveOperations(officeApi, order);
-  await saveOperations(technicianApi, createUpsert('serviceOrders', finishPayload, order.rowId));
+  await saveOperations(technicianApi, buildUpsert('serviceOrders', finishPayload, order.rowId));
   await Promise.all([photoKey, signatureKey].map((key) => uploadImage(technicianApi, key)));
   return { orderId: order.rowId, photoKey, signatureKey };
 }
+
+export { APPLICATION_FIELDS, PRODUCT_FIELDS };

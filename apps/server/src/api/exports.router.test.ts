@@ -3,11 +3,11 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { ROOT_TABLES } from '@suindara/shared/schemas/tables';
 
+import { buildUpsert } from '../../../../packages/shared/test/operations';
 import { addTestMember, createTestAdmin } from '../../test/test-company';
 import {
   CLIENT_FIELDS,
   createImage,
-  createUpsert,
   pullAllRows,
   saveCompletedOrder,
   saveOperations,
@@ -39,7 +39,7 @@ const admin = await createCompanyWithOrder();
 const otherAdmin = await createCompanyWithOrder();
 
 test('archives every row and file of the company, and nothing of another', async () => {
-  const clients = Array.from({ length: 399 }, () => createUpsert('clients', CLIENT_FIELDS));
+  const clients = Array.from({ length: 399 }, () => buildUpsert('clients', CLIENT_FIELDS));
   await saveOperations(admin.api, ...clients);
 
   const response = await fetch((await admin.api.companies.createExportLink()).url);

@@ -7,13 +7,10 @@ import { ROOT_TABLES, SYNC_TABLES } from '@suindara/shared/schemas/tables';
 
 import {
   APPLICATION_FIELDS,
-  CLIENT_FIELDS,
-  createOrderUpsert,
-  createUpsert,
+  buildUpsert,
   PRODUCT_FIELDS,
-  pullAllRows,
-  saveOperations,
-} from '../test-orders';
+} from '../../../../packages/shared/test/operations';
+import { CLIENT_FIELDS, createOrderUpsert, pullAllRows, saveOperations } from '../test-orders';
 import { startTestServer } from '../test-server';
 import { createScenario } from './callers';
 
@@ -47,8 +44,8 @@ const OFFICE = { ...ADMINS, attendant: 'applied' };
 const EXECUTORS = { ...OFFICE, assignedTechnician: 'applied' };
 
 /**
- * Before each caller's operation, the admin saves a new open order and, if the entry has
- * `fields`, the row; the caller then sends `changes`. `getRowId` receives the id of that order.
+ * The admin saves a new open order and, if the entry has `fields`, the row. The caller then
+ * sends `changes`. `getRowId` receives the id of that order.
  */
 const WRITE_MATRIX = [
   {
@@ -157,16 +154,29 @@ async function pushOperation({ api }, operation) {
 async function prepareOperation({ table, fields, changes, getRowId = () => randomUUID() }, op) {
   const order = createOrderUpsert(scenario);
   const orderId = order.rowId;
-  const row = createUpsert(table, { orderId, ...fields }, getRowId(orderId));
+  const row = buildUpsert(table, { orderId, ...fields }, getRowId(orderId));
   await saveOperations(admin.api, order, ...(fields ? [row] : []));
   const payload = op === 'upsert' ? { ...row.payload, ...changes } : { orderId };
   return { ...row, id: randomUUID(), op, payload };
 }
 
+/** Callers send the same operation until one applies it; the next caller gets a new one. */
+function collectOutcomes(entry, op) {
+  let operation;
+  return scenario.collectResults(
+    async (caller) => {
+      const outcome = await pushOperation(caller, operation);
+      if (outcome === 'applied') operation = undefined;
+      return outcome;
+    },
+    async () => (operation ??= await prepareOperation(entry, op)),
+  );
+}
+
 /** Pushes a photo of an unknown order, and returns the id of the heldWork row that keeps it. */
 async function saveHeldWork() {
   const orderId = randomUUID();
-  await scenario.assignedTechnician.api.sync.pushOperations([createUpsert('photos', { orderId })]);
+  await scenario.assignedTechnician.api.sync.pushOperations([buildUpsert('photos', { orderId })]);
   return (await models.heldWork.findOne({ where: { orderId } })).get().id;
 }
 
@@ -182,23 +192,17 @@ describe('push', () => {
   for (const entry of WRITE_MATRIX) {
     const { table, changes, expected, isDeletable } = entry;
     test(`authorizes a ${table} upsert of ${Object.keys(changes)[0]}`, async () => {
-      const outcomes = await scenario.collectResults(pushOperation, () =>
-        prepareOperation(entry, 'upsert'),
-      );
-      expect(outcomes).toEqual(expected);
+      expect(await collectOutcomes(entry, 'upsert')).toEqual(expected);
     });
     if (!isDeletable) continue;
     test(`authorizes a ${table} delete`, async () => {
-      const outcomes = await scenario.collectResults(pushOperation, () =>
-        prepareOperation(entry, 'delete'),
-      );
-      expect(outcomes).toEqual(expected);
+      expect(await collectOutcomes(entry, 'delete')).toEqual(expected);
     });
   }
 
   test('authorizes a heldWork delete', async () => {
     const outcomes = await scenario.collectResults(pushOperation, async () => ({
-      ...createUpsert('heldWork', {}, await saveHeldWork()),
+      ...buildUpsert('heldWork', {}, await saveHeldWork()),
       op: 'delete',
     }));
     expect(outcomes).toEqual(OFFICE);
@@ -229,12 +233,12 @@ describe('pull', () => {
   });
 
   test("gives each caller exactly the company's rows that their role allows", async () => {
-    const site = createUpsert('clientSites', { clientId, name: 'A', address: 'Rua A' });
+    const site = buildUpsert('clientSites', { clientId, name: 'A', address: 'Rua A' });
     await saveOperations(
       admin.api,
       site,
-      createUpsert('clients', CLIENT_FIELDS),
-      createUpsert('servicePlans', PLAN_FIELDS),
+      buildUpsert('clients', CLIENT_FIELDS),
+      buildUpsert('servicePlans', PLAN_FIELDS),
     );
     await saveHeldWork();
 

@@ -5,6 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 
 import { runMaintenanceStatement } from '../../../../dev/server/local-database';
+import { buildUpsert } from '../../../../packages/shared/test/operations';
 import { runMigrations } from '../../src/migrations/migrator';
 import { countOutcomes, getOutcome, repeatInParallel } from '../request-outcomes';
 import { createTestAdmin } from '../test-company';
@@ -12,7 +13,6 @@ import {
   CLIENT_FIELDS,
   createImage,
   createOrderUpsert,
-  createUpsert,
   pullAllRows,
   saveCompletedOrder,
   saveOperations,
@@ -46,7 +46,7 @@ async function listOrderNumbers(api) {
 async function savePhotoRows(api, rows, photoCount) {
   const order = createOrderUpsert(rows);
   const photos = Array.from({ length: photoCount }, () =>
-    createUpsert('photos', { orderId: order.rowId }),
+    buildUpsert('photos', { orderId: order.rowId }),
   );
   await saveOperations(api, order, ...photos);
   return photos.map(({ rowId }) => buildMediaKey('photos', rowId));
@@ -195,7 +195,7 @@ test('the log identifies a failed request without codes, tokens or client data',
   await database.sequelize.query(
     'ALTER TABLE clients ADD CONSTRAINT fault CHECK (false) NOT VALID',
   );
-  const outcome = await getOutcome(saveOperations(api, createUpsert('clients', CLIENT_FIELDS)));
+  const outcome = await getOutcome(saveOperations(api, buildUpsert('clients', CLIENT_FIELDS)));
   await database.sequelize.query('ALTER TABLE clients DROP CONSTRAINT fault');
 
   const [logLine] = await server.waitForLog(/^.*"status":500.*\n/m);
