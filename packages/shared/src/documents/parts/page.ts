@@ -37,7 +37,9 @@ function buildPageStyles({ marginSource, runningFooter, texts }: PageOptions): s
   @bottom-left { content: '${runningFooter}'; }
   @bottom-right { content: '${texts.page} ' counter(page) '/' counter(pages); }
 }
-article { display: flex; flex-direction: column; justify-content: space-between; min-height: ${MIN_CONTENT_HEIGHT}pt; }
+@media print {
+  article { display: flex; flex-direction: column; justify-content: space-between; min-height: ${MIN_CONTENT_HEIGHT}pt; }
+}
 `;
 }
 

@@ -8,7 +8,7 @@ export const SCREEN_STYLES = `
 }
 @media screen and (max-width: 640px) {
   :root { font-size: 14px; }
-  article { display: block; min-height: 0; padding: 20px 16px; }
+  article { padding: 20px 16px; }
   .letterhead { flex-wrap: wrap; gap: 0.9rem; }
   .letterhead img { max-width: 7rem; max-height: 3.6rem; }
   .issuer strong { font-size: 1.25rem; }
