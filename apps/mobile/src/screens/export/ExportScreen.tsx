@@ -10,6 +10,7 @@ import { PrimaryAction } from '../../components/common/PrimaryAction';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { Text } from '../../components/common/Text';
 import { DateRangeFields, dateRangeSchema } from '../../components/export/DateRangeFields';
 import { ExportFileList } from '../../components/export/ExportFileList';
 import { useFileDelivery } from '../../components/export/useFileDelivery';
