@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { findNextOrder } from '@suindara/shared/rules/execution/next-order';
@@ -25,6 +25,8 @@ import { ElapsedTime } from './ElapsedTime';
 import { useOrderWriter } from './useOrderWriter';
 import { useVisitContact } from './useVisitContact';
 
+const MIN_ACTION_WIDTH = 150;
+
 /** The member's order in progress or next order of today, if there is one. */
 export function NextOrderCard(): ReactElement | null {
   const today = useToday();
@@ -42,6 +44,7 @@ export function NextOrderCard(): ReactElement | null {
 function OrderCallout({ summary }: { summary: OrderSummary }): ReactElement {
   const { t } = useTranslation(['execution', 'common']);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { tones, sizes } = useTheme();
   const { navigate } = useAppNavigation();
   const isReadOnly = useIsReadOnly();
@@ -87,7 +90,7 @@ function OrderCallout({ summary }: { summary: OrderSummary }): ReactElement {
       </Touchable>
       <View style={styles.actions}>
         <ContactButtons visit={summary} />
-        <View style={styles.fill}>
+        <View style={[styles.mainAction, { flexBasis: MIN_ACTION_WIDTH * fontScale }]}>
           {startedAt ? (
             <PrimaryAction label={t('order.resume')} tone={tone} onPress={openOrder} />
           ) : (
@@ -125,11 +128,13 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingTop: spacing.xs,
   },
   actions: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.card,
     paddingTop: spacing.xs,
   },
+  mainAction: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
 }));

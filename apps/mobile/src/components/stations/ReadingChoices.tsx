@@ -14,8 +14,9 @@ import { createStyles } from '../../theme/create-styles';
 import { Chip } from '../common/Chip';
 import { getReadingTone } from './reading-tone';
 
-/** Three options share the width of the narrowest phone. */
+// The narrowest phone fits three options in a row, or a stepper between two choices.
 const OPTION_WIDTH = 92;
+const COUNT_CHOICE_WIDTH = 60;
 
 interface ReadingChoicesProps {
   equipmentType: EquipmentType;
@@ -48,7 +49,10 @@ export function ReadingChoices({
         tone={getReadingTone(reading)}
         isSelected={reading.value === selectedValue}
         onPress={() => onSelect(reading)}
-        style={[styles.choice, { flexBasis: isCount ? 0 : OPTION_WIDTH * fontScale }]}
+        style={[
+          styles.choice,
+          { flexBasis: (isCount ? COUNT_CHOICE_WIDTH : OPTION_WIDTH) * fontScale },
+        ]}
       />
     );
   }

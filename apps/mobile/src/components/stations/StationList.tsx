@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createStyles } from '../../theme/create-styles';
 import { List } from '../common/List';
 import { useExecution } from '../execution/execution-context';
@@ -9,6 +10,7 @@ import { useReadingTaps } from './useReadingTaps';
 
 export function StationList({ footer }: { footer: ReactElement }): ReactElement {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const { order, isEditable, stationEntries } = useExecution();
   const { unstoredReadings, saveReading } = useReadingTaps(order.id);
   const cards = stationEntries.map((entry) => ({
@@ -20,9 +22,10 @@ export function StationList({ footer }: { footer: ReactElement }): ReactElement 
 
   return (
     <>
-      <StationProgress />
+      {!isShortWindow && <StationProgress />}
       <List
         variant="cards"
+        header={isShortWindow ? <StationProgress /> : null}
         data={cards}
         keyExtractor={({ station }) => station.id}
         getItemType={({ equipmentType, isExpanded }) =>

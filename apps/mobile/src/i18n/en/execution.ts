@@ -15,6 +15,7 @@ export default {
     resume: 'Continue service',
     finish: 'Finish',
     documents: 'Documents',
+    openClient: 'Open client',
     call: 'Call',
     directions: 'Directions',
     startHint: 'Start the service to record the work.',

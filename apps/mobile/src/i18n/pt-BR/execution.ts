@@ -16,6 +16,7 @@ export default {
     resume: 'Continuar serviço',
     finish: 'Finalizar',
     documents: 'Documentos',
+    openClient: 'Abrir cliente',
     call: 'Ligar',
     directions: 'Como chegar',
     startHint: 'Inicie o serviço para registrar o trabalho.',

@@ -15,8 +15,13 @@ import { ElapsedTime } from '../ElapsedTime';
 import { useExecution } from '../execution-context';
 import { OrderFacts } from './OrderFacts';
 
+interface OrderHeaderProps {
+  /** True below the title bar; false inside padded content that scrolls. */
+  isFixed: boolean;
+}
+
 /** Status, timer and address, with call and directions. A press opens the rest of the facts. */
-export function OrderHeader(): ReactElement {
+export function OrderHeader({ isFixed }: OrderHeaderProps): ReactElement {
   const { t } = useTranslation('execution');
   const styles = useStyles();
   const isDesktop = useIsDesktop();
@@ -25,7 +30,13 @@ export function OrderHeader(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <View style={[styles.header, isDesktop ? styles.desktopHeader : styles.phoneHeader]}>
+    <View
+      style={[
+        styles.header,
+        isFixed && !isDesktop ? styles.bar : styles.card,
+        isFixed && isDesktop && styles.desktopMargins,
+      ]}
+    >
       <Touchable
         aria-haspopup="dialog"
         accessibilityHint={t('details.title')}
@@ -62,15 +73,14 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.surface,
   },
   // The negative margin covers the title bar's divider, so that both read as one block.
-  phoneHeader: {
+  bar: {
     marginTop: -1,
     paddingRight: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  desktopHeader: {
-    marginTop: spacing.md,
-    marginHorizontal: spacing.xxl,
+  desktopMargins: { marginTop: spacing.md, marginHorizontal: spacing.xxl },
+  card: {
     paddingRight: spacing.md,
     borderRadius: radii.card,
     overflow: 'hidden',

@@ -5,20 +5,23 @@ import { needsRescheduling } from '@suindara/shared/rules/order-status';
 
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useMember } from '../../../hooks/useMember';
-import { Button } from '../../common/Button';
-import { useEditorActions } from '../editors/editor-context';
 import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { OrderOfficeNotices } from '../../orders/OrderOfficeNotices';
+import { useEditorActions } from '../editors/editor-context';
 import { useExecution } from '../execution-context';
 import { OrderFacts } from './OrderFacts';
+import { OrderHeader } from './OrderHeader';
 import { RetainedOrderBanner } from './RetainedOrderBanner';
 
 /** Notices and facts. During the work, a phone keeps the facts in the header's sheet instead. */
 export function OrderOverview(): ReactElement {
   const { t } = useTranslation('execution');
   const isDesktop = useIsDesktop();
+  const isShortWindow = useIsShortWindow();
   const { order, isEditable } = useExecution();
   const { openEditor } = useEditorActions();
   const isReadOnly = useIsReadOnly(order);
@@ -28,6 +31,7 @@ export function OrderOverview(): ReactElement {
   const lastAttempt = order.visitAttempts.at(-1);
   return (
     <>
+      {isShortWindow && <OrderHeader isFixed={false} />}
       <RetainedOrderBanner />
       {(order.status === 'cancelled' || !!order.deletedAt) && (
         <Banner

@@ -1,14 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { buildOrderPestId } from '@suindara/shared/schemas/order-children';
 
 import { Button } from '../../common/Button';
 import { Icon } from '../../common/Icon';
+import { IconButton } from '../../common/IconButton';
 import { ListRow } from '../../common/ListRow';
 import { useEditorActions } from '../editors/editor-context';
 import { useOrderWriter } from '../useOrderWriter';
 import type { PestChoice } from './pest-choices';
+
+/** With larger text, the warranty's label would leave no room for the pest's name. */
+const MAX_LABELED_BUTTON_FONT_SCALE = 1.3;
 
 export const PestRow = memo(function PestRow({
   orderId,
@@ -20,6 +25,18 @@ export const PestRow = memo(function PestRow({
   const { saveRows } = useOrderWriter(orderId);
   const rowId = buildOrderPestId(orderId, fields.pestId);
   const warranty = t('pests.warranty', { count: fields.warrantyDays });
+  const warrantyLabel = `${t('pests.editWarranty', { name: fields.pestName })}: ${warranty}`;
+  const warrantyProps = {
+    icon: 'shield-edit-outline',
+    onPress: () => openEditor('warranty', rowId),
+  } as const;
+  const warrantyButton =
+    useWindowDimensions().fontScale > MAX_LABELED_BUTTON_FONT_SCALE ? (
+      <IconButton {...warrantyProps} color="primary" label={warrantyLabel} />
+    ) : (
+      <Button {...warrantyProps} variant="text" label={warranty} aria-label={warrantyLabel} />
+    );
+
   return (
     <ListRow
       role="checkbox"
@@ -35,17 +52,7 @@ export const PestRow = memo(function PestRow({
       }
       trailing={null}
       onPress={() => saveRows([{ table: 'orderPests', rowId, fields: isMarked ? null : fields }])}
-      actions={
-        isMarked && (
-          <Button
-            variant="text"
-            icon="shield-edit-outline"
-            label={warranty}
-            aria-label={`${t('pests.editWarranty', { name: fields.pestName })}: ${warranty}`}
-            onPress={() => openEditor('warranty', rowId)}
-          />
-        )
-      }
+      actions={isMarked && warrantyButton}
     />
   );
 });

@@ -19,8 +19,10 @@ import { OrderHeader } from '../../../components/execution/overview/OrderHeader'
 import { OrderActionsMenu } from '../../../components/orders/OrderActionsMenu';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useMember } from '../../../hooks/useMember';
 import { useOrder } from '../../../hooks/useOrder';
+import { usePermission } from '../../../hooks/usePermission';
 import { useRowReader } from '../../../hooks/useRowReader';
 import type { OrderTab } from '../../../types/field-routes';
 import { OrderTabs } from './OrderTabs';
@@ -66,11 +68,14 @@ export function OrderDetail({ orderId, selectedTab, onSelectTab }: OrderDetailPr
 
 function OrderFrame({ selectedTab }: { selectedTab: OrderTab }): ReactElement {
   const { t } = useTranslation(['execution', 'common']);
-  const { goBack } = useAppNavigation();
+  const { goBack, navigate } = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
   const isPane = use(DetailPaneContext);
   const rows = useRowReader();
   const { order } = useExecution();
   const { openEditor } = useEditorActions();
+  const canOpenClient =
+    usePermission('manageClients') && !rows.getRow('clients', order.clientId)?.deletedAt;
   const isReadOnly = useIsReadOnly(order);
   const { clientName, serviceNames } =
     order.completionSnapshot ?? buildCompletionSnapshot(order, rows);
@@ -94,11 +99,16 @@ function OrderFrame({ selectedTab }: { selectedTab: OrderTab }): ReactElement {
               disabledReason: isReadOnly ? t('common:readOnlyReason') : null,
               onPress: () => openEditor('attempt'),
             },
+            canOpenClient && {
+              label: t('order.openClient'),
+              icon: 'account-outline',
+              onPress: () => navigate('ClientDetail', { clientId: order.clientId }),
+            },
           ]}
         />
       }
     >
-      <OrderHeader />
+      {!isShortWindow && <OrderHeader isFixed />}
       <OrderTabs selectedTab={selectedTab} />
     </Screen>
   );

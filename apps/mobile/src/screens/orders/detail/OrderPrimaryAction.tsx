@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { listMissingFinishRequirements } from '@suindara/shared/rules/finish-requirements';
 
@@ -9,15 +9,11 @@ import { useEditorActions } from '../../../components/execution/editors/editor-c
 import { useExecution } from '../../../components/execution/execution-context';
 import { useOrderWriter } from '../../../components/execution/useOrderWriter';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
-import { createStyles } from '../../../theme/create-styles';
 
 /** The next step of the order: Start service, then Finish, then Documents. */
-export function OrderPrimaryAction(): ReactElement | null {
+export function OrderPrimaryAction({ style }: { style: ViewStyle }): ReactElement | null {
   const { t } = useTranslation(['execution', 'common']);
-  const styles = useStyles();
-  const isDesktop = useIsDesktop();
   const { navigate } = useAppNavigation();
   const { order, isEditable } = useExecution();
   const { openEditor } = useEditorActions();
@@ -46,20 +42,8 @@ export function OrderPrimaryAction(): ReactElement | null {
   }
 
   return (
-    <View style={isDesktop ? styles.desktopBar : styles.phoneBar}>
+    <View style={style}>
       <PrimaryAction {...getAction()} />
     </View>
   );
 }
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  phoneBar: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  desktopBar: { paddingHorizontal: spacing.xxl, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-}));

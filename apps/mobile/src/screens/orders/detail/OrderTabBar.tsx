@@ -15,12 +15,7 @@ import { createStyles } from '../../../theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
 
-interface OrderTabBarProps {
-  selectedIndex: number;
-  bottomInset: number;
-}
-
-export function OrderTabBar({ selectedIndex, bottomInset }: OrderTabBarProps): ReactElement {
+export function OrderTabBar({ selectedIndex }: { selectedIndex: number }): ReactElement {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const { order, stationEntries, selectTab } = useExecution();
@@ -36,10 +31,7 @@ export function OrderTabBar({ selectedIndex, bottomInset }: OrderTabBarProps): R
   };
 
   return (
-    <View
-      role="tablist"
-      style={isDesktop ? styles.desktopBar : [styles.phoneBar, { paddingBottom: bottomInset }]}
-    >
+    <View role="tablist" style={isDesktop ? styles.desktopBar : styles.phoneBar}>
       {ORDER_TABS.map((tab, index) => (
         <TabButton
           key={tab}
@@ -107,11 +99,7 @@ const TabButton = memo(function TabButton({ tab, count, isSelected, onSelect }: 
 });
 
 const useStyles = createStyles(({ colors, tones, spacing, radii }) => ({
-  phoneBar: {
-    flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
-    backgroundColor: colors.surface,
-  },
+  phoneBar: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   desktopBar: {
     flexDirection: 'row',
     marginTop: spacing.sm,

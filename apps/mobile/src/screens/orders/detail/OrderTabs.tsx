@@ -3,11 +3,10 @@ import {
   BaseNavigationContainer,
   NavigationContext,
   NavigationIndependentTree,
-  useIsFocused,
   useNavigationContainerRef,
   useTheme,
 } from '@react-navigation/native';
-import { type ComponentType, memo, use, useLayoutEffect } from 'react';
+import { type ComponentType, Fragment, memo, use, useLayoutEffect } from 'react';
 
 import { TabPanel } from '../../../components/common/TabPanel';
 import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
@@ -16,7 +15,9 @@ import { PhotosTab } from '../../../components/execution/photos/PhotosTab';
 import { ProductsTab } from '../../../components/execution/products/ProductsTab';
 import { SignaturesTab } from '../../../components/execution/signatures/SignaturesTab';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { createStyles } from '../../../theme/create-styles';
 import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { OrderBottomBar } from './OrderBottomBar';
 import { OrderPrimaryAction } from './OrderPrimaryAction';
 import { OrderTabBar } from './OrderTabBar';
 
@@ -39,6 +40,8 @@ const TAB_COMPONENTS: Record<OrderTab, ComponentType> = {
 export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab: OrderTab }) {
   const theme = useTheme();
   const isDesktop = useIsDesktop();
+  const styles = useStyles();
+  const TabBarFrame = isDesktop ? Fragment : OrderBottomBar;
   const screenNavigation = use(NavigationContext);
   const tabNavigation = useNavigationContainerRef<TabParams>();
 
@@ -58,10 +61,11 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
                 <NavigationContext value={screenNavigation}>{children}</NavigationContext>
               </TabPanel>
             )}
-            tabBar={({ state, insets }) => (
+            tabBar={({ state }) => (
               <NavigationContext value={screenNavigation}>
-                {!isDesktop && <OrderPrimaryAction />}
-                <OrderTabBar selectedIndex={state.index} bottomInset={insets.bottom} />
+                <TabBarFrame>
+                  <OrderTabBar selectedIndex={state.index} />
+                </TabBarFrame>
               </NavigationContext>
             )}
           >
@@ -71,7 +75,11 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
           </Tab.Navigator>
         </BaseNavigationContainer>
       </NavigationIndependentTree>
-      {isDesktop && <OrderPrimaryAction />}
+      {isDesktop && <OrderPrimaryAction style={styles.desktopAction} />}
     </>
   );
 });
+
+const useStyles = createStyles(({ spacing }) => ({
+  desktopAction: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+}));
