@@ -15,6 +15,8 @@ export type FollowUpKind = (typeof FOLLOW_UP_KINDS)[number];
 const NOTICE_DAYS = 30;
 /** After this the client has presumably hired another company, and the cleaning is not listed. */
 const MAX_CLEANING_DELAY_DAYS = 365;
+const ESTIMATE_MARGIN_DAYS = 7;
+const MEAN_DAYS_PER_MONTH = 30.44;
 const MS_PER_DAY = 86_400_000;
 
 interface FollowUpOrder extends Pick<
@@ -59,15 +61,33 @@ export function getMissedVisitKind(
   return isOverdueOrder(order, today) ? 'overdue' : undefined;
 }
 
+/** A cheap estimate with no false negatives: calendar arithmetic is too slow for a whole history. */
+function mayBeDue(
+  { finishedAt, warrantyDays, cleaningIntervalMonths }: FollowUpOrder,
+  todayMs: number,
+): boolean {
+  if (!finishedAt) return false;
+  const ageDays = (todayMs - Date.parse(finishedAt)) / MS_PER_DAY;
+  const endsInWindow = (periodDays: number, maxDelayDays: number): boolean =>
+    ageDays > periodDays - NOTICE_DAYS - ESTIMATE_MARGIN_DAYS &&
+    ageDays < periodDays + maxDelayDays + ESTIMATE_MARGIN_DAYS;
+  return (
+    warrantyDays.some((days) => endsInWindow(days, 0)) ||
+    (cleaningIntervalMonths !== null &&
+      endsInWindow(cleaningIntervalMonths * MEAN_DAYS_PER_MONTH, MAX_CLEANING_DELAY_DAYS))
+  );
+}
+
+function getLocationId({ clientId, clientSiteId }: FollowUpOrder): string {
+  return clientSiteId ?? clientId;
+}
+
 function findWarrantyEndDate(
   { finishedAt, warrantyDays }: Finished<FollowUpOrder>,
   { today, timeZone, lastDate }: DueDateWindow,
 ): string | undefined {
-  // Calendar arithmetic is too slow for a whole history, so an estimate excludes most orders first.
-  const estimatedAgeDays = (Date.parse(today) - Date.parse(finishedAt)) / MS_PER_DAY;
   return warrantyDays
-    .filter((days) => days > Math.max(0, estimatedAgeDays - 2))
-    .filter((days) => days < estimatedAgeDays + NOTICE_DAYS + 2)
+    .filter((days) => days > 0)
     .map((days) => addDays(getLocalDate(finishedAt, timeZone), days))
     .sort()
     .find((endDate) => endDate >= today && endDate <= lastDate);
@@ -129,17 +149,16 @@ export function listFollowUps<Order extends FollowUpOrder>(
   context: FollowUpContext,
 ): FollowUp<Order>[] {
   const { today } = context;
+  const todayMs = Date.parse(today);
   const followUps: FollowUp<Order>[] = [];
   const ordersByLocationId = new Map<string, Order[]>();
   for (const order of orders) {
     const kind = getMissedVisitKind(order, today);
     const { scheduledDate: dueDate, serviceTypeIds } = order;
     if (kind) followUps.push({ kind, order, dueDate, serviceTypeIds });
-    const locationId = order.clientSiteId ?? order.clientId;
-    const locationOrders = ordersByLocationId.get(locationId);
-    if (locationOrders) locationOrders.push(order);
-    else ordersByLocationId.set(locationId, [order]);
+    if (mayBeDue(order, todayMs)) ordersByLocationId.set(getLocationId(order), []);
   }
+  for (const order of orders) ordersByLocationId.get(getLocationId(order))?.push(order);
 
   const dueDateWindow = {
     ...context,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMissedVisitKind } from '@suindara/shared/rules/follow-up';
+import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
@@ -10,7 +11,6 @@ import { useToday } from '../../hooks/useToday';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
-import { OPEN_STATUSES } from '../orders/order-filters';
 
 /**
  * Links to the follow-up list while it has urgent items. Warranties and cleanings are not
@@ -20,7 +20,7 @@ export function AttentionRow(): ReactElement | null {
   const { t } = useTranslation('agenda');
   const today = useToday();
   const { navigate } = useAppNavigation();
-  const { summaries } = useOrderSummaries({ toDate: today, statuses: OPEN_STATUSES });
+  const { summaries } = useOrderSummaries({ toDate: today, statuses: OPEN_ORDER_STATUSES });
   const { size: count } = new Set([
     ...useRows('heldWork').map(({ orderId }) => orderId),
     ...summaries.filter((summary) => getMissedVisitKind(summary, today)).map(({ id }) => id),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { getWeekRange } from '@suindara/shared/formats/week';
+import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 
 import { useMember } from '../../hooks/useMember';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
@@ -9,7 +10,6 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
-import { OPEN_STATUSES } from '../orders/order-filters';
 import { filterByDate, groupByTechnician, type TechnicianGroup } from '../orders/summary-groups';
 import { useFieldMembers } from '../orders/useFieldMembers';
 
@@ -36,7 +36,7 @@ export function useAgendaDay(date: string): AgendaDay {
   const canViewAllOrders = usePermission('viewAllOrders');
   const [technicianFilter, setTechnicianFilter] = useState<string | null>(null);
   const week = useOrderSummaries(getWeekRange(date));
-  const overdue = useOrderSummaries({ toDate: addDays(today, -1), statuses: OPEN_STATUSES });
+  const overdue = useOrderSummaries({ toDate: addDays(today, -1), statuses: OPEN_ORDER_STATUSES });
 
   // A technician's device holds only their orders, including any reassigned after they started it.
   const weekGroups = canViewAllOrders

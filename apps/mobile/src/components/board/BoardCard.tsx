@@ -7,8 +7,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRow } from '../../hooks/useRow';
 import { createStyles } from '../../theme/create-styles';
 import { Touchable } from '../common/Touchable';
-import type { BoardEntry } from './board-layout';
 import { OrderActionsMenu } from '../orders/OrderActionsMenu';
+import type { BoardEntry } from './board-layout';
 import { BoardCardContent } from './BoardCardContent';
 import { useCardDrag } from './useCardDrag';
 

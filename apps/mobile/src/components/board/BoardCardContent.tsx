@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRow } from '../../hooks/useRow';
-import type { BoardEntry } from './board-layout';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { useTheme } from '../../theme/theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
+import type { BoardEntry } from './board-layout';
 
 export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
   const { t } = useTranslation('orders');

@@ -1,10 +1,9 @@
 import { addDays, addMonths } from '@suindara/shared/formats/calendar-date';
 import { getWeekRange } from '@suindara/shared/formats/week';
+import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 import type { OrderStatus } from '@suindara/shared/schemas/service-order';
 
 import type { OrderQuery } from '../../sync/view/order-query';
-
-export const OPEN_STATUSES: OrderStatus[] = ['scheduled', 'in_progress'];
 
 export const ORDER_PERIODS = [
   'today',
@@ -70,5 +69,5 @@ export function buildOrderQuery(filters: OrderFilters, today: string): OrderQuer
   };
   if (status !== 'overdue') return { ...query, statuses: status ? [status] : undefined };
   const toDate = query.toDate && query.toDate < today ? query.toDate : addDays(today, -1);
-  return { ...query, toDate, statuses: OPEN_STATUSES };
+  return { ...query, toDate, statuses: OPEN_ORDER_STATUSES };
 }
