@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { Activity, type ReactElement, type Ref } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,6 +41,9 @@ export function List<Item>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const itemProps = useListTabOrder();
+  // A browser lays out nothing in a covered screen. FlashList would measure each cell as 0 high
+  // and mount every item to fill the viewport, so its effects are suspended meanwhile.
+  const isSuspended = !useIsFocused() && Platform.OS === 'web';
   const padding = {
     paddingHorizontal: usePagePadding(),
     paddingTop: SPACING.md,
@@ -61,32 +65,34 @@ export function List<Item>({
   }
 
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      // Anchoring would keep the previous first item in view when a search or filter changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // A list without an enabled control could not otherwise be scrolled from the keyboard.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      contentContainerStyle={padding}
-      ListHeaderComponent={headerView}
-      {...listProps}
-      renderItem={(info) => (
-        <View
-          {...itemProps}
-          style={
-            variant === 'cards'
-              ? styles.cardItem
-              : [
-                  styles.rowItem,
-                  info.index === 0 && styles.firstRowItem,
-                  info.index === lastIndex && styles.lastRowItem,
-                ]
-          }
-        >
-          {renderItem(info)}
-        </View>
-      )}
-    />
+    <Activity mode={isSuspended ? 'hidden' : 'visible'}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        // Anchoring would keep the previous first item in view when a search or filter changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        // A list without an enabled control could not otherwise be scrolled from the keyboard.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={padding}
+        ListHeaderComponent={headerView}
+        {...listProps}
+        renderItem={(info) => (
+          <View
+            {...itemProps}
+            style={
+              variant === 'cards'
+                ? styles.cardItem
+                : [
+                    styles.rowItem,
+                    info.index === 0 && styles.firstRowItem,
+                    info.index === lastIndex && styles.lastRowItem,
+                  ]
+            }
+          >
+            {renderItem(info)}
+          </View>
+        )}
+      />
+    </Activity>
   );
 }
 
