@@ -10,6 +10,7 @@ import { openDatabase } from '@suindara/server/src/models/database';
 import type { AppConfig, ServerDependencies } from '@suindara/server/src/services/dependencies';
 import { createFileMediaStore } from '@suindara/server/src/services/media-store';
 import { createPdfRenderer } from '@suindara/server/src/services/pdf-renderer';
+import { readSettings, serverSettingsSchema } from '@suindara/server/src/settings';
 import { systemClock } from '@suindara/shared/formats/clock';
 
 import { type CapturingMailer, createCapturingMailer } from './capturing-mailer';
@@ -18,6 +19,8 @@ import { createInboxRouter } from './inbox.router';
 import { createTemporaryDatabase } from './local-database';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
+
+const { CHROMIUM_PATH } = readSettings(serverSettingsSchema.pick({ CHROMIUM_PATH: true }));
 
 export interface DevServerOptions
   extends
@@ -50,7 +53,7 @@ export async function startDevServer({
   mailer = createCapturingMailer(),
   clock = systemClock,
   logger = createLogger('warn'),
-  pdfRenderer = createPdfRenderer({ chromiumPath: process.env.CHROMIUM_PATH, logger }),
+  pdfRenderer = createPdfRenderer({ chromiumPath: CHROMIUM_PATH, logger }),
   ...config
 }: DevServerOptions & ServerStorage): Promise<DevServer> {
   const database = openDatabase(databaseUrl);
