@@ -45,7 +45,8 @@ describe('documents', () => {
 
   it('treats a dismissed print dialog as success, and a failed job as an error', async () => {
     printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
-    await services.documents.printHtml('<p>OS 128</p>');
+    await services.documents.printHtml('<title>Aviso-OS-128</title>');
+    expect(printAsync.mock.lastCall[0].uri).toMatch(/\/Aviso-OS-128\.pdf$/);
     expect(await new File(printAsync.mock.lastCall[0].uri).bytes()).toEqual(FILE_BYTES);
 
     const jobError = { code: 'ERR_PRINTING_JOB_FAILED' };

@@ -25,7 +25,9 @@ export const documentService: DocumentService = {
   canPreviewFileUris: false,
   renderPdf,
   async printHtml(html) {
-    const { uri } = writeTemporaryFile(await renderPdf(html), 'print.pdf');
+    // The print dialog names the job, and a PDF saved from it, after the file.
+    const title = /<title>([\w-]+)</.exec(html)?.[1] ?? 'Suindara';
+    const { uri } = writeTemporaryFile(await renderPdf(html), `${title}.pdf`);
     await printAsync({ uri }).catch((error: Error & { code?: string }) => {
       // iOS rejects with this code when the user dismisses the dialog.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;

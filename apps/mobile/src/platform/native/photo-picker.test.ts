@@ -59,6 +59,13 @@ it('reports a denied camera permission without opening the camera', async () => 
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
+it('reports the denied storage permission of Android 9 as a denied camera', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  expect(await photoPicker.pickPhotos('camera', 10)).toBe('permissionDenied');
+});
+
 it('converts a camera photo to a 1600 px JPEG and deletes the intermediate file', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('3024x4032.heic'));

@@ -26,7 +26,14 @@ export const photoPicker: PhotoPicker = {
     }
     const permission = await ImagePicker.requestCameraPermissionsAsync();
     if (!permission.granted) return 'permissionDenied';
-    return encodeAssets(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }), maxCount);
+    return ImagePicker.launchCameraAsync({ mediaTypes: 'images' }).then(
+      (result) => encodeAssets(result, maxCount),
+      (error: Error & { code?: string }) => {
+        // Android 9 and older also ask for the storage permission, at this point.
+        if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'permissionDenied' as const;
+        throw error;
+      },
+    );
   },
 
   async recoverPendingPhotos() {
