@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
-import type { CsvFile } from './export-files';
+import type { CsvFile } from './csv-files';
 import { useFileDelivery } from './useFileDelivery';
 
 const TABLE_ICONS: Record<ExportTable, IconName> = {
@@ -40,7 +40,7 @@ export function ExportFileList({ files }: { files?: readonly CsvFile[] }): React
 
 function GeneratedFileRow({ file }: { file: CsvFile }): ReactElement {
   const { t } = useTranslation('export');
-  const { method, icon, deliverFile } = useFileDelivery(file);
+  const { method, icon, deliverFile } = useFileDelivery();
   const title = t(`tables.${file.table}.title`);
   const description = t('rowCount', { count: file.rowCount });
   return (
@@ -50,7 +50,7 @@ function GeneratedFileRow({ file }: { file: CsvFile }): ReactElement {
       title={title}
       description={description}
       trailing={<Icon name={icon} color="primary" />}
-      onPress={deliverFile}
+      onPress={() => deliverFile(file)}
     />
   );
 }

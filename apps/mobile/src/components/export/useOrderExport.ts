@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createCandidateFilter } from '@suindara/shared/documents/csv/order-export';
+import {
+  createCandidateFilter,
+  type ExportTable,
+} from '@suindara/shared/documents/csv/order-export';
 import type { DateRange } from '@suindara/shared/formats/date-range';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -9,10 +12,14 @@ import { useCompany } from '../../hooks/useCompany';
 import { useLocale } from '../../hooks/useLocale';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { NamedFile } from '../../platform/sharing';
 import { loadOrders, queryOrderSummaries } from '../../store/order-thunks';
-import { buildExportFiles, type ExportFiles } from './export-files';
+import { buildCsvFiles, type CsvFile } from './csv-files';
+import { zipFiles } from './zip-files';
 
-interface ExportResult extends ExportFiles {
+interface ExportResult {
+  csvFiles: CsvFile[];
+  createArchive: () => Promise<NamedFile>;
   range: DateRange;
   /** True when the history had not been fully pulled. The file names say so too. */
   isPartial: boolean;
@@ -38,26 +45,33 @@ export function useOrderExport(): OrderExport {
   const [lastResult, setLastResult] = useState<ExportResult | null>(null);
 
   async function generateFiles(range: DateRange): Promise<void> {
+    const getBaseName = (content: ExportTable | 'archive'): string =>
+      t(isHistoryPartial ? 'partialFileName' : 'fileName', {
+        ...range,
+        name: t(`fileNames.${content}`),
+      });
+
     setLastResult(null);
     setProgress(0);
     try {
       // The query's date filter is the scheduled date, which an execution can be far from.
       const summaries = await dispatch(queryOrderSummaries({}));
-      const files = await buildExportFiles({
+      const csvFiles = await buildCsvFiles({
         range,
         locale,
         timeZone,
         rows,
         orderIds: summaries.filter(createCandidateFilter(range)).map(({ id }) => id),
         loadOrders: (orderIds) => dispatch(loadOrders(orderIds)),
-        getBaseName: (content) =>
-          t(isHistoryPartial ? 'partialFileName' : 'fileName', {
-            ...range,
-            name: t(`fileNames.${content}`),
-          }),
+        getFileName: (table) => `${getBaseName(table)}.csv`,
         onProgress: setProgress,
       });
-      setLastResult({ ...files, range, isPartial: isHistoryPartial });
+      const createArchive = async (): Promise<NamedFile> => ({
+        fileName: `${getBaseName('archive')}.zip`,
+        mimeType: 'application/zip',
+        bytes: await zipFiles(csvFiles),
+      });
+      setLastResult({ csvFiles, createArchive, range, isPartial: isHistoryPartial });
     } finally {
       setProgress(null);
     }

@@ -17,12 +17,12 @@ import { useFileDelivery } from '../../components/export/useFileDelivery';
 import { useOrderExport } from '../../components/export/useOrderExport';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useToday';
-import type { NamedFile } from '../../platform/sharing';
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation('export');
   const today = useToday();
   const { generateFiles, progress, lastResult, isHistoryPartial } = useOrderExport();
+  const { method, icon, deliverFile } = useFileDelivery();
   const form = useAppForm({
     schema: dateRangeSchema,
     defaultValues: getPresetRange('thisMonth', today),
@@ -33,7 +33,15 @@ export function ExportScreen(): ReactElement {
   const files = result?.csvFiles.some(({ rowCount }) => rowCount > 0) ? result : null;
 
   function renderFooter(): ReactElement {
-    if (files) return <ArchiveAction archive={files.archive} />;
+    if (files) {
+      return (
+        <PrimaryAction
+          icon={icon}
+          label={t(`${method}.archive`)}
+          onPress={() => files.createArchive().then(deliverFile)}
+        />
+      );
+    }
     if (progress !== null) {
       return (
         <>
@@ -80,10 +88,4 @@ export function ExportScreen(): ReactElement {
       <ExportFileList files={files?.csvFiles} />
     </Screen>
   );
-}
-
-function ArchiveAction({ archive }: { archive: NamedFile }): ReactElement {
-  const { t } = useTranslation('export');
-  const { method, icon, deliverFile } = useFileDelivery(archive);
-  return <PrimaryAction icon={icon} label={t(`${method}.archive`)} onPress={deliverFile} />;
 }
