@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createDocumentCode } from '@suindara/shared/formats/document-code';
+import { isIssuerComplete } from '@suindara/shared/rules/issuer-snapshot';
 import { ROOT_TABLES } from '@suindara/shared/schemas/tables';
 import type { SyncStore, SyncTransaction } from '@suindara/shared/sync/sync-store';
 
@@ -35,6 +36,14 @@ function createMemoryStore(database: MemoryDatabase, company: StoredCompany): Sy
       const table =
         kind === 'clientPlans' || kind === 'activePlans' ? 'servicePlans' : 'serviceOrders';
       return Promise.resolve({ [table]: database.listCompanyRows(table, company.row.id) });
+    },
+
+    replaceIncompleteIssuers(issuerSnapshot) {
+      const orders = database
+        .listCompanyRows('serviceOrders', company.row.id)
+        .filter((order) => order.issuerSnapshot && !isIssuerComplete(order.issuerSnapshot))
+        .map((order) => ({ ...order, issuerSnapshot }));
+      return Promise.resolve(database.saveRows('serviceOrders', orders));
     },
 
     writeChanges(changeSet) {

@@ -27,8 +27,7 @@ const OPERATIONS_PER_BATCH = 60;
 const server = await startTestServer();
 afterAll(server.close);
 const fixture = await createSyncCompany(server);
-const { company, admin, technicianA, technicianB, schedule, clientId, productId, equipmentTypeId } =
-  fixture;
+const { company, admin, technicianA, technicianB, clientId, productId, equipmentTypeId } = fixture;
 const pestId = (await admin.pullRows('pests'))[0]!.id;
 const TIMESTAMP = '2026-03-10T12:00:00.000Z';
 
@@ -98,7 +97,8 @@ const EDGE_VALUES = [
 
 /** For each table, operations of which the last names every field and is valid. */
 function buildValidOperations(table: SyncTable, isFinish: boolean): SyncOperation[] {
-  const order = fixture.buildOrder();
+  const client = buildUpsert('clients', CLIENT_FIELDS);
+  const order = fixture.buildOrder({ clientId: client.rowId });
   const orderId = order.rowId;
   const metadata = { companyId: company.id, updatedAt: null, deletedAt: null };
   const issuerSnapshot = { ...company };
@@ -111,7 +111,7 @@ function buildValidOperations(table: SyncTable, isFinish: boolean): SyncOperatio
     cleaningIntervalMonths: 6,
     teamNames: ['D'],
   };
-  const visit = { ...schedule, clientSiteId: null, assistantIds: [], notes: 'A' };
+  const visit = { ...order.payload, clientSiteId: null, assistantIds: [], notes: 'A' };
   const children = {
     orderPests: {
       id: `${orderId}:${pestId}`,
@@ -224,6 +224,7 @@ function buildValidOperations(table: SyncTable, isFinish: boolean): SyncOperatio
     },
   };
   return [
+    client,
     order,
     ...(table === 'orderCorrections' ? [buildFinish(orderId, productId)] : []),
     buildUpsert(table, { orderId, ...payloads[table], ...metadata }, payloads[table].id),

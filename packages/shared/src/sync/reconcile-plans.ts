@@ -66,11 +66,13 @@ export async function reconcileAffectedPlans(
     ...workingSet
       .listChangedRows('clientSites')
       .flatMap(({ row }) => (row.deletedAt ? row.clientId : [])),
-    ...workingSet.listChangedRows('serviceOrders').flatMap(({ row }) => {
-      const isClosed = Boolean(row.finishedAt ?? row.cancelledAt ?? row.deletedAt);
-      return row.servicePlanId && isClosed ? row.clientId : [];
-    }),
   ];
+  const readSet = createReadSet();
+  for (const { row } of workingSet.listChangedRows('serviceOrders')) {
+    const isClosed = Boolean(row.finishedAt ?? row.cancelledAt ?? row.deletedAt);
+    if (row.servicePlanId && isClosed) readSet.rowIds.servicePlans.add(row.servicePlanId);
+  }
+  workingSet.addStoredRows((await transaction.store.loadReadSet(readSet)).rows);
   if (clientIds.length > 0) {
     workingSet.addStoredRows(await transaction.store.loadRows({ kind: 'clientPlans', clientIds }));
   }

@@ -11,19 +11,22 @@ function getLocationKey({ clientId, clientSiteId }: ServiceLocation): string {
   return `${clientId}:${clientSiteId}`;
 }
 
-function canAffectPreviousVisit({ row, storedRow }: ChangedRow<ServiceOrder>): boolean {
+function hasNewRecord({ row, storedRow }: ChangedRow<ServiceOrder>): boolean {
   return (
-    !storedRow ||
-    getLocationKey(row) !== getLocationKey(storedRow) ||
-    row.finishedAt !== storedRow.finishedAt ||
-    row.cancelledAt !== storedRow.cancelledAt ||
-    row.deletedAt !== storedRow.deletedAt ||
-    row.orderCorrections.length !== storedRow.orderCorrections.length
+    isCompletedOrder(row) &&
+    (!storedRow?.finishedAt || row.orderCorrections.length > storedRow.orderCorrections.length)
   );
 }
 
-function listClientIds(orders: readonly ServiceOrder[]): string[] {
-  return [...new Set(orders.map(({ clientId }) => clientId))];
+function isAwaitingVisit(order: ServiceOrder): boolean {
+  return isOpenOrder(order) && !order.deletedAt;
+}
+
+/** A new, moved or reopened order. */
+function hasOutdatedPreviousVisit({ row, storedRow }: ChangedRow<ServiceOrder>): boolean {
+  return (
+    !storedRow || !isAwaitingVisit(storedRow) || getLocationKey(row) !== getLocationKey(storedRow)
+  );
 }
 
 /** The id breaks a tie, as it does in a store's `lastCompletedOrders` query. */
@@ -44,22 +47,22 @@ export async function refreshPreviousVisits(
   workingSet: WorkingSet,
   store: SyncStore,
 ): Promise<void> {
-  const changedOrders = workingSet
-    .listChangedRows('serviceOrders')
-    .filter(canAffectPreviousVisit)
-    .map(({ row }) => row);
-  if (changedOrders.length === 0) return;
-  workingSet.addStoredRows(
-    await store.loadRows({ kind: 'openOrders', clientIds: listClientIds(changedOrders) }),
-  );
+  const changes = workingSet.listChangedRows('serviceOrders');
+  const visitedLocations = changes.filter(hasNewRecord).map(({ row }) => row);
+  if (visitedLocations.length > 0) {
+    workingSet.addStoredRows(
+      await store.loadRows({ kind: 'openOrders', locations: visitedLocations }),
+    );
+  }
 
-  const locationKeys = new Set(changedOrders.map(getLocationKey));
+  const outdatedOrders = changes.filter(hasOutdatedPreviousVisit).map(({ row }) => row);
+  const locationKeys = new Set([...visitedLocations, ...outdatedOrders].map(getLocationKey));
   const openOrders = workingSet
     .listOwnRows('serviceOrders')
-    .filter((row) => isOpenOrder(row) && !row.deletedAt && locationKeys.has(getLocationKey(row)));
+    .filter((order) => isAwaitingVisit(order) && locationKeys.has(getLocationKey(order)));
   if (openOrders.length === 0) return;
   workingSet.addStoredRows(
-    await store.loadRows({ kind: 'lastCompletedOrders', clientIds: listClientIds(openOrders) }),
+    await store.loadRows({ kind: 'lastCompletedOrders', locations: openOrders }),
   );
 
   const lastOrders = findLastOrdersByLocation(

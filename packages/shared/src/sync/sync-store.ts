@@ -1,6 +1,8 @@
 import type { MediaOwner } from '../rules/media-access';
 import type { ReadSet } from '../rules/operations/read-set';
+import type { ServiceLocation } from '../schemas/client';
 import type { Company } from '../schemas/company';
+import type { IssuerSnapshot } from '../schemas/order-snapshots';
 import type { OperationResult } from '../schemas/sync';
 import type { RowsByTable } from '../schemas/tables';
 
@@ -38,11 +40,10 @@ export interface ChangeSet {
 
 /** Rows of the locked company that a step needs. A store may return more than these. */
 export type RowQuery =
-  | { kind: 'ordersWithIncompleteIssuer' }
   /** Orders that are neither completed nor cancelled. */
-  | { kind: 'openOrders'; clientIds: string[] }
-  /** The order finished last at each location of the clients. */
-  | { kind: 'lastCompletedOrders'; clientIds: string[] }
+  | { kind: 'openOrders'; locations: readonly ServiceLocation[] }
+  /** The order finished last at each location. */
+  | { kind: 'lastCompletedOrders'; locations: readonly ServiceLocation[] }
   | { kind: 'clientPlans'; clientIds: string[] }
   | { kind: 'activePlans'; fromDate: string }
   /** Deleted orders too. */
@@ -57,6 +58,8 @@ export interface SyncStore {
    */
   loadReadSet(readSet: ReadSet): Promise<{ rows: Partial<RowsByTable>; orderKeys: OrderKey[] }>;
   loadRows(query: RowQuery): Promise<Partial<RowsByTable>>;
+  /** Writes and stamps in place, because years of orders may lack a REQUIRED_ISSUER_FIELDS item. */
+  replaceIncompleteIssuers(issuerSnapshot: IssuerSnapshot): Promise<void>;
   writeChanges(changeSet: ChangeSet): Promise<void>;
 }
 

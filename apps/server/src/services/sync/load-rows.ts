@@ -1,5 +1,5 @@
-import { REQUIRED_ISSUER_FIELDS } from '@suindara/shared/rules/issuer-snapshot';
 import type { ReadSet } from '@suindara/shared/rules/operations/read-set';
+import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import { ROOT_TABLES, type RowsByTable } from '@suindara/shared/schemas/tables';
 import type { OperationReceipt, OrderKey, RowQuery } from '@suindara/shared/sync/sync-store';
 
@@ -62,20 +62,24 @@ export async function loadReceipts(
   return operationReceipts;
 }
 
+function matchLocations(locations: readonly ServiceLocation[], bindValue: BindValue): string {
+  const clientIds = new Set(locations.map(({ clientId }) => clientId));
+  const locationIds = new Set(
+    locations.map(({ clientId, clientSiteId }) => clientSiteId ?? clientId),
+  );
+  return `"clientId" = ANY(${bindValue([...clientIds])})
+    AND coalesce("clientSiteId", "clientId") = ANY(${bindValue([...locationIds])})`;
+}
+
 function buildQueryCondition(query: RowQuery, companyId: string, bindValue: BindValue): string {
   switch (query.kind) {
-    case 'ordersWithIncompleteIssuer': {
-      const fields = REQUIRED_ISSUER_FIELDS.map((field) => `"issuerSnapshot" ->> '${field}'`);
-      return `"companyId" = ${bindValue(companyId)} AND status = 'completed'
-        AND num_nulls(${fields.join(', ')}) > 0`;
-    }
     case 'openOrders':
       return `"companyId" = ${bindValue(companyId)} AND ${OPEN_ORDER_CONDITION}
-        AND "clientId" = ANY(${bindValue(query.clientIds)}) AND "deletedAt" IS NULL`;
+        AND ${matchLocations(query.locations, bindValue)} AND "deletedAt" IS NULL`;
     case 'lastCompletedOrders':
       return `id = ANY(ARRAY(
         SELECT DISTINCT ON ("clientId", "clientSiteId") id FROM "serviceOrders"
-        WHERE "clientId" = ANY(${bindValue(query.clientIds)}) AND status = 'completed'
+        WHERE ${matchLocations(query.locations, bindValue)} AND status = 'completed'
         ORDER BY "clientId", "clientSiteId", "finishedAt" DESC, id DESC))`;
     case 'clientPlans':
       return `"clientId" = ANY(${bindValue(query.clientIds)}) AND "deletedAt" IS NULL`;

@@ -46,11 +46,13 @@ async function readSection(
       const keyCondition = lastKey
         ? `("syncVersion", id) ${comparison} (${bindValue(lastKey.syncVersion)}, ${bindValue(lastKey.id)})`
         : 'true';
+      // A limit that the planner cannot see makes it follow the index. Otherwise, when it
+      // underestimates a company, it sorts all of the company's rows for every page.
       return `
         WITH stored AS (
           SELECT * FROM "${table}" stored
           WHERE ${keyCondition} AND ${buildSectionCondition(query, member, bindValue)}
-          ${orderClause} LIMIT ${bindValue(maxRowCount)}
+          ${orderClause} LIMIT (SELECT ${bindValue(maxRowCount)}::integer)
         ), serialized AS MATERIALIZED (
           SELECT "syncVersion", id, ${jsonExpression}::text AS json FROM stored
         ), measured AS (
@@ -87,6 +89,7 @@ export async function openPullSource(context: SqlContext, member: Member): Promi
 
     async readSection(query) {
       const { table, selection, sinceVersion } = query;
+      if (versions[table] === null) return null;
       const followsAssignments =
         selection === 'granted' || (selection === 'revoked' && table !== 'serviceOrders');
       const version = versions[followsAssignments ? 'clientAssignments' : table];

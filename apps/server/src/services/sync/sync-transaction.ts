@@ -7,7 +7,7 @@ import { toCompany } from '../../models/company.model';
 import type { Database } from '../../models/database';
 import type { CompanyLock } from '../company-lock';
 import { loadReadSet, loadReceipts, loadRows } from './load-rows';
-import { writeChanges } from './write-changes';
+import { replaceIncompleteIssuers, writeChanges } from './write-changes';
 
 /** Binds the shared sync steps to PostgreSQL. */
 export function createSyncTransaction(
@@ -20,6 +20,7 @@ export function createSyncTransaction(
       loadReceipts: (memberId, operationIds) => loadReceipts(context, memberId, operationIds),
       loadReadSet: (readSet) => loadReadSet(context, readSet),
       loadRows: (query) => loadRows(context, company.id, query),
+      replaceIncompleteIssuers: (issuer) => replaceIncompleteIssuers(context, company, issuer),
       writeChanges: (changeSet) => writeChanges(context, company, changeSet),
     },
     company: toCompany(company, now),

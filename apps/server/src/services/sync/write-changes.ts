@@ -1,4 +1,8 @@
+import { Op } from 'sequelize';
+
+import { REQUIRED_ISSUER_FIELDS } from '@suindara/shared/rules/issuer-snapshot';
 import { companyFieldsSchema } from '@suindara/shared/schemas/company';
+import type { IssuerSnapshot } from '@suindara/shared/schemas/order-snapshots';
 import { ROOT_TABLES } from '@suindara/shared/schemas/tables';
 import type { ChangeSet } from '@suindara/shared/sync/sync-store';
 
@@ -85,4 +89,16 @@ export async function writeChanges(
       UPDATE companies SET "lastOrderNumber" = ${bindValue(changeSet.lastOrderNumber)}
       WHERE id = ${bindValue(company.id)}`;
   });
+}
+
+export async function replaceIncompleteIssuers(
+  { database, transaction }: SqlContext,
+  { id: companyId, syncVersion }: CompanyRecord,
+  issuerSnapshot: IssuerSnapshot,
+): Promise<void> {
+  const conditions = REQUIRED_ISSUER_FIELDS.map((field) => ({ [`issuerSnapshot.${field}`]: null }));
+  await database.models.serviceOrders.update(
+    { issuerSnapshot, syncVersion },
+    { where: { companyId, status: 'completed', [Op.or]: conditions }, transaction },
+  );
 }

@@ -86,6 +86,13 @@ describe('conflict groups', () => {
     expect(getOrder()).toMatchObject({ ...execution, notes: 'Ligar antes', status: 'in_progress' });
   });
 
+  it('creates an order as deleted when its first whole row has deletedAt', () => {
+    const { insertRow, getOrder, schedule } = createRuleFixture();
+    const orderId = insertRow('serviceOrders', { ...schedule, updatedAt: AT_9, deletedAt: AT_9 });
+
+    expect(getOrder(orderId).deletedAt).toBe(AT_9);
+  });
+
   it('turns a pushed status into its timestamp', () => {
     const { runOperation, getOrder, admin, orderId } = createRuleFixture();
     const pushStatus = (status: string, updatedAt?: string) =>

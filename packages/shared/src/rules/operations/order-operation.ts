@@ -132,7 +132,8 @@ export function applyOrderOperation(
   // A Finish wins whatever its stamp, and schedule fields that it repeats are ignored.
   if (isFinishPayload(payload)) return finishOrder(order, payload, context);
 
-  const scheduledOrder = isCreation ? order : updateSchedule(order, payload, context);
+  const scheduledOrder =
+    isCreation && !payload.deletedAt ? order : updateSchedule(order, payload, context);
   const changedOrder = scheduledOrder && updateExecution(scheduledOrder, payload, context.now);
   if (!changedOrder) return SUPERSEDED_EFFECT;
   if (changedOrder === storedOrder) return createAppliedEffect();

@@ -1,4 +1,4 @@
-import { isIssuerComplete, resolveIssuerSnapshot } from '../../rules/issuer-snapshot';
+import { buildIssuerSnapshot, isIssuerComplete } from '../../rules/issuer-snapshot';
 import type { SyncStore } from '../sync-store';
 import type { WorkingSet } from '../working-set';
 
@@ -7,11 +7,10 @@ export async function backfillIssuerSnapshots(
   workingSet: WorkingSet,
   store: SyncStore,
 ): Promise<void> {
-  const { company } = workingSet;
-  workingSet.addStoredRows(await store.loadRows({ kind: 'ordersWithIncompleteIssuer' }));
+  const issuerSnapshot = buildIssuerSnapshot(workingSet.company);
+  await store.replaceIncompleteIssuers(issuerSnapshot);
   for (const order of workingSet.listOwnRows('serviceOrders')) {
     if (!order.issuerSnapshot || isIssuerComplete(order.issuerSnapshot)) continue;
-    const issuerSnapshot = resolveIssuerSnapshot(order.issuerSnapshot, company);
     workingSet.applyChange({ table: 'serviceOrders', row: { ...order, issuerSnapshot } });
   }
 }

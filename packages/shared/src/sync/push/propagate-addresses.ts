@@ -45,7 +45,7 @@ export async function propagateAddresses(
   if (changes.length === 0) return;
   const clientIds = changes.map(({ clientId }) => clientId);
   workingSet.addStoredRows(await store.loadRows({ kind: 'clientPlans', clientIds }));
-  workingSet.addStoredRows(await store.loadRows({ kind: 'openOrders', clientIds }));
+  workingSet.addStoredRows(await store.loadRows({ kind: 'openOrders', locations: changes }));
 
   for (const table of ['servicePlans', 'serviceOrders'] as const) {
     for (const row of workingSet.listOwnRows(table)) {
