@@ -35,7 +35,16 @@ function formatCell(value: CsvValue, locale: Locale): string {
     : value.date.replace(/^(\d{4})-(\d\d)-(\d\d)$/, DIALECTS[locale].dateReplacement);
 }
 
+function joinCells(values: readonly CsvValue[], locale: Locale): string {
+  return values.map((value) => formatCell(value, locale)).join(DIALECTS[locale].delimiter);
+}
+
+/** Leading cells that several records share, including the delimiter after them. */
+export function formatCsvPrefix(values: readonly CsvValue[], locale: Locale): string {
+  return joinCells([...values, null], locale);
+}
+
 /** One record, including its line ending. */
 export function formatCsvRow(values: readonly CsvValue[], locale: Locale): string {
-  return `${values.map((value) => formatCell(value, locale)).join(DIALECTS[locale].delimiter)}\r\n`;
+  return `${joinCells(values, locale)}\r\n`;
 }

@@ -13,7 +13,7 @@ import type { NamedFile } from '../../platform/sharing';
 import { concatenateBytes } from './concatenate-bytes';
 
 /** Bounds the memory in use and the length of each task, so that progress keeps rendering. */
-const ORDERS_PER_BATCH = 250;
+const ORDERS_PER_BATCH = 500;
 
 interface ExportJob extends ExportOptions {
   orderIds: readonly string[];

@@ -1,5 +1,5 @@
 import { addDays } from '../../formats/calendar-date';
-import { BYTE_ORDER_MARK, type CsvValue, formatCsvRow } from '../../formats/csv';
+import { BYTE_ORDER_MARK, type CsvValue, formatCsvPrefix, formatCsvRow } from '../../formats/csv';
 import { type DateRange, isDateInRange } from '../../formats/date-range';
 import { buildCompletionSnapshot } from '../../rules/completion-snapshot';
 import { applyCorrections } from '../../rules/corrections';
@@ -91,11 +91,9 @@ export function formatExportRows(
     const exportedOrder = resolveOrder(storedOrder, options);
     if (!isDateInRange(exportedOrder.date, options.range)) continue;
 
-    const commonValues = listValues(exportedOrder, COMMON_COLUMNS);
+    const prefix = formatCsvPrefix(listValues(exportedOrder, COMMON_COLUMNS), options.locale);
     const formatRows = <Row>(rows: Row[], columns: Columns<Row>): string[] =>
-      rows.map((row) =>
-        formatCsvRow([...commonValues, ...listValues(row, columns)], options.locale),
-      );
+      rows.map((row) => prefix + formatCsvRow(listValues(row, columns), options.locale));
     records.orders.push(...formatRows([exportedOrder], ORDER_COLUMNS));
     records.products.push(...formatRows(exportedOrder.order.productApplications, PRODUCT_COLUMNS));
     records.equipment.push(...formatRows(exportedOrder.order.equipmentInstalls, EQUIPMENT_COLUMNS));
