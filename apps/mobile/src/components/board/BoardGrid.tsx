@@ -26,13 +26,15 @@ export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactEleme
   const { t } = useTranslation('agenda');
   const styles = useStyles();
   const today = useToday();
+  // A scroll bar narrows the rows, and the day headings must stay above their columns.
+  const [rowWidth, setRowWidth] = useState(0);
   const deferredRows = useDeferredValue(rows, []);
   const displayedRows = [...rows.slice(0, EAGER_ROW_COUNT), ...deferredRows.slice(EAGER_ROW_COUNT)];
 
   return (
     <View style={styles.page}>
       <Card style={styles.grid}>
-        <View style={styles.headerRow}>
+        <View style={[styles.headerRow, rowWidth > 0 && { width: rowWidth }]}>
           <View style={styles.nameCell} />
           {columns.map(({ date, summaries: daySummaries }) => (
             <View
@@ -46,7 +48,11 @@ export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactEleme
             </View>
           ))}
         </View>
-        <DragArea weekSummaries={summaries} contentStyle={styles.rows}>
+        <DragArea
+          weekSummaries={summaries}
+          contentContainerStyle={styles.rows}
+          onContentSizeChange={(width) => setRowWidth(width)}
+        >
           {displayedRows.map((row, index) => (
             <GridRow key={index} row={row} />
           ))}

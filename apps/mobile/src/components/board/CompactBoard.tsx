@@ -34,7 +34,7 @@ export function CompactBoard({ columns, rows, summaries }: BoardLayout): ReactEl
           </View>
         ))}
       </View>
-      <DragArea weekSummaries={summaries} contentStyle={[styles.rows, { paddingBottom }]}>
+      <DragArea weekSummaries={summaries} contentContainerStyle={[styles.rows, { paddingBottom }]}>
         {rows.map((row) => (
           <View key={row.technicianId} style={styles.row}>
             <View style={styles.rowHeader}>

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Animated, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Animated, ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
@@ -10,14 +10,16 @@ import { useDropOrder } from './useDropOrder';
 const PREVIEW_WIDTH = 168;
 const SCROLL_EVENT_INTERVAL_MS = 1;
 
-interface DragAreaProps {
+interface DragAreaProps extends ScrollViewProps {
   weekSummaries: OrderSummary[];
-  contentStyle?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
 /** A scroll view in which a BoardCard can be dragged onto a DropTarget. */
-export function DragArea({ weekSummaries, contentStyle, children }: DragAreaProps): ReactElement {
+export function DragArea({
+  weekSummaries,
+  children,
+  ...scrollViewProps
+}: DragAreaProps): ReactElement {
   const styles = useStyles();
   const [dragState, setDragState] = useState<DragState | null>(null);
   const onDrop = useDropOrder(weekSummaries);
@@ -27,10 +29,11 @@ export function DragArea({ weekSummaries, contentStyle, children }: DragAreaProp
   return (
     <View ref={controller.viewportRef} collapsable={false} style={styles.viewport}>
       <ScrollView
+        {...scrollViewProps}
         ref={controller.scrollViewRef}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={(event) => controller.setScrollOffset(event.nativeEvent.contentOffset.y)}
-        contentContainerStyle={contentStyle}
       >
         <DragContext value={controller}>{children}</DragContext>
         {frame && (
@@ -69,7 +72,8 @@ const useStyles = createStyles(({ tones, spacing, radii, shadows }) => ({
   preview: {
     position: 'absolute',
     pointerEvents: 'none',
-    top: -spacing.xxl,
+    // Below the pointer, so that it does not cover a small target.
+    top: spacing.lg,
     left: -PREVIEW_WIDTH / 2,
     width: PREVIEW_WIDTH,
     opacity: 0.9,

@@ -1,6 +1,9 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDate } from '@suindara/shared/formats/calendar-date';
+
+import { useLocale } from '../../hooks/useLocale';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
@@ -27,6 +30,7 @@ export const FilteredOrderList = memo(function FilteredOrderList({
   onChangeFilters,
 }: FilteredOrderListProps): ReactElement {
   const { t } = useTranslation('orders');
+  const locale = useLocale();
   const today = useToday();
   const cardOptions = { showDate: true, showTechnician: usePermission('viewAllOrders') };
   const [pagination, setPagination] = useState({ filters, limit: PAGE_SIZE });
@@ -37,6 +41,7 @@ export const FilteredOrderList = memo(function FilteredOrderList({
     limit: UPCOMING_PREVIEW_COUNT + 1,
   });
 
+  const periodTitle = filters.period ? t(`list.periods.${filters.period}`) : t('list.earlier');
   const sections: OrderSection[] = [
     {
       ...cardOptions,
@@ -54,7 +59,7 @@ export const FilteredOrderList = memo(function FilteredOrderList({
     {
       ...cardOptions,
       key: 'period',
-      title: filters.period ? t(`list.periods.${filters.period}`) : t('list.earlier'),
+      title: filters.date ? formatDate(filters.date, locale, 'long') : periodTitle,
       summaries,
     },
   ];

@@ -62,8 +62,6 @@ export default {
     pastDate: 'This date has passed.',
     completedReason: 'A completed order cannot be edited.',
     planNotice: 'This changes only this visit. Later edits to its plan will not affect it.',
-    notFoundTitle: 'Order not found',
-    notFoundHint: 'It may have been deleted, or it has not reached this device yet.',
   },
   booking: {
     busyTimes: '{{name}} also has visits that day at {{times}}.',

@@ -64,8 +64,6 @@ export default {
     pastDate: 'Esta data já passou.',
     completedReason: 'Uma OS concluída não pode ser editada.',
     planNotice: 'A alteração vale só para esta visita. Mudanças futuras no plano não a afetarão.',
-    notFoundTitle: 'OS não encontrada',
-    notFoundHint: 'Ela pode ter sido excluída ou ainda não chegou a este aparelho.',
   },
   booking: {
     busyTimes: 'Outros horários de {{name}} nesse dia: {{times}}.',

@@ -27,6 +27,10 @@ export function FollowUpScreen(): ReactElement {
     items: followUps?.filter((followUp) => followUp.kind === kind) ?? [],
   })).filter(({ items }) => items.length > 0);
   const selectedGroup = groups.find(({ kind }) => kind === selectedKind);
+  const emptyState =
+    heldWorkRows.length > 0 ? null : (
+      <EmptyState icon="check-all" tone="success" title={t('empty.title')} hint={t('empty.hint')} />
+    );
 
   return (
     <Screen
@@ -64,18 +68,7 @@ export function FollowUpScreen(): ReactElement {
               heldWorkRows.map((row) => <HeldWorkBanner key={row.id} heldWork={row} showOrder />)}
           </>
         }
-        emptyState={
-          followUps ? (
-            <EmptyState
-              icon="check-all"
-              tone="success"
-              title={t('empty.title')}
-              hint={t('empty.hint')}
-            />
-          ) : (
-            <LoadingState />
-          )
-        }
+        emptyState={followUps ? emptyState : <LoadingState />}
       />
     </Screen>
   );

@@ -15,7 +15,7 @@ export function OrderEditScreen({ route }: ScreenProps<'OrderEdit'>): ReactEleme
 }
 
 function ExistingOrderForm({ orderId, date }: { orderId: string; date?: string }): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'execution']);
   const { order, isLoading } = useOrder(orderId);
   if (order && !order.deletedAt) return <OrderForm order={order} params={{ date }} />;
   return (
@@ -24,9 +24,9 @@ function ExistingOrderForm({ orderId, date }: { orderId: string; date?: string }
         <LoadingState />
       ) : (
         <EmptyState
-          icon="clipboard-remove-outline"
-          title={t('edit.notFoundTitle')}
-          hint={t('edit.notFoundHint')}
+          icon="file-search-outline"
+          title={t('execution:order.notFound')}
+          hint={t('execution:order.notFoundHint')}
         />
       )}
     </Screen>
