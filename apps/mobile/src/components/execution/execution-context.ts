@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
 
 import type { OrderEquipment } from '@suindara/shared/rules/execution/station-readings';
-import type { UsageDefaults } from '@suindara/shared/rules/execution/usage-defaults';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
 import type { OrderTab } from '../../types/field-routes';
@@ -12,8 +11,6 @@ export interface Execution extends OrderEquipment {
   order: ServiceOrder;
   /** True while the member can record field work. */
   isEditable: boolean;
-  usageDefaults: UsageDefaults;
-  isUsageLoading: boolean;
   selectTab: (tab: OrderTab) => void;
 }
 

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,27 +23,26 @@ import { ReadingTag } from './ReadingTag';
 
 const NUMBER_SIZE = 40;
 
-interface StationCardProps extends StationEntry {
-  /** `reading`, or a newer one that is still being stored. */
-  displayedReading: ReadingValue | undefined;
+interface StationCardProps extends Omit<StationEntry, 'reading'> {
+  reading: ReadingValue | undefined;
   isEditable: boolean;
   /** Shows the one-tap readings in place of the recorded value. */
   isExpanded: boolean;
-  onRead: (entry: StationEntry, reading: ReadingValue) => void;
+  onRead: (stationId: string, reading: ReadingValue) => void;
 }
 
 export const StationCard = memo(function StationCard({
-  displayedReading: reading,
+  station,
+  equipmentType,
+  reading,
   isEditable,
   isExpanded,
   onRead,
-  ...entry
 }: StationCardProps) {
   const { t } = useTranslation('stations');
   const styles = useStyles();
   const { tones } = useTheme();
   const { openEditor } = useEditorActions();
-  const { station, equipmentType } = entry;
   const { number, location } = station;
   const editStation = (): void => openEditor('station', station.id);
 
@@ -83,14 +83,14 @@ export const StationCard = memo(function StationCard({
         <ReadingChoices
           equipmentType={equipmentType}
           selectedValue={reading?.value}
-          onSelect={(value) => onRead(entry, value)}
+          onSelect={(value) => onRead(station.id, value)}
         >
           {equipmentType.readingKind === 'count' && (
             <Stepper
               key={station.id}
               label={equipmentType.valueLabel ?? t('count')}
               value={reading?.activity ?? null}
-              onChange={(count) => onRead(entry, createCountReading(count))}
+              onChange={(count) => onRead(station.id, createCountReading(count))}
             />
           )}
           {equipmentType.readingKind === 'text' && (
@@ -100,7 +100,7 @@ export const StationCard = memo(function StationCard({
       )}
     </Card>
   );
-});
+}, isDeepEqual);
 
 const useStyles = createStyles(({ tones, spacing, radii }) => ({
   card: { gap: spacing.sm, padding: spacing.md },

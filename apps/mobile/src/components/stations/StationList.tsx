@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStyles } from '../../theme/create-styles';
 import { List } from '../common/List';
 import { useExecution } from '../execution/execution-context';
@@ -10,19 +12,28 @@ import { useReadingTaps } from './useReadingTaps';
 
 export function StationList({ footer }: { footer: ReactElement }): ReactElement {
   const styles = useStyles();
+  const pagePadding = usePagePadding();
   const isShortWindow = useIsShortWindow();
-  const { order, isEditable, stationEntries } = useExecution();
-  const { unstoredReadings, saveReading } = useReadingTaps(order.id);
-  const cards = stationEntries.map((entry) => ({
-    ...entry,
-    displayedReading: unstoredReadings.get(entry.station.id) ?? entry.reading,
-    // A card that collapsed on its own reading would put the next station under a second tap.
-    isExpanded: isEditable && (!entry.reading || unstoredReadings.has(entry.station.id)),
-  }));
+  const { isEditable, stationEntries } = useExecution();
+  const { unstoredReadings, saveReading } = useReadingTaps();
+  const cards = stationEntries.map(({ station, equipmentType, reading }) => {
+    const latestReading = unstoredReadings.get(station.id) ?? reading;
+    return {
+      station,
+      equipmentType,
+      reading: latestReading && { value: latestReading.value, activity: latestReading.activity },
+      // A card that collapsed on its own reading would put the next station under a second tap.
+      isExpanded: isEditable && (!reading || unstoredReadings.has(station.id)),
+    };
+  });
 
   return (
     <>
-      {!isShortWindow && <StationProgress />}
+      {!isShortWindow && (
+        <View style={[styles.fixedProgress, { paddingHorizontal: pagePadding }]}>
+          <StationProgress />
+        </View>
+      )}
       <List
         variant="cards"
         header={isShortWindow ? <StationProgress /> : null}
@@ -41,4 +52,7 @@ export function StationList({ footer }: { footer: ReactElement }): ReactElement 
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ footer: { gap: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({
+  fixedProgress: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  footer: { gap: spacing.md },
+}));

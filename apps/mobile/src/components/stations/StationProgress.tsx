@@ -7,7 +7,6 @@ import {
   listUnreadStations,
 } from '@suindara/shared/rules/execution/station-readings';
 
-import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
@@ -43,7 +42,7 @@ export function StationProgress(): ReactElement {
   }
 
   return (
-    <View style={[styles.bar, { paddingHorizontal: usePagePadding() }]}>
+    <View style={styles.bar}>
       <View style={styles.progress}>
         <Text role="heading" aria-level={2} variant="bodyStrong">
           {`${t('title')} ${formatStationProgress(stationEntries)}`}
@@ -81,13 +80,7 @@ export function StationProgress(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing, sizes }) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   progress: { flex: 1, justifyContent: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
   action: { maxWidth: '60%', paddingHorizontal: spacing.md },
 }));

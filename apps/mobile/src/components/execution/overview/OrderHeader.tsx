@@ -2,6 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ServiceLocation } from '@suindara/shared/schemas/client';
+import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
+
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { createStyles } from '../../../theme/create-styles';
 import { DetailItem } from '../../common/DetailItem';
@@ -12,21 +15,19 @@ import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { ContactButtons } from '../ContactButtons';
 import { ElapsedTime } from '../ElapsedTime';
-import { useExecution } from '../execution-context';
 import { OrderFacts } from './OrderFacts';
 
 interface OrderHeaderProps {
+  order: ServiceLocation & Pick<ServiceOrder, 'address' | 'status' | 'startedAt'>;
   /** True below the title bar; false inside padded content that scrolls. */
   isFixed: boolean;
 }
 
 /** Status, timer and address, with call and directions. A press opens the rest of the facts. */
-export function OrderHeader({ isFixed }: OrderHeaderProps): ReactElement {
+export function OrderHeader({ order, isFixed }: OrderHeaderProps): ReactElement {
   const { t } = useTranslation('execution');
   const styles = useStyles();
   const isDesktop = useIsDesktop();
-  const { order } = useExecution();
-  const address = order.completionSnapshot?.address ?? order.address;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -51,13 +52,17 @@ export function OrderHeader({ isFixed }: OrderHeaderProps): ReactElement {
           <Icon name="chevron-down" />
         </View>
         <Text variant="small" numberOfLines={1}>
-          {address}
+          {order.address}
         </Text>
       </Touchable>
-      <ContactButtons visit={{ ...order, address }} />
+      <ContactButtons visit={order} />
       {isSheetOpen && (
         <Sheet title={t('details.title')} onClose={() => setIsSheetOpen(false)}>
-          <DetailItem icon="map-marker-outline" label={t('details.address')} value={address} />
+          <DetailItem
+            icon="map-marker-outline"
+            label={t('details.address')}
+            value={order.address}
+          />
           <OrderFacts />
         </Sheet>
       )}

@@ -28,10 +28,11 @@ export function OrderOverview(): ReactElement {
   const isAssignee = useMember().id === order.technicianId;
   const canRecordAttempt =
     isAssignee && !isReadOnly && order.status === 'scheduled' && !needsRescheduling(order);
+  const { address } = order.completionSnapshot ?? order;
   const lastAttempt = order.visitAttempts.at(-1);
   return (
     <>
-      {isShortWindow && <OrderHeader isFixed={false} />}
+      {isShortWindow && <OrderHeader order={{ ...order, address }} isFixed={false} />}
       <RetainedOrderBanner />
       {(order.status === 'cancelled' || !!order.deletedAt) && (
         <Banner

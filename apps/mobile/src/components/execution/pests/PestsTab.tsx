@@ -14,6 +14,7 @@ import { useExecution } from '../execution-context';
 import { OrderOverview } from '../overview/OrderOverview';
 import { RepeatVisitCard } from '../repeat/RepeatVisitCard';
 import { TabScrollView } from '../TabScrollView';
+import { useUsageDefaults } from '../useUsageDefaults';
 import { listPestChoices } from './pest-choices';
 import { PestRow } from './PestRow';
 
@@ -24,10 +25,11 @@ export function PestsTab(): ReactElement {
 
 function PestChecklist(): ReactElement {
   const { t } = useTranslation('execution');
-  const { order, usageDefaults, isUsageLoading } = useExecution();
+  const { order } = useExecution();
+  const usageDefaults = useUsageDefaults();
   const pests = sortPestsByUse(useRows('pests'), usageDefaults);
   // Rows that were shown before the usage counts arrive would move under the finger.
-  if (isUsageLoading) return <LoadingState />;
+  if (usageDefaults.isLoading) return <LoadingState />;
   return (
     <List
       data={listPestChoices(pests, order.orderPests)}

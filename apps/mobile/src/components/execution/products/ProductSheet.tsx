@@ -9,7 +9,6 @@ import { FormSheet } from '../../common/form/FormSheet';
 import { TextField } from '../../common/form/TextField';
 import { CatalogField } from '../CatalogField';
 import { type EditorProps, useEditorActions } from '../editors/editor-context';
-import { useExecution } from '../execution-context';
 import { SuggestionChips } from '../SuggestionChips';
 import { BatchFields } from './BatchFields';
 import { useProductForm } from './useProductForm';
@@ -17,11 +16,10 @@ import { useProductForm } from './useProductForm';
 export function ProductSheet({ rowId }: EditorProps): ReactElement {
   const { t } = useTranslation('execution');
   const { documentLocale } = useCompany();
-  const { order, usageDefaults } = useExecution();
   const { closeEditor } = useEditorActions();
-  const { form, applyLastUse, proposeConcentration } = useProductForm(rowId);
+  const { form, isRecorded, recentAreas, applyLastUse, proposeConcentration } =
+    useProductForm(rowId);
   const { control } = form;
-  const isRecorded = order.productApplications.some((row) => row.id === rowId);
 
   return (
     <FormSheet
@@ -62,7 +60,7 @@ export function ProductSheet({ rowId }: EditorProps): ReactElement {
       <TextField control={control} name="area" label={t('products.area')} />
       <SuggestionChips
         name="area"
-        options={usageDefaults.recentAreas.map((area) => ({ value: area, label: area }))}
+        options={recentAreas.map((area) => ({ value: area, label: area }))}
       />
       <TextField
         control={control}

@@ -32,7 +32,7 @@ export function ProductsTab(): ReactElement {
   if (order.productApplications.length === 0) {
     return (
       <TabScrollView>
-        <RepeatVisitCard />
+        {isEditable && <RepeatVisitCard />}
         <TabEmptyState tab="products" title={t('products.empty')} hint={t('products.emptyHint')}>
           {addButton}
         </TabEmptyState>

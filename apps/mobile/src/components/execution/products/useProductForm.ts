@@ -13,6 +13,7 @@ import { useRowReader } from '../../../hooks/useRowReader';
 import { useDraftForm } from '../editors/useDraftForm';
 import { useExecution } from '../execution-context';
 import { useOrderWriter } from '../useOrderWriter';
+import { useUsageDefaults } from '../useUsageDefaults';
 import { createQuantitySchema } from './quantity-schema';
 
 const productFormSchema = productApplicationFieldsSchema.omit({ productSnapshot: true });
@@ -23,6 +24,8 @@ const UNUSED_PRODUCT_VALUES = { unit: 'ml', dilution: '', batch: '', batchExpiry
 
 interface ProductForm {
   form: AppForm<ProductValues>;
+  isRecorded: boolean;
+  recentAreas: string[];
   /** Fills in the unit, dilution, batch and expiry with which the product was last used. */
   applyLastUse: (productId: string) => void;
   /** Recomputes the concentration of use from the product and the dilution. */
@@ -33,7 +36,8 @@ export function useProductForm(rowId: string): ProductForm {
   const locale = useLocale();
   const rows = useRowReader();
   const { documentLocale } = useCompany();
-  const { order, usageDefaults } = useExecution();
+  const { order } = useExecution();
+  const usageDefaults = useUsageDefaults();
   const { saveRows } = useOrderWriter(order.id);
   const application = order.productApplications.find((row) => row.id === rowId);
 
@@ -94,5 +98,11 @@ export function useProductForm(rowId: string): ProductForm {
     proposeConcentration();
   }
 
-  return { form, applyLastUse, proposeConcentration };
+  return {
+    form,
+    isRecorded: !!application,
+    recentAreas: usageDefaults.recentAreas,
+    applyLastUse,
+    proposeConcentration,
+  };
 }

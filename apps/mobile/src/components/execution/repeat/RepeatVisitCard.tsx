@@ -12,11 +12,10 @@ import { useRepeatProposal } from './useRepeatProposal';
 export function RepeatVisitCard(): ReactElement | null {
   const { t } = useTranslation('execution');
   const styles = useStyles();
-  const { order, isEditable, isUsageLoading } = useExecution();
+  const { order } = useExecution();
   const { openEditor } = useEditorActions();
   const proposal = useRepeatProposal();
-  if (!isEditable || isUsageLoading || !proposal || order.productApplications.length > 0)
-    return null;
+  if (!proposal || order.productApplications.length > 0) return null;
 
   const contents = (['pests', 'products', 'equipment'] as const)
     .filter((kind) => proposal[kind].length > 0)

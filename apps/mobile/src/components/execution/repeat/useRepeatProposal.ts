@@ -5,8 +5,11 @@ import {
 
 import { useRowReader } from '../../../hooks/useRowReader';
 import { useExecution } from '../execution-context';
+import { useUsageDefaults } from '../useUsageDefaults';
 
 export function useRepeatProposal(): RepeatProposal | null {
-  const { order, usageDefaults } = useExecution();
-  return buildRepeatProposal(order, useRowReader(), usageDefaults);
+  const { order } = useExecution();
+  const rows = useRowReader();
+  const usageDefaults = useUsageDefaults();
+  return usageDefaults.isLoading ? null : buildRepeatProposal(order, rows, usageDefaults);
 }

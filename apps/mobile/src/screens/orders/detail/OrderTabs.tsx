@@ -8,7 +8,6 @@ import {
 } from '@react-navigation/native';
 import { type ComponentType, Fragment, memo, use, useLayoutEffect } from 'react';
 
-import { TabPanel } from '../../../components/common/TabPanel';
 import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
 import { PestsTab } from '../../../components/execution/pests/PestsTab';
 import { PhotosTab } from '../../../components/execution/photos/PhotosTab';
@@ -20,6 +19,7 @@ import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
 import { OrderBottomBar } from './OrderBottomBar';
 import { OrderPrimaryAction } from './OrderPrimaryAction';
 import { OrderTabBar } from './OrderTabBar';
+import { OrderTabScene } from './OrderTabScene';
 
 type TabParams = Record<OrderTab, undefined>;
 
@@ -46,7 +46,8 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
   const tabNavigation = useNavigationContainerRef<TabParams>();
 
   useLayoutEffect(() => {
-    if (tabNavigation.isReady()) tabNavigation.navigate(selectedTab);
+    if (tabNavigation.isReady() && tabNavigation.getCurrentRoute()?.name !== selectedTab)
+      tabNavigation.navigate(selectedTab);
   }, [tabNavigation, selectedTab]);
 
   return (
@@ -57,9 +58,9 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
             initialRouteName={selectedTab}
             screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'top' : 'bottom' }}
             screenLayout={({ children }) => (
-              <TabPanel>
+              <OrderTabScene>
                 <NavigationContext value={screenNavigation}>{children}</NavigationContext>
-              </TabPanel>
+              </OrderTabScene>
             )}
             tabBar={({ state }) => (
               <NavigationContext value={screenNavigation}>
