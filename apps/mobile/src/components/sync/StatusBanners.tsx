@@ -93,7 +93,7 @@ export function StatusBanners({ children }: PropsWithChildren): ReactElement {
       <View
         role="status"
         aria-label={t('title')}
-        aria-busy={isTransferring}
+        aria-busy={isTransferring || status.isSyncing}
         style={
           firstBanner && { paddingTop: insets.top, backgroundColor: tones[firstBanner.tone].tint }
         }

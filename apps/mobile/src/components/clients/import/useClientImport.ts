@@ -16,7 +16,7 @@ import { useSessionApi } from '../../../hooks/useSessionApi';
 
 const ROWS_PER_SAVE = 250;
 
-export interface PreviewedFile extends ImportPreview {
+interface PreviewedFile extends ImportPreview {
   fileName: string;
   bytes: Uint8Array;
 }
