@@ -23,6 +23,7 @@ test.each([
 ])('with a previous visit at %s, the last used batch is %s', (finishedAt, expectedBatch) => {
   const previousVisit = {
     finishedAt,
+    orderPests: [],
     productApplications: [{ productId: 'gel', area: 'Kitchen', batch: 'previous-visit' }],
   };
   const defaults = buildUsageDefaults({ ...NEW_ORDER, previousVisit }, [
@@ -35,6 +36,7 @@ test.each([
 test("recentAreas lists the address's areas first, once each, and at most six", () => {
   const previousVisit = {
     finishedAt: '2026-12-01T12:00:00.000Z',
+    orderPests: [],
     productApplications: [{ productId: 'gel', area: 'Depósito' }],
   };
   const productApplications = ['A', 'B', 'C', 'D', 'E', 'F', 'deposito'].map((area, index) =>
