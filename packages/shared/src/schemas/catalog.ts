@@ -44,7 +44,7 @@ export interface Product extends z.infer<typeof productFieldsSchema>, RowMetadat
 
 export const READING_KINDS = ['text', 'options', 'count'] as const;
 
-export const readingOptionSchema = z.object({
+const readingOptionSchema = z.object({
   label: requiredTextSchema,
   /** Pest activity that the reading indicates: 0 none, 1 some, 2 high, null not measurable. */
   activityLevel: z.int().min(0).max(2).nullable(),

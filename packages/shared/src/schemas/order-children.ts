@@ -82,7 +82,7 @@ export const signatureFieldsSchema = z.object({
 });
 export interface Signature extends z.infer<typeof signatureFieldsSchema>, ChildMetadata {}
 
-export interface ChildRows {
+interface ChildRows {
   orderPests: OrderPest;
   productApplications: ProductApplication;
   equipmentInstalls: EquipmentInstall;

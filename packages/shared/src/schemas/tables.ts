@@ -40,8 +40,7 @@ export const ROOT_TABLES = [
 ] as const satisfies RootTable[];
 
 /** Tables whose rows are stored inside their order. */
-export const NESTED_TABLES = [...CHILD_TABLES, 'visitAttempts', 'orderCorrections'] as const;
-export type NestedTable = (typeof NESTED_TABLES)[number];
+const NESTED_TABLES = [...CHILD_TABLES, 'visitAttempts', 'orderCorrections'] as const;
 
 export const SYNC_TABLES = ['companies', ...ROOT_TABLES, ...NESTED_TABLES] as const;
 export type SyncTable = (typeof SYNC_TABLES)[number];
