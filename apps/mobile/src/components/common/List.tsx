@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { Activity, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +12,7 @@ import { useListTabOrder } from '../../hooks/useListTabOrder';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
+import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
 
@@ -41,9 +41,6 @@ export function List<Item>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const itemProps = useListTabOrder();
-  // A browser lays out nothing in a covered screen. FlashList would measure each cell as 0 high
-  // and mount every item to fill the viewport, so its effects are suspended meanwhile.
-  const isSuspended = !useIsFocused() && Platform.OS === 'web';
   const padding = {
     paddingHorizontal: usePagePadding(),
     paddingTop: SPACING.md,
@@ -65,7 +62,7 @@ export function List<Item>({
   }
 
   return (
-    <Activity mode={isSuspended ? 'hidden' : 'visible'}>
+    <SuspendWhileCovered>
       <FlashList
         keyboardShouldPersistTaps="handled"
         // Anchoring would keep the previous first item in view when a search or filter changes.
@@ -92,7 +89,7 @@ export function List<Item>({
           </View>
         )}
       />
-    </Activity>
+    </SuspendWhileCovered>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { type FollowUp, listFollowUps } from '@suindara/shared/rules/follow-up';
 
@@ -14,10 +14,8 @@ export function useFollowUps(): FollowUp<OrderSummary>[] | null {
   const { timeZone } = useCompany();
   const rows = useRowReader();
   const { summaries, isLoading } = useOrderSummaries({});
-  // Deferred, so that a save returns to this screen before the history is scanned again.
-  const history = useDeferredValue(isLoading ? null : summaries, null);
   return useMemo(
-    () => history && listFollowUps(history, { today, timeZone, rows }),
-    [history, today, timeZone, rows],
+    () => (isLoading ? null : listFollowUps(summaries, { today, timeZone, rows })),
+    [isLoading, summaries, today, timeZone, rows],
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/common/EmptyState';
@@ -18,7 +18,6 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
   const canSchedule = usePermission('scheduleOrders');
   const openOrderForm = useOpenOrderForm();
   const [filters, setFilters] = useState(EMPTY_ORDER_FILTERS);
-  const deferredFilters = useDeferredValue(filters);
   const changeFilters = useCallback(
     (changes: Partial<OrderFilters>) => setFilters((current) => ({ ...current, ...changes })),
     [],
@@ -34,7 +33,7 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
           addAction={canSchedule ? { label: t('newOrder'), onPress: openOrderForm } : undefined}
         >
           <FilteredOrderList
-            filters={deferredFilters}
+            filters={filters}
             selectedOrderId={orderId}
             onChangeFilters={changeFilters}
           />
