@@ -137,5 +137,3 @@ export async function saveCompletedOrder(
   await Promise.all([photoKey, signatureKey].map((key) => uploadImage(technicianApi, key)));
   return { orderId: order.rowId, photoKey, signatureKey };
 }
-
-export { APPLICATION_FIELDS, PRODUCT_FIELDS };

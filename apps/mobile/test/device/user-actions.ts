@@ -5,7 +5,8 @@ import { buildMediaKey } from '@suindara/shared/schemas/media';
 import type { Payload } from '@suindara/shared/schemas/sync';
 import type { SyncTable } from '@suindara/shared/schemas/tables';
 
-import { APPLICATION_FIELDS, createImage } from '../../../server/test/test-orders';
+import { APPLICATION_FIELDS } from '../../../../packages/shared/test/operations';
+import { createImage } from '../../../server/test/test-orders';
 import { createRowLookup } from '../../src/sync/view/working-set';
 import type { TestDevice } from './test-device';
 

@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { PRODUCT_FIELDS } from '../../../server/test/test-orders';
+import { PRODUCT_FIELDS } from '../../../../packages/shared/test/operations';
 import { startTestServer } from '../../../server/test/test-server';
 import {
   discardOperation,
