@@ -16,7 +16,7 @@ export interface ShareService {
   copyText(text: string): Promise<void>;
 }
 
-export interface PickedFile {
+interface PickedFile {
   fileName: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;

@@ -40,7 +40,7 @@ export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>)
   const { t } = useTranslation(['company', 'common']);
   const companyForm = useCompanyForm();
   const isReadOnly = useIsReadOnly();
-  const Row = useIsDesktop() ? FieldRow : Fragment;
+  const isDesktop = useIsDesktop();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
@@ -48,6 +48,18 @@ export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>)
     if (hasScrolled.current) return;
     hasScrolled.current = true;
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.lg, animated: false });
+  }
+
+  function renderRow(fields: (keyof CompanyFields)[]): ReactElement {
+    // A single field keeps its wrapper, so that rotating a tablet does not unmount a signature pad.
+    const Row = isDesktop && fields.length > 1 ? FieldRow : Fragment;
+    return (
+      <Row key={fields[0]}>
+        {fields.map((field) => (
+          <CompanyField key={field} name={field} {...companyForm} />
+        ))}
+      </Row>
+    );
   }
 
   return (
@@ -68,15 +80,7 @@ export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>)
             title={t(`sections.${name}.title`)}
             description={t(`sections.${name}.description`)}
           >
-            <Card>
-              {rows.map((fields) => (
-                <Row key={fields[0]}>
-                  {fields.map((field) => (
-                    <CompanyField key={field} name={field} {...companyForm} />
-                  ))}
-                </Row>
-              ))}
-            </Card>
+            <Card>{rows.map(renderRow)}</Card>
           </Section>
         </View>
       ))}
