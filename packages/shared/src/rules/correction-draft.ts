@@ -2,8 +2,6 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { countDaysBetween } from '../formats/calendar-date';
-import { normalizeSearchText } from '../formats/search-text';
-import type { EquipmentType } from '../schemas/catalog';
 import type { CompanyFields } from '../schemas/company';
 import { dateSchema } from '../schemas/fields';
 import {
@@ -15,6 +13,7 @@ import {
 import { type CorrectedValues, orderCorrectionFieldsSchema } from '../schemas/order-correction';
 import { completionSnapshotSchema } from '../schemas/order-snapshots';
 import { type CompletedOrder, executionFieldsSchema } from '../schemas/service-order';
+import { parseReading } from './execution/station-readings';
 import { buildIssuerSnapshot, listMissingIssuerFields } from './issuer-snapshot';
 import type { RowReader } from './row-set';
 import { getExecutionDate } from './warranty';
@@ -58,15 +57,6 @@ function pickRowChanges<Fields extends object>(
   return patches.length > 0 ? patches : undefined;
 }
 
-/** The activity that a retyped reading stands for, so that the trend follows the correction. */
-function findActivity(value: string, equipmentType: EquipmentType | undefined): number | null {
-  if (equipmentType?.readingKind === 'count') return /^\d{1,5}$/.test(value) ? Number(value) : null;
-  const option = equipmentType?.readingOptions.find(
-    ({ label }) => normalizeSearchText(label) === normalizeSearchText(value),
-  );
-  return option?.activityLevel ?? null;
-}
-
 /** What `draft` changes in `order`; undefined when it changes nothing. */
 export function diffCorrectionDraft(
   order: CompletedOrder,
@@ -80,7 +70,11 @@ export function diffCorrectionDraft(
     const editedInstall = { ...install, ...draft.equipmentInstalls[index] };
     if (editedInstall.value === install.value) return editedInstall;
     const equipmentType = rows.getRow('equipmentTypes', install.equipmentTypeId);
-    return { ...editedInstall, activity: findActivity(editedInstall.value, equipmentType) };
+    // The activity trend follows the corrected reading.
+    const activity = equipmentType
+      ? parseReading(editedInstall.value, equipmentType).activity
+      : null;
+    return { ...editedInstall, activity };
   });
   const targetPests = correctionDraftSchema.shape.orderPests.parse(order.orderPests);
   return pickChanges<CorrectedValues>(

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { buildCompletedOrder, ISSUER } from '../../test/completed-order';
 import {
+  listExpiredLicenses,
   canCiteResolution,
   listMissingRegulatedItems,
   listMissingRequirements,
@@ -58,4 +59,12 @@ it('asks no article 19 item of a cleaning order', () => {
 
   expect(listMissingRegulatedItems('certificate', order)).toEqual([]);
   expect(canCiteResolution('certificate', order)).toBe(false);
+});
+
+it.each([
+  ['2026-11-30', []],
+  ['2026-12-01', ['licenseExpiryDate']],
+  ['2027-05-16', ['licenseExpiryDate', 'environmentalLicenseExpiryDate']],
+])('lists the licenses that had expired on %s', (date, expectedFields) => {
+  expect(listExpiredLicenses(ISSUER, date)).toEqual(expectedFields);
 });

@@ -2,6 +2,7 @@ import type { DocumentType } from '../schemas/document';
 import type { IssuerSnapshot } from '../schemas/order-snapshots';
 import type { CompletedOrder, ServiceOrder } from '../schemas/service-order';
 import { listMissingIssuerFields, type RequiredIssuerField } from './issuer-snapshot';
+import { listExpiringLicenses } from './license-expiry';
 
 /** An item without which a document is not generated. */
 export type DocumentRequirement =
@@ -74,4 +75,11 @@ export function listMissingRegulatedItems(
 
 export function canCiteResolution(type: DocumentType, order: CompletedOrder): boolean {
   return hasPestControl(order) && listMissingRegulatedItems(type, order).length === 0;
+}
+
+/** The licenses whose recorded validity ended before `date`. They block nothing. */
+export function listExpiredLicenses(issuer: IssuerSnapshot, date: string): RegulatedItem[] {
+  return listExpiringLicenses(issuer, date)
+    .filter(({ remainingDayCount }) => remainingDayCount < 0)
+    .map(({ field }) => field);
 }

@@ -81,6 +81,16 @@ describe('a large order', () => {
   });
 });
 
+it.each([
+  ['certificate', { productApplications: buildList(8, buildProductApplication) }, 'Orientações'],
+  ['proof', { photos: buildList(2, () => buildPhoto('Ralo')) }, 'Registro fotográfico'],
+] as const)('keeps the signatures of the %s with its last section', async (type, rows, heading) => {
+  const { pages } = await renderDocument(type, buildCompletedOrder(rows));
+
+  expect(pages).toHaveLength(2);
+  expect(pages[1]).toMatch(new RegExp(`${heading}.*Marcos Tavares`));
+});
+
 it('sets the items of the notice on A4 in at least 20 points', async () => {
   const { content } = await renderDocument('notice', buildCompletedOrder());
   const page = await (await getDocumentProxy(new Uint8Array(content))).getPage(1);

@@ -48,7 +48,7 @@ export function renderSection(heading: string, content: HtmlContent): Html {
 /** One paragraph per line of `text`; no section when `text` is null. */
 export function renderTextSection(heading: string, text: string | null): HtmlContent {
   const paragraphs = text?.split(/[\r\n]+/).map((line) => html`<p>${line}</p>`);
-  return paragraphs && renderSection(heading, paragraphs);
+  return paragraphs && renderSection(heading, html`<div class="paragraphs">${paragraphs}</div>`);
 }
 
 export function renderImage(

@@ -17,11 +17,11 @@ export function renderPestSection({ order, locale, texts }: DocumentContext): Ht
     columns: [
       [
         texts.sections.pests,
-        52,
+        43,
         (pest) => html`<b>${pest.pestName}</b> <i>${pest.scientificName}</i>`,
       ],
-      [fields.warrantyDays, 30, (pest) => texts.formatPeriod(pest.warrantyDays)],
-      [fields.warrantyEndDate, 18, ({ endDate }) => endDate && formatDate(endDate, locale)],
+      [fields.warrantyDays, 36, (pest) => texts.formatPeriod(pest.warrantyDays)],
+      [fields.warrantyEndDate, 21, ({ endDate }) => endDate && formatDate(endDate, locale)],
     ],
   });
 }
@@ -29,22 +29,25 @@ export function renderPestSection({ order, locale, texts }: DocumentContext): Ht
 export function renderProductSection(context: DocumentContext, heading: string): HtmlContent {
   const { fields } = context.texts;
   const columns: Column<ProductApplication>[] = [
-    [heading, 20, (row) => html`<b>${row.productSnapshot.name}</b>`],
-    [fields.activeIngredient, 17, (row) => row.productSnapshot.activeIngredient],
-    [fields.chemicalGroup, 15, (row) => row.productSnapshot.chemicalGroup],
-    [fields.appliedConcentration, 15, (row) => formatAppliedConcentration(row, context)],
-    [fields.registrationNumber, 15, (row) => row.productSnapshot.registrationNumber],
-    [fields.antidote, 18, (row) => row.productSnapshot.antidote],
+    [heading, 22, (row) => html`<b>${row.productSnapshot.name}</b>`],
+    [
+      fields.activeIngredient,
+      21,
+      ({ productSnapshot: product }) => `${product.activeIngredient} ${product.concentration}`,
+    ],
+    [fields.chemicalGroup, 17, (row) => row.productSnapshot.chemicalGroup],
+    [fields.appliedConcentration, 19, (row) => formatAppliedConcentration(row, context)],
+    [fields.antidote, 21, (row) => row.productSnapshot.antidote],
   ];
   return renderTableSection({
     rows: context.order.productApplications,
     columns,
     listDetails: (row) => [
-      [fields.concentration, row.productSnapshot.concentration],
-      [fields.dilution, row.dilution],
-      [fields.quantity, formatAppliedQuantity(row, context)],
+      [fields.registrationNumber, row.productSnapshot.registrationNumber],
       [fields.batch, row.batch],
       [fields.batchExpiry, row.batchExpiry],
+      [fields.quantity, formatAppliedQuantity(row, context)],
+      [fields.dilution, row.dilution],
       [fields.area, row.area],
     ],
   });
@@ -66,10 +69,10 @@ export function renderEquipmentSection(
   return renderTableSection({
     rows,
     columns: [
-      [heading, 24, (row) => html`<b>${formatEquipmentName(row, context)}</b>`],
+      [heading, 22, (row) => html`<b>${formatEquipmentName(row, context)}</b>`],
       [fields.equipmentCount, 7, (row) => row.quantity],
-      [fields.location, 28, (row) => row.location],
-      [fields.value, 41, renderReading],
+      [fields.location, 31, (row) => row.location],
+      [fields.value, 40, renderReading],
     ],
   });
 }

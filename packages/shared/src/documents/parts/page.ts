@@ -22,8 +22,9 @@ interface PageOptions extends DocumentLanguage {
 // 2 points less than the page area, so that rounding never adds a blank page.
 const MIN_CONTENT_HEIGHT = PAGE_FORMAT.height - 2 * PAGE_FORMAT.margin - 2;
 
-// WebKit has no margin boxes, ignores break rules in a flex container, and prints a CSS pixel at
-// 0.8 points instead of 0.75, which the smaller root size offsets.
+// WebKit has no margin boxes and ignores break rules in a flex container. It lays a page out at
+// 1.25 CSS pixels per point (PrintContext::minimumShrinkFactor), where Chromium uses 4/3, so the
+// root size of 8.5pt must shrink to at most 15/16 for the same pagination.
 const WEBKIT_PAGE_STYLES = '@page { size: A4; } @media print { :root { font-size: 7.9pt; } }';
 
 function buildPageStyles({ marginSource, runningFooter, texts }: PageOptions): string {

@@ -3,7 +3,7 @@ import type { LabeledValue } from './blocks';
 
 /** A table with more columns becomes a list of labeled values at phone width. */
 const MAX_PHONE_COLUMN_COUNT = 4;
-/** A date or a registration number, which widens its column instead of wrapping. */
+/** A date or a number, which widens its column instead of wrapping. */
 const NUMERIC_TEXT = /^[\d./-]{1,24}$/;
 
 export type Column<Row> = [

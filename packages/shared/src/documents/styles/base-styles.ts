@@ -1,6 +1,7 @@
 // Documents are monochrome, so the company's logo is their only color and a photocopy loses
 // nothing. Ligatures, letter spacing and text-transform are avoided: they alter the text that a
-// PDF reader searches and copies.
+// PDF reader searches and copies. The footer takes the last block with it to a new page, so that
+// the signatures never stand on a page without content.
 export const BASE_STYLES = `
 :root { --ink: #15171a; --muted: #52565c; --rule: #c4c7cc; --tint: #f1f2f3; font-size: 8.5pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -36,12 +37,13 @@ small, dt, th { color: var(--muted); font-size: 0.88rem; font-weight: 400; }
 
 section { margin-top: 1.9rem; }
 h2 { padding-bottom: 0.3rem; border-bottom: 0.75pt solid; font-size: 1.15rem; break-after: avoid; }
-section > p { margin-top: 0.45rem; }
+section > p, .paragraphs p { margin-top: 0.45rem; }
+.paragraphs { break-inside: avoid; }
 
 table { width: 100%; border-spacing: 0; }
 thead { break-inside: avoid; break-after: avoid; }
 tbody, tr { break-inside: avoid; }
-th, td { padding: 0.36rem 0.7rem 0.36rem 0; text-align: left; vertical-align: baseline; }
+th, td { padding: 0.36rem 1rem 0.36rem 0; text-align: left; vertical-align: baseline; }
 th:last-child, td:last-child { padding-right: 0; }
 th { padding-top: 0; overflow-wrap: normal; border-bottom: 0.75pt solid var(--ink); }
 th h2 { padding: 0; border: 0; color: var(--ink); }
@@ -52,9 +54,9 @@ tr:not(:last-child) > td { padding-bottom: 0.1rem; }
 .details td { padding-top: 0; font-size: 0.88rem; }
 .details span { display: inline-block; margin-right: 1.1rem; }
 
-.changes { padding: 0.15rem 0 0 1.2rem; }
+.changes { padding: 0.15rem 0 0 1.2rem; break-before: avoid; break-inside: avoid; }
 
-footer { padding-top: 1.4rem; break-inside: avoid; }
+footer { padding-top: 1.4rem; break-inside: avoid; break-before: avoid; }
 .signatures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 1rem 2.2rem; margin-bottom: 1.5rem; }
 .signature-image { height: 4.8rem; margin-bottom: 0.35rem; border-bottom: 0.75pt solid; }
 .signature-image img { display: block; width: 100%; height: 100%; object-fit: contain; object-position: left bottom; }

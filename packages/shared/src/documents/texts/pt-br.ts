@@ -20,7 +20,7 @@ export const PT_BR_TEXTS = {
   countUnit: 'un.',
   fileNames: {
     certificate: 'Certificado',
-    proof: 'Comprovante',
+    proof: 'Relatório',
     notice: 'Aviso',
     activityReport: 'Monitoramento',
   },
@@ -94,11 +94,12 @@ export const PT_BR_TEXTS = {
     citation: 'Emitido conforme o art. 19 da RDC 622/2022 da Anvisa.',
   },
   proof: {
-    title: 'Comprovante da Ordem de Serviço',
-    subtitle: 'Registro completo da visita',
+    // "Comprovante" is reserved for the certificate, whose title article 19 prescribes.
+    title: 'Relatório de Visita',
+    subtitle: 'Registro completo da ordem de serviço',
     missingPhoto: 'Foto ainda não recebida',
     formatMissingPhotos: (missingCount: number, photoCount: number): string =>
-      `Fotos ainda não recebidas: ${missingCount} de ${photoCount}. Gere este comprovante novamente após a sincronização.`,
+      `Fotos ainda não recebidas: ${missingCount} de ${photoCount}. Gere este relatório novamente após a sincronização.`,
   },
   notice: {
     title: 'AVISO',
