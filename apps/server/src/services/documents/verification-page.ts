@@ -66,7 +66,6 @@ export function renderVerificationPage(storedOrder: CompletedOrder, now: Date): 
   });
 }
 
-export function renderUnknownCodePage(locale: Locale): string {
-  const { unknown, unknownHints } = VERIFICATION_TEXTS[locale];
-  return renderPublicPage({ locale, tone: 'warning', title: unknown, paragraphs: unknownHints });
+export function renderFailurePage(failure: 'unknownCode' | 'unavailable', locale: Locale): string {
+  return renderPublicPage({ locale, tone: 'warning', ...VERIFICATION_TEXTS[locale][failure] });
 }

@@ -12,11 +12,17 @@ const PT_BR_TEXTS = {
   warrantyEnded: 'Encerrada em',
   noWarranty: 'Sem garantia',
   overdue: 'vencida',
-  unknown: 'Documento não encontrado',
-  unknownHints: [
-    'A ordem de serviço pode ainda não ter sido sincronizada: um documento emitido sem internet aparece aqui quando o aparelho do técnico se conecta.',
-    'Confira o código e tente novamente mais tarde. Se ele continuar sem aparecer, fale com a empresa que emitiu o documento.',
-  ],
+  unknownCode: {
+    title: 'Documento não encontrado',
+    paragraphs: [
+      'A ordem de serviço pode ainda não ter sido sincronizada: um documento emitido sem internet aparece aqui quando o aparelho do técnico se conecta.',
+      'Confira o código e tente novamente mais tarde. Se ele continuar sem aparecer, fale com a empresa que emitiu o documento.',
+    ],
+  },
+  unavailable: {
+    title: 'Consulta indisponível no momento',
+    paragraphs: ['Isso não indica problema com o documento. Tente novamente em um minuto.'],
+  },
 };
 
 export const VERIFICATION_TEXTS: Record<Locale, typeof PT_BR_TEXTS> = {
@@ -33,10 +39,16 @@ export const VERIFICATION_TEXTS: Record<Locale, typeof PT_BR_TEXTS> = {
     warrantyEnded: 'Ended on',
     noWarranty: 'No warranty',
     overdue: 'overdue',
-    unknown: 'Document not found',
-    unknownHints: [
-      'The service order may not have synced yet: a document issued offline appears here once the technician’s device connects.',
-      'Check the code and try again later. If it still does not appear, contact the company that issued the document.',
-    ],
+    unknownCode: {
+      title: 'Document not found',
+      paragraphs: [
+        'The service order may not have synced yet: a document issued offline appears here once the technician’s device connects.',
+        'Check the code and try again later. If it still does not appear, contact the company that issued the document.',
+      ],
+    },
+    unavailable: {
+      title: 'Verification is unavailable right now',
+      paragraphs: ['This says nothing about the document. Try again in a minute.'],
+    },
   },
 };
