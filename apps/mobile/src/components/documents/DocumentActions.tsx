@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOrder } from '../../hooks/useOrder';
 import { useServices } from '../../hooks/useServices';
 import { useSessionApi } from '../../hooks/useSessionApi';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -32,8 +32,8 @@ export function DocumentActions({
   const isDesktop = useIsDesktop();
   const { documents, share } = useServices();
   const api = useSessionApi();
-  const { isOnline } = useSyncStatus();
-  const { isSynced } = useOrder(order.id);
+  const isOnline = useIsOnline();
+  const { isSynced, isMissingOnServer } = useOrder(order.id);
   const [openSheet, setOpenSheet] = useState<'share' | 'email' | null>(null);
   const [fallbackReason, setFallbackReason] = useState<PrintFallbackReason | null>(null);
   const reference = { orderId: order.id, type, revision };
@@ -42,13 +42,18 @@ export function DocumentActions({
   );
   const canCreateFile = documents.renderPdf !== null || (isOnline && isSynced);
 
+  function getFallbackReason(): PrintFallbackReason {
+    if (canCreateFile) return 'failed';
+    if (isMissingOnServer) return 'missingOnServer';
+    return isOnline ? 'unsynced' : 'offline';
+  }
+
   /** Resolves with false, and offers the print dialog instead, when there is no file. */
   async function deliverFile(method: 'shareFile' | 'saveFile'): Promise<boolean> {
     const file = canCreateFile ? await createPdfFile() : null;
     setOpenSheet(null);
     if (file) await share[method](file);
-    else if (canCreateFile) setFallbackReason('failed');
-    else setFallbackReason(isOnline ? 'unsynced' : 'offline');
+    else setFallbackReason(getFallbackReason());
     return file !== null;
   }
 

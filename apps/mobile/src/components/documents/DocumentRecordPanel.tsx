@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyCorrections } from '@suindara/shared/rules/corrections';
-import { listMissingRegulatedItems } from '@suindara/shared/rules/document-requirements';
-
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { usePermission } from '../../hooks/usePermission';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { useCompanyDataUpdate } from './correction/useCompanyDataUpdate';
 import { MissingItemList } from './MissingItemList';
 import { RevisionList } from './RevisionList';
+import { useComplianceWarnings } from './useComplianceWarnings';
 import type { OrderDocument } from './useOrderDocument';
 
 interface DocumentRecordPanelProps extends OrderDocument {
@@ -22,17 +20,16 @@ interface DocumentRecordPanelProps extends OrderDocument {
 
 /** What the order's record lacks, its revisions, and the admin's ways to correct it. */
 export function DocumentRecordPanel({
-  storedOrder,
-  type,
-  revision,
   onNavigate,
+  ...orderDocument
 }: DocumentRecordPanelProps): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { storedOrder, revision } = orderDocument;
+  const { t } = useTranslation('documents');
   const { navigate, setParams } = useAppNavigation<'Documents'>();
   const canCorrect = usePermission('correctOrders');
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const updateCompanyData = useCompanyDataUpdate(storedOrder);
-  const missingItems = listMissingRegulatedItems(type, applyCorrections(storedOrder));
+  const warnings = useComplianceWarnings(orderDocument);
 
   function selectRevision(selectedRevision: number | undefined): void {
     onNavigate?.();
@@ -46,35 +43,34 @@ export function DocumentRecordPanel({
 
   return (
     <>
-      {missingItems.length > 0 && (
+      {warnings.map((warning) => (
         <MissingItemList
-          title={t('regulated.title', { count: missingItems.length })}
-          description={t('regulated.hint')}
-          items={missingItems}
+          key={warning.title}
+          {...warning}
           storedOrder={storedOrder}
           onNavigate={onNavigate}
         />
-      )}
+      ))}
       <Section title={t('revisions.title')} description={t('revisions.hint')}>
         <RevisionList storedOrder={storedOrder} revision={revision} onSelect={selectRevision} />
         {canCorrect && (
           <Button
             icon="pencil-outline"
             label={t('correction.title')}
-            disabled={isReadOnly}
+            disabled={!!readOnlyReason}
             onPress={openCorrectionForm}
           />
         )}
         {canCorrect && updateCompanyData && (
           <Button
-            label={t('companyUpdate.action')}
-            disabled={isReadOnly}
+            label={t('correction.updateCompanyData')}
+            disabled={!!readOnlyReason}
             onPress={updateCompanyData}
           />
         )}
-        {canCorrect && isReadOnly && (
+        {canCorrect && !!readOnlyReason && (
           <Text variant="small" color="secondary" align="center">
-            {t('common:readOnlyReason')}
+            {readOnlyReason}
           </Text>
         )}
       </Section>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
 import { getCurrentRevision } from '@suindara/shared/rules/corrections';
-import { listMissingRegulatedItems } from '@suindara/shared/rules/document-requirements';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createStyles } from '../../theme/create-styles';
@@ -13,30 +12,29 @@ import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Text } from '../common/Text';
+import { useComplianceWarnings } from './useComplianceWarnings';
 import type { OrderDocument } from './useOrderDocument';
 
 interface DocumentWarningsProps extends OrderDocument {
-  /** Absent where the list of missing items is already in view. */
-  onShowMissingItems?: () => void;
+  /** Absent where DocumentRecordPanel, which details the compliance warnings, is in view. */
+  onShowDetails?: () => void;
 }
 
 /** What the user should know before handing the document over. */
 export function DocumentWarnings({
-  order,
-  type,
-  revision,
-  images,
-  onShowMissingItems,
+  onShowDetails,
+  ...orderDocument
 }: DocumentWarningsProps): ReactElement | null {
+  const { order, revision, images } = orderDocument;
   const { t } = useTranslation('documents');
   const styles = useStyles();
   const { setParams } = useAppNavigation<'Documents'>();
   const isOutdated = revision < getCurrentRevision(order);
-  const missingItems =
-    onShowMissingItems && !isOutdated ? listMissingRegulatedItems(type, order) : [];
+  const complianceWarnings = useComplianceWarnings(orderDocument);
+  const warnings = onShowDetails && !isOutdated ? complianceWarnings : [];
   const missingPhotoCount = listUnavailableMediaKeys(images ?? {}, 'photos').length;
   const lacksLogo = listUnavailableMediaKeys(images ?? {}, 'logos').length > 0;
-  if (!isOutdated && !lacksLogo && missingItems.length + missingPhotoCount === 0) return null;
+  if (!isOutdated && !lacksLogo && warnings.length + missingPhotoCount === 0) return null;
 
   return (
     <View style={styles.list}>
@@ -51,17 +49,20 @@ export function DocumentWarnings({
           }}
         />
       )}
-      {onShowMissingItems && missingItems.length > 0 && (
+      {warnings.length > 0 && (
         <RowGroup>
-          <ListRow
-            leading={<Icon name="alert-outline" color="warning" />}
-            title={t('regulated.title', { count: missingItems.length })}
-            onPress={onShowMissingItems}
-          >
-            <Text variant="small" color="warning" numberOfLines={2}>
-              {missingItems.map((item) => t(`missing.items.${item}`)).join(', ')}
-            </Text>
-          </ListRow>
+          {warnings.map(({ title, items }) => (
+            <ListRow
+              key={title}
+              leading={<Icon name="alert-outline" color="warning" />}
+              title={title}
+              onPress={onShowDetails}
+            >
+              <Text variant="small" color="warning" numberOfLines={1}>
+                {items.map((item) => t(`missing.items.${item}`)).join(', ')}
+              </Text>
+            </ListRow>
+          ))}
         </RowGroup>
       )}
       {missingPhotoCount > 0 && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { applyCorrections } from '@suindara/shared/rules/corrections';
 import type {
   DocumentRequirement,
   RegulatedItem,
@@ -48,7 +49,7 @@ export function MissingItemList({
   const canCorrect = usePermission('correctOrders');
   const admins = useRows('members').filter(({ role }) => hasPermission(role, 'correctOrders'));
   const updateCompanyData = useCompanyDataUpdate(storedOrder);
-  const orderId = storedOrder.id;
+  const { id: orderId, issuerSnapshot } = applyCorrections(storedOrder);
 
   const navigate: typeof navigation.navigate = (name, ...params) => {
     onNavigate?.();
@@ -75,7 +76,8 @@ export function MissingItemList({
         onPress: () => navigate('OrderCorrection', { orderId, group: item }),
       };
     }
-    return company[item] && updateCompanyData
+    const hasNewValue = !!company[item] && company[item] !== issuerSnapshot?.[item];
+    return hasNewValue && updateCompanyData
       ? { description: t('missing.updateOrder'), onPress: updateCompanyData }
       : {
           description: t('missing.openSettings'),

@@ -6,7 +6,7 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
 /** Why a browser has no PDF from the server. */
-export type PrintFallbackReason = 'offline' | 'unsynced' | 'failed';
+export type PrintFallbackReason = 'offline' | 'unsynced' | 'missingOnServer' | 'failed';
 
 interface PrintFallbackSheetProps {
   reason: PrintFallbackReason;

@@ -7,9 +7,9 @@ import { findNextOrder } from '@suindara/shared/rules/execution/next-order';
 import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMember } from '../../hooks/useMember';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
@@ -47,7 +47,7 @@ function OrderCallout({ summary }: { summary: OrderSummary }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { tones, sizes } = useTheme();
   const { navigate } = useAppNavigation();
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const { clientName, accessNotes } = useVisitContact(summary);
   const { id, address, scheduledTime, startedAt, status } = summary;
   const { startOrder } = useOrderWriter(id);
@@ -97,7 +97,7 @@ function OrderCallout({ summary }: { summary: OrderSummary }): ReactElement {
             <PrimaryAction
               icon="play"
               label={t('order.start')}
-              disabledReason={isReadOnly ? t('common:readOnlyReason') : null}
+              disabledReason={readOnlyReason}
               onPress={() => startOrder().then(openOrder)}
             />
           )}

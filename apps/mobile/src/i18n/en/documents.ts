@@ -5,7 +5,6 @@ export default {
   preview: '{{document}} preview',
   print: 'Print',
   downloadPdf: 'Download PDF',
-  orderNotFound: { title: 'Order not found', hint: 'It may have been deleted or reassigned.' },
   missing: {
     title: 'Missing items',
     hint: 'This document is generated once these items are complete.',
@@ -38,6 +37,11 @@ export default {
     title_other: 'RDC 622: {{count}} items missing',
     hint: 'You can share the document now. It cites the resolution only when nothing is missing.',
   },
+  expiredLicense: {
+    title_one: 'License expired before this service',
+    title_other: 'Licenses expired before this service',
+    hint: 'The document prints that expiry date. If the license had been renewed, record the new date.',
+  },
   media: {
     signaturesTitle: 'Signatures not on this device yet',
     signaturesHint:
@@ -58,6 +62,7 @@ export default {
     fallbackReasons: {
       offline: 'You are offline. Print the document or save it as a PDF to hand it over now.',
       unsynced: 'This order is still syncing. Meanwhile you can print it or save it as a PDF.',
+      missingOnServer: 'Only this device has this order. Print it or save it as a PDF to keep it.',
       failed: 'The server could not generate the file. Print the document or save it as a PDF.',
     },
   },
@@ -78,10 +83,8 @@ export default {
     outdated: 'This is an earlier version',
     showCurrent: 'Show the current one',
   },
-  companyUpdate: {
-    action: 'Update to current company data',
-  },
   correction: {
+    updateCompanyData: 'Update to current company data',
     title: 'Correct order',
     hint: 'Documents will show the new revision, what changed and your reason. Earlier versions stay available.',
     reason: 'Reason for the correction',

@@ -3,11 +3,10 @@ import type en from '../en/documents';
 export default {
   title: 'Documentos',
   typeLabel: 'Documento',
-  types: { certificate: 'Certificado', proof: 'Comprovante', notice: 'Aviso' },
+  types: { certificate: 'Certificado', proof: 'Relatório', notice: 'Aviso' },
   preview: 'Prévia: {{document}}',
   print: 'Imprimir',
   downloadPdf: 'Baixar PDF',
-  orderNotFound: { title: 'OS não encontrada', hint: 'Ela pode ter sido excluída ou transferida.' },
   missing: {
     title: 'Itens pendentes',
     hint: 'Este documento é gerado assim que estes itens estiverem completos.',
@@ -40,6 +39,11 @@ export default {
     title_other: 'RDC 622: faltam {{count}} itens',
     hint: 'Você já pode compartilhar o documento. Ele só cita a resolução quando não falta nada.',
   },
+  expiredLicense: {
+    title_one: 'Licença vencida na data do serviço',
+    title_other: 'Licenças vencidas na data do serviço',
+    hint: 'O documento sai com essa validade. Se a licença já tinha sido renovada, registre a nova data.',
+  },
   media: {
     signaturesTitle: 'As assinaturas ainda não estão neste aparelho',
     signaturesHint:
@@ -60,6 +64,8 @@ export default {
     fallbackReasons: {
       offline: 'Você está sem internet. Imprima ou salve como PDF para entregar o documento agora.',
       unsynced: 'Esta OS ainda está sincronizando. Enquanto isso, imprima ou salve como PDF.',
+      missingOnServer:
+        'Esta OS só existe neste aparelho. Imprima ou salve como PDF para guardá-la.',
       failed: 'O servidor não conseguiu gerar o arquivo. Imprima ou salve como PDF.',
     },
   },
@@ -80,10 +86,8 @@ export default {
     outdated: 'Esta é uma versão anterior',
     showCurrent: 'Ver a versão vigente',
   },
-  companyUpdate: {
-    action: 'Usar os dados atuais da empresa',
-  },
   correction: {
+    updateCompanyData: 'Usar os dados atuais da empresa',
     title: 'Corrigir OS',
     hint: 'Os documentos mostrarão a nova revisão, o que mudou e o motivo. As versões anteriores continuam disponíveis.',
     reason: 'Motivo da correção',

@@ -125,7 +125,7 @@ export default {
     empty: 'Nenhuma foto',
     add: 'Adicionar foto',
     limitReached: 'Uma OS aceita até {{limit}} fotos. Exclua uma para adicionar outra.',
-    hint: 'Até {{limit}} fotos, que saem no comprovante.',
+    hint: 'Até {{limit}} fotos, que saem no relatório de visita.',
     camera: 'Tirar foto',
     gallery: 'Escolher da galeria',
     caption: 'Legenda',

@@ -4,30 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { isCompletedOrder } from '@suindara/shared/rules/order-status';
 
 import { EmptyState } from '../../components/common/EmptyState';
-import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { CorrectionForm } from '../../components/documents/correction/CorrectionForm';
-import { useOrder } from '../../hooks/useOrder';
+import { OrderLoader } from '../../components/orders/OrderLoader';
 import type { ScreenProps } from '../../types/routes';
 
 export function OrderCorrectionScreen({
   route: { params },
 }: ScreenProps<'OrderCorrection'>): ReactElement {
   const { t } = useTranslation('documents');
-  const { order, isLoading } = useOrder(params.orderId);
-  if (order && isCompletedOrder(order)) {
-    return <CorrectionForm key={order.id} storedOrder={order} expandedGroup={params.group} />;
-  }
+  const title = t('correction.title');
   return (
-    <Screen title={t('correction.title')}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon="file-question-outline"
-          title={t(order ? 'correction.notCompleted' : 'orderNotFound.title')}
-        />
-      )}
-    </Screen>
+    <OrderLoader key={params.orderId} orderId={params.orderId} title={title}>
+      {(order) =>
+        isCompletedOrder(order) ? (
+          <CorrectionForm storedOrder={order} expandedGroup={params.group} />
+        ) : (
+          <Screen title={title}>
+            <EmptyState icon="file-clock-outline" title={t('correction.notCompleted')} />
+          </Screen>
+        )
+      }
+    </OrderLoader>
   );
 }

@@ -89,7 +89,7 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
       footer={actions}
     >
       <View style={styles.warnings}>
-        <DocumentWarnings {...orderDocument} onShowMissingItems={openPanel} />
+        <DocumentWarnings {...orderDocument} onShowDetails={openPanel} />
       </View>
       {preview}
       {isPanelOpen && (

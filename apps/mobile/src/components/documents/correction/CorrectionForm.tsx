@@ -5,7 +5,7 @@ import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { applyCorrections } from '@suindara/shared/rules/corrections';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
-import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
 import type { DocumentsRouteParams } from '../../../types/documents-routes';
 import { Card } from '../../common/Card';
 import { FormScreen } from '../../common/form/FormScreen';
@@ -27,7 +27,7 @@ interface CorrectionFormProps {
 export function CorrectionForm({ storedOrder, expandedGroup }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const { sections } = useDocumentLanguage().texts;
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   // Edits are compared with the order as the form opened, so a correction that another admin
   // saves meanwhile is not reverted.
   const [order] = useState(() => applyCorrections(storedOrder));
@@ -39,7 +39,7 @@ export function CorrectionForm({ storedOrder, expandedGroup }: CorrectionFormPro
       title={t('correction.title')}
       subtitle={t('common:orderNumber', { number: formatOrderNumber(storedOrder) })}
       submitLabel={t('correction.save')}
-      disabledReason={isReadOnly ? t('common:readOnlyReason') : null}
+      disabledReason={readOnlyReason}
     >
       <Card>
         <TextField

@@ -12,9 +12,9 @@ import { useEditorActions } from '../../../components/execution/editors/editor-c
 import { OrderHeader } from '../../../components/execution/overview/OrderHeader';
 import { OrderActionsMenu } from '../../../components/orders/OrderActionsMenu';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { usePermission } from '../../../hooks/usePermission';
+import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
 import { useRow } from '../../../hooks/useRow';
 import type { OrderSummary } from '../../../storage/order-summary';
 import type { OrderTab } from '../../../types/field-routes';
@@ -37,7 +37,7 @@ export const OrderFrame = memo(function OrderFrame({
   const { openEditor } = useEditorActions();
   const isShortWindow = useIsShortWindow();
   const isPane = use(DetailPaneContext);
-  const isReadOnly = useIsReadOnly(summary);
+  const readOnlyReason = useReadOnlyReason(summary);
   const client = useRow('clients', summary.clientId);
   const canOpenClient = usePermission('manageClients') && !client?.deletedAt;
   const orderName = t('common:orderNumber', { number: formatOrderNumber(summary) });
@@ -55,7 +55,7 @@ export const OrderFrame = memo(function OrderFrame({
             isOpenOrder(summary) && {
               label: t('attempt.action'),
               icon: 'calendar-remove-outline',
-              disabledReason: isReadOnly ? t('common:readOnlyReason') : null,
+              disabledReason: readOnlyReason,
               onPress: () => openEditor('attempt'),
             },
             canOpenClient && {

@@ -9,16 +9,16 @@ import { useEditorActions } from '../../../components/execution/editors/editor-c
 import { useExecution } from '../../../components/execution/execution-context';
 import { useOrderWriter } from '../../../components/execution/useOrderWriter';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
+import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
 
 /** The next step of the order: Start service, then Finish, then Documents. */
 export function OrderPrimaryAction({ style }: { style: ViewStyle }): ReactElement | null {
-  const { t } = useTranslation(['execution', 'common']);
+  const { t } = useTranslation('execution');
   const { navigate } = useAppNavigation();
   const { order, isEditable } = useExecution();
   const { openEditor } = useEditorActions();
   const { startOrder } = useOrderWriter(order.id);
-  const disabledReason = useIsReadOnly(order) ? t('common:readOnlyReason') : null;
+  const disabledReason = useReadOnlyReason(order);
   if (order.status === 'cancelled' && !isEditable) return null;
 
   function getAction(): ComponentProps<typeof PrimaryAction> {

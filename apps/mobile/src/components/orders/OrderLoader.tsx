@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canRecordWork } from '@suindara/shared/rules/execution/work-access';
+import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
+
+import { useMember } from '../../hooks/useMember';
+import { useOrder } from '../../hooks/useOrder';
+import { AgendaButton } from '../common/AgendaButton';
+import { EmptyState } from '../common/EmptyState';
+import { LoadingState } from '../common/LoadingState';
+import { Screen } from '../common/Screen';
+
+interface OrderLoaderProps {
+  orderId: string;
+  /** The screen's title while there is no order to show. */
+  title: string;
+  children: (order: ServiceOrder) => ReactElement;
+}
+
+/** Renders an order's screen once the order has loaded, or says that it is not available. */
+export function OrderLoader({ orderId, title, children }: OrderLoaderProps): ReactElement {
+  const { t } = useTranslation('execution');
+  const member = useMember();
+  const { order, isLoading } = useOrder(orderId);
+  if (order && (!order.deletedAt || canRecordWork(member, order))) return children(order);
+  return (
+    <Screen title={title}>
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="file-search-outline"
+          title={t('order.notFound')}
+          hint={t('order.notFoundHint')}
+        >
+          <AgendaButton />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
