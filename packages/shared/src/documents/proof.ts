@@ -18,6 +18,7 @@ import { formatInstant } from './printed-values';
 // No print engine splits an inline block across pages.
 const PHOTO_STYLES = `
 section:has(figure) { orphans: 1; widows: 1; }
+section:has(figure) > p { break-after: avoid; }
 figure { display: inline-block; width: 49%; margin-top: 0.9rem; vertical-align: top; }
 figure:nth-of-type(even) { margin-left: 1.9%; }
 .frame { display: grid; place-items: center; height: 21rem; margin-bottom: 0.35rem; background: var(--tint); }
