@@ -14,6 +14,7 @@ import { useLocale } from '../hooks/useLocale';
 import { createPaperTheme } from '../theme/library-themes';
 import { ThemeContext, THEMES } from '../theme/theme';
 import type { IconName } from '../types/icon';
+import { IconFontProvider } from './IconFontProvider';
 import { usePreferences } from './PreferencesProvider';
 
 // Paper's default icon has the role img without a name, which assistive technology reports.
@@ -46,7 +47,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
     <ThemeContext value={theme}>
       <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
+        <IconFontProvider>{children}</IconFontProvider>
       </PaperProvider>
     </ThemeContext>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
-import { type ContentColor, resolveContentColor, useTheme } from '../../theme/theme';
+import { type ContentColor, useTheme } from '../../theme/theme';
 
 const TRACK_ALPHA_HEX = '33';
 
@@ -20,7 +20,7 @@ export function ProgressBar({
   color = 'primary',
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const fillColor = resolveContentColor(useTheme(), color);
+  const fillColor = useTheme().contentStyles[color].color;
   const percentage = Math.round(progress * 100);
   return (
     <View

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { SIZES } from '../../theme/metrics';
-import { type ContentColor, resolveContentColor, useTheme } from '../../theme/theme';
+import { type ContentColor, useTheme } from '../../theme/theme';
 
 interface SpinnerProps {
   color?: ContentColor;
@@ -12,10 +12,10 @@ interface SpinnerProps {
 
 /** Decorative, like Icon. */
 export function Spinner({ color = 'primary', size = SIZES.icon }: SpinnerProps): ReactElement {
-  const theme = useTheme();
+  const { contentStyles } = useTheme();
   return (
     <View aria-hidden>
-      <ActivityIndicator size={size} color={resolveContentColor(theme, color)} />
+      <ActivityIndicator size={size} color={contentStyles[color].color} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ContentColor, resolveContentColor, useTheme } from '../../theme/theme';
+import { type ContentColor, useTheme } from '../../theme/theme';
 import type { TextVariant } from '../../theme/typography';
 
 interface TextProps extends NativeTextProps {
@@ -17,15 +17,16 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const theme = useTheme();
+  const { typography, contentStyles } = useTheme();
   return (
     <NativeText
       {...textProps}
-      style={[
-        theme.typography[variant],
-        { color: resolveContentColor(theme, color), textAlign: align },
-        style,
-      ]}
+      style={[typography[variant], contentStyles[color], align && alignStyles[align], style]}
     />
   );
 }
+
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,26 +1,28 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   Platform,
+  Pressable,
   type PressableProps,
+  type PressableStateCallbackType,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
 import { acceptPress } from './double-tap';
 
+const HAS_RIPPLE = Platform.OS === 'android';
+
 export interface TouchableProps extends Omit<
   PressableProps,
-  'children' | 'style' | 'disabled' | 'onPress' | 'onLongPress' | 'onPressIn' | 'onPressOut'
+  'children' | 'style' | 'disabled' | 'onPress'
 > {
   /** May be async: presses are ignored until it settles, and a rejection shows in a snackbar. */
   onPress: () => unknown;
-  onLongPress?: () => void;
   /** False makes a double tap one press. */
   isRepeatable?: boolean;
   disabled?: boolean;
@@ -53,35 +55,28 @@ export function Touchable({
     };
 
   return (
-    <TouchableRipple
+    <Pressable
       {...pressableProps}
       {...keyboardProps}
       role={role}
-      borderless
-      rippleColor={colors.pressOverlay}
-      underlayColor={colors.pressOverlay}
+      android_ripple={{ color: colors.pressOverlay, foreground: true }}
       onPress={(event) => acceptPress(event, run, isRepeatable) && run()}
       style={[styles.target, style]}
     >
-      {({ hovered }) => (
+      {({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => (
         <>
-          {hovered && <View style={styles.hoverOverlay} />}
+          {hovered && <View style={[styles.overlay, styles.hovered]} />}
           {children}
+          {pressed && !HAS_RIPPLE && <View style={[styles.overlay, styles.pressed]} />}
         </>
       )}
-    </TouchableRipple>
+    </Pressable>
   );
 }
 
 const useStyles = createStyles(({ colors, sizes }) => ({
-  target: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    backgroundColor: 'transparent',
-  },
-  hoverOverlay: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: colors.hoverOverlay,
-    pointerEvents: 'none',
-  },
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, overflow: 'hidden' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  hovered: { backgroundColor: colors.hoverOverlay },
+  pressed: { backgroundColor: colors.pressOverlay },
 }));
