@@ -38,8 +38,8 @@ export function useAppNavigation<
     return {
       navigate,
       replace,
-      // A tab that a link opened has no history.
-      goBack: () => (navigation.canGoBack() ? navigation.goBack() : navigate('Agenda')),
+      // An overflow tab that a link opened has no history.
+      goBack: () => (navigation.canGoBack() ? navigation.goBack() : navigate('More')),
       setParams: (params) => navigation.dispatch(CommonActions.setParams(params)),
     };
   }, [navigation]);

@@ -13,7 +13,7 @@ import { useMember } from '../hooks/useMember';
 import { createStyles } from '../theme/create-styles';
 import { TAB_ROUTE_NAMES } from '../types/routes';
 import { HeaderSearch } from './HeaderSearch';
-import { canOpenRoute } from './routes/routes';
+import { canOpenRoute } from './routes';
 
 const MARK_SIZE = 32;
 

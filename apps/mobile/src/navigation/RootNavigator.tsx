@@ -13,7 +13,7 @@ import { TABS_ROUTE_NAME } from '../types/routes';
 import { DesktopHeader } from './DesktopHeader';
 import { LINKING } from './linking';
 import { RouteGuard } from './RouteGuard';
-import { STACK_ROUTES } from './routes/routes';
+import { ROUTES, STACK_ROUTE_NAMES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -54,8 +54,8 @@ const RootStack = memo(function RootStack(): ReactElement {
       )}
     >
       <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
-      {STACK_ROUTES.map(({ name, screen }) => (
-        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+      {STACK_ROUTE_NAMES.map((name) => (
+        <Stack.Screen key={name} name={name} component={ROUTES[name].screen as ComponentType} />
       ))}
     </Stack.Navigator>
   );

@@ -6,7 +6,7 @@ import { AgendaButton } from '../components/common/AgendaButton';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { Screen } from '../components/common/Screen';
 import { useMember } from '../hooks/useMember';
-import { canOpenRoute } from './routes/routes';
+import { canOpenRoute } from './routes';
 
 interface RouteGuardProps {
   routeName: string;

@@ -11,7 +11,7 @@ import { createStyles } from '../theme/create-styles';
 import { DESTINATION_ICONS } from '../theme/destination-icons';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { isOverflowTab, TAB_ROUTE_NAMES } from '../types/routes';
-import { canOpenRoute } from './routes/routes';
+import { canOpenRoute } from './routes';
 
 export function TabBar({
   state,

@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoveredInset } from '../components/common/CoveredInset';
 import { TabPanel } from '../components/common/TabPanel';
 import { useIsDesktop } from '../hooks/useIsDesktop';
-import { isOverflowTab } from '../types/routes';
+import { isOverflowTab, TAB_ROUTE_NAMES } from '../types/routes';
 import { RouteGuard } from './RouteGuard';
-import { TAB_ROUTES } from './routes/routes';
+import { ROUTES } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -29,8 +29,8 @@ export function TabNavigator(): ReactElement {
           !isDesktop && <TabBar state={state} navigation={navigation} insets={insets} />
         }
       >
-        {TAB_ROUTES.map(({ name, screen }) => (
-          <Tabs.Screen key={name} name={name} component={screen as ComponentType} />
+        {TAB_ROUTE_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={name} component={ROUTES[name].screen as ComponentType} />
         ))}
       </Tabs.Navigator>
     </CoveredInset>

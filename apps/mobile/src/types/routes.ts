@@ -1,19 +1,60 @@
 import type { RouteProp } from '@react-navigation/native';
 
-import type { AccountRouteParams } from './account-routes';
-import type { AdminRouteParams } from './admin-routes';
-import type { ClientsRouteParams } from './clients-routes';
-import type { DocumentsRouteParams } from './documents-routes';
-import type { FieldRouteParams } from './field-routes';
-import type { OfficeRouteParams } from './office-routes';
+import type { CompanyFields } from '@suindara/shared/schemas/company';
+import type { DocumentType } from '@suindara/shared/schemas/document';
+
+import type { OrderTab } from './order-tab';
+
+export interface OrderEditParams {
+  /** Absent for a new order, which the other parameters prefill. An edit reads only `date`. */
+  orderId?: string;
+  clientId?: string;
+  clientSiteId?: string;
+  date?: string;
+  time?: string;
+  technicianId?: string;
+  /** Comma-separated. */
+  serviceTypeIds?: string;
+  parentOrderId?: string;
+}
 
 /** Parameters by route name, for every screen of a signed-in member. Values are URL strings. */
-export type RouteParams = AccountRouteParams &
-  AdminRouteParams &
-  ClientsRouteParams &
-  DocumentsRouteParams &
-  FieldRouteParams &
-  OfficeRouteParams;
+export type RouteParams = {
+  Agenda: { date?: string; orderId?: string } | undefined;
+  WeekBoard: { date?: string } | undefined;
+  Orders: { orderId?: string } | undefined;
+  Clients: { clientId?: string } | undefined;
+  FollowUp: undefined;
+  More: undefined;
+
+  OrderEdit: OrderEditParams | undefined;
+  OrderDetail: { orderId: string; tab?: OrderTab };
+  /** Defaults to the certificate at the current revision. */
+  Documents: { orderId: string; type?: DocumentType; revision?: string };
+  /** `group` starts expanded. */
+  OrderCorrection: { orderId: string; group?: 'targetPests' | 'clientInstructions' };
+
+  ClientDetail: { clientId: string };
+  ClientImport: undefined;
+
+  ServiceCatalog: undefined;
+  PestCatalog: undefined;
+  ProductCatalog: undefined;
+  EquipmentCatalog: undefined;
+  /** Opens at the section that holds `field`. */
+  CompanySettings: { field?: keyof CompanyFields } | undefined;
+  Team: undefined;
+  Subscription: undefined;
+  Export: undefined;
+  Account: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
+  SyncStatus: undefined;
+
+  SignIn: undefined;
+  UpdateRequired: undefined;
+  NotFound: undefined;
+};
 
 export type RouteName = keyof RouteParams;
 
@@ -38,6 +79,8 @@ export const TAB_ROUTE_NAMES = [
   'FollowUp',
   'More',
 ] as const;
+
+export type TabRouteName = (typeof TAB_ROUTE_NAMES)[number];
 
 export function isTabRoute(name: string): boolean {
   return TAB_ROUTE_NAMES.some((tabName) => tabName === name);

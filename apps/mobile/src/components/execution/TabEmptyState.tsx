@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OrderTab } from '../../types/field-routes';
+import type { OrderTab } from '../../types/order-tab';
 import { EmptyState } from '../common/EmptyState';
 import { useExecution } from './execution-context';
 import { TAB_ICONS } from './tab-icons';

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { OrderEquipment } from '@suindara/shared/rules/execution/station-readings';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
-import type { OrderTab } from '../../types/field-routes';
+import type { OrderTab } from '../../types/order-tab';
 
 /** What the header, tabs and editors of one order share. */
 export interface Execution extends OrderEquipment {

@@ -1,5 +1,5 @@
-import type { OrderTab } from '../../types/field-routes';
 import type { IconName } from '../../types/icon';
+import type { OrderTab } from '../../types/order-tab';
 
 export const TAB_ICONS: Record<OrderTab, IconName> = {
   pests: 'bug-outline',

@@ -17,7 +17,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useToday } from '../../hooks/useToday';
 import { useUpdateSchedule } from '../../hooks/useUpdateSchedule';
-import type { OrderEditParams } from '../../types/office-routes';
+import type { OrderEditParams } from '../../types/routes';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { DetailItem } from '../common/DetailItem';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import type { OrderEditParams } from '../../types/office-routes';
+import type { OrderEditParams } from '../../types/routes';
 
 /** Opens Order Edit, or says why a read-only company cannot. */
 export function useOpenOrderForm(): (params?: OrderEditParams) => void {

@@ -5,7 +5,7 @@ import { visitDetailsSchema } from '@suindara/shared/schemas/service-order';
 
 import { useRow } from '../../hooks/useRow';
 import { useRows } from '../../hooks/useRows';
-import type { OrderEditParams } from '../../types/office-routes';
+import type { OrderEditParams } from '../../types/routes';
 import { useFieldMembers } from './useFieldMembers';
 
 export const visitFormSchema = visitDetailsSchema.extend({

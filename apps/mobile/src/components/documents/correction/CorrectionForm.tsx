@@ -6,7 +6,7 @@ import { applyCorrections } from '@suindara/shared/rules/corrections';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
-import type { DocumentsRouteParams } from '../../../types/documents-routes';
+import type { RouteParams } from '../../../types/routes';
 import { Card } from '../../common/Card';
 import { FormScreen } from '../../common/form/FormScreen';
 import { TextField } from '../../common/form/TextField';
@@ -21,7 +21,7 @@ import { ClientGroup, ExecutionGroup, InstructionsGroup } from './VisitGroups';
 
 interface CorrectionFormProps {
   storedOrder: CompletedOrder;
-  expandedGroup: DocumentsRouteParams['OrderCorrection']['group'];
+  expandedGroup: RouteParams['OrderCorrection']['group'];
 }
 
 export function CorrectionForm({ storedOrder, expandedGroup }: CorrectionFormProps): ReactElement {

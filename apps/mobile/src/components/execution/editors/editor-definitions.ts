@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { OrderTab } from '../../../types/field-routes';
+import type { OrderTab } from '../../../types/order-tab';
 import { NewStationsSheet } from '../../stations/NewStationsSheet';
 import { StationSheet } from '../../stations/StationSheet';
 import { EquipmentSheet } from '../equipment/EquipmentSheet';

@@ -6,7 +6,7 @@ import {
   listUnreadStations,
 } from '@suindara/shared/rules/execution/station-readings';
 
-import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 import { Banner } from '../../common/Banner';
 import { DetailItem } from '../../common/DetailItem';
 import { useExecution } from '../execution-context';

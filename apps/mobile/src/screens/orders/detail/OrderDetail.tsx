@@ -10,7 +10,7 @@ import { ExecutionProvider } from '../../../components/execution/ExecutionProvid
 import { OrderLoader } from '../../../components/orders/OrderLoader';
 import { useRowReader } from '../../../hooks/useRowReader';
 import { summarizeOrder } from '../../../storage/order-summary';
-import type { OrderTab } from '../../../types/field-routes';
+import type { OrderTab } from '../../../types/order-tab';
 import { OrderFrame } from './OrderFrame';
 
 interface TabSelection {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 import { OrderDetail } from './OrderDetail';
 
 /** Order Detail beside a list. Each order opens on its first tab. */

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 import type { ScreenProps } from '../../../types/routes';
 import { OrderDetail } from './OrderDetail';
 

@@ -17,7 +17,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
 import { useRow } from '../../../hooks/useRow';
 import type { OrderSummary } from '../../../storage/order-summary';
-import type { OrderTab } from '../../../types/field-routes';
+import type { OrderTab } from '../../../types/order-tab';
 import { OrderTabs } from './OrderTabs';
 
 interface OrderFrameProps {

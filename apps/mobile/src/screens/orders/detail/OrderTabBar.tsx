@@ -13,7 +13,7 @@ import { TAB_ICONS } from '../../../components/execution/tab-icons';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { createStyles } from '../../../theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
-import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 
 export function OrderTabBar({ selectedIndex }: { selectedIndex: number }): ReactElement {
   const styles = useStyles();

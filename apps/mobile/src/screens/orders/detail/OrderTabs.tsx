@@ -15,7 +15,7 @@ import { ProductsTab } from '../../../components/execution/products/ProductsTab'
 import { SignaturesTab } from '../../../components/execution/signatures/SignaturesTab';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { createStyles } from '../../../theme/create-styles';
-import { ORDER_TABS, type OrderTab } from '../../../types/field-routes';
+import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 import { OrderBottomBar } from './OrderBottomBar';
 import { OrderPrimaryAction } from './OrderPrimaryAction';
 import { OrderTabBar } from './OrderTabBar';

@@ -1,6 +1,2 @@
 export const ORDER_TABS = ['pests', 'products', 'equipment', 'photos', 'signatures'] as const;
 export type OrderTab = (typeof ORDER_TABS)[number];
-
-export type FieldRouteParams = {
-  OrderDetail: { orderId: string; tab?: OrderTab };
-};

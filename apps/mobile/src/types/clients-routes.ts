@@ -1,5 +1,0 @@
-export type ClientsRouteParams = {
-  Clients: { clientId?: string } | undefined;
-  ClientDetail: { clientId: string };
-  ClientImport: undefined;
-};
