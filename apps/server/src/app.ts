@@ -39,6 +39,8 @@ const ROUTER_FACTORIES = [
 
 /** Pull pages are repetitive JSON, which the fastest level already shrinks severalfold. */
 const COMPRESSION_LEVEL = 1;
+/** A smaller response fits in the initial TCP window, so compressing it only adds latency. */
+const COMPRESSION_THRESHOLD_BYTES = 14_000;
 
 /** `additionalRouters` are mounted after the API's, with the same headers and error handling. */
 export function createApp(
@@ -53,6 +55,7 @@ export function createApp(
   app.use(logRequests(logger), setResponseHeaders(), rejectOutdatedApp);
   app.use(
     compression({
+      threshold: COMPRESSION_THRESHOLD_BYTES,
       level: COMPRESSION_LEVEL,
       brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL } },
     }),
