@@ -10,8 +10,9 @@ import {
   type MediaKind,
 } from '@suindara/shared/schemas/media';
 
+import { AppError } from '../errors/app-error';
 import type { ServerDependencies } from '../services/dependencies';
-import { downloadMedia, uploadMedia } from '../services/media/media-transfer';
+import { readAccessibleMedia, uploadMedia } from '../services/media/media-transfer';
 import { getActor, requireMember } from './middleware/authentication';
 import { getBodyBytes, parseBinaryBody } from './middleware/request-body';
 import { parseInput } from './parse-input';
@@ -38,8 +39,9 @@ export function createMediaRouter(dependencies: ServerDependencies): Router {
     );
 
     router.get(`/${kind}/:id`, requireMember(dependencies), async (request, response) => {
-      const { member } = getActor(request);
-      const bytes = await downloadMedia(dependencies, member, getMediaKey(kind, request));
+      const mediaKey = getMediaKey(kind, request);
+      const bytes = await readAccessibleMedia(dependencies, getActor(request).member, mediaKey);
+      if (!bytes) throw new AppError('not_found', `${mediaKey} is not accessible or not uploaded`);
       response.type(MEDIA_FORMATS[kind].mimeType).send(bytes);
     });
   }

@@ -9,13 +9,12 @@ import type { ServerDependencies } from '../dependencies';
 import { createSyncTransaction } from '../sync/sync-transaction';
 import { verifyImage } from './verify-image';
 
-/** A file outside the member's access is reported like one that does not exist. */
-async function getAccessibleOwner(
+async function findAccessibleOwner(
   { database: { models } }: ServerDependencies,
   member: Member,
   mediaKey: string,
   canAccess: typeof canReadMedia,
-): Promise<MediaOwner> {
+): Promise<MediaOwner | null> {
   const { companyId } = member;
   const owner = (await models.mediaOwners.findOne({ where: { companyId, mediaKey } }))?.get();
   const order = owner?.orderId
@@ -24,8 +23,7 @@ async function getAccessibleOwner(
         attributes: ['technicianId', 'formerTechnicianIds', 'photos', 'signatures'],
       })
     : null;
-  if (owner && canAccess(member, owner, order?.get())) return owner;
-  throw new AppError('not_found', `no accessible row refers to ${mediaKey}`);
+  return owner && canAccess(member, owner, order?.get()) ? owner : null;
 }
 
 export async function uploadMedia(
@@ -35,7 +33,8 @@ export async function uploadMedia(
   bytes: Uint8Array,
 ): Promise<void> {
   const { database, mediaStore } = dependencies;
-  const owner = await getAccessibleOwner(dependencies, member, mediaKey, canUploadMedia);
+  const owner = await findAccessibleOwner(dependencies, member, mediaKey, canUploadMedia);
+  if (!owner) throw new AppError('not_found', `no accessible row refers to ${mediaKey}`);
   await verifyImage(parseMediaKey(mediaKey).kind, bytes);
   // The file is durable before a row says so. After a crash in between, the device uploads again.
   await mediaStore.saveMedia(member.companyId, mediaKey, bytes);
@@ -44,13 +43,12 @@ export async function uploadMedia(
   );
 }
 
-export async function downloadMedia(
+/** Null for a file outside the member's access, as for one that has not been uploaded. */
+export async function readAccessibleMedia(
   dependencies: ServerDependencies,
   member: Member,
   mediaKey: string,
-): Promise<Buffer> {
-  await getAccessibleOwner(dependencies, member, mediaKey, canReadMedia);
-  const bytes = await dependencies.mediaStore.readMedia(member.companyId, mediaKey);
-  if (!bytes) throw new AppError('not_found', `${mediaKey} has not been uploaded`);
-  return bytes;
+): Promise<Buffer | null> {
+  const owner = await findAccessibleOwner(dependencies, member, mediaKey, canReadMedia);
+  return owner && dependencies.mediaStore.readMedia(member.companyId, mediaKey);
 }
