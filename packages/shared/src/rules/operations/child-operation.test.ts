@@ -42,9 +42,44 @@ describe('child row operations', () => {
     expect(getOrder().productApplications[0]?.productSnapshot.name).toBe('Ratibloc');
   });
 
+  it('completes a partial or null snapshot from the catalog', () => {
+    const { insertRow, getOrder, orderId, productId } = createRuleFixture();
+    const equipmentTypeId = insertRow('equipmentTypes', { name: 'Tanque', category: 'cleaning' });
+    const equipmentSnapshot = { name: 'Reservatório', valueLabel: 'Volume (L)' };
+    insertRow('equipmentInstalls', { orderId, equipmentTypeId, quantity: 1, equipmentSnapshot });
+    for (const productSnapshot of [{ name: 'Deltamax' }, null]) {
+      insertRow('productApplications', {
+        orderId,
+        productId,
+        ...APPLICATION_FIELDS,
+        productSnapshot,
+      });
+    }
+
+    expect(getOrder()).toMatchObject({
+      equipmentInstalls: [{ equipmentSnapshot: { ...equipmentSnapshot, category: 'cleaning' } }],
+      productApplications: [
+        { productSnapshot: { ...PRODUCT_FIELDS, name: 'Deltamax' } },
+        { productSnapshot: PRODUCT_FIELDS },
+      ],
+    });
+  });
+
+  it('accepts quantities and readings as numbers or as text', () => {
+    const { insertRow, getOrder, orderId, productId, equipmentTypeId } = createRuleFixture();
+    insertRow('productApplications', { orderId, productId, ...APPLICATION_FIELDS, quantity: 2.5 });
+    insertRow('equipmentInstalls', { orderId, equipmentTypeId, quantity: '2', value: 30 });
+
+    expect(getOrder()).toMatchObject({
+      productApplications: [{ quantity: '2.5' }],
+      equipmentInstalls: [{ quantity: 2, value: '30' }],
+    });
+  });
+
   it.each([
     { batchExpiry: '13/2026' },
     { quantity: '0' },
+    { quantity: 0 },
     { quantity: '-1' },
     { dilution: ' ' },
     { batch: '' },

@@ -102,6 +102,19 @@ describe('Finish', () => {
     },
   );
 
+  it.each(['scheduleUpdatedAt', 'scheduledDate'] as const)(
+    'detects a rescheduling by the %s that a whole row repeats',
+    (field) => {
+      const { runOperation, getOrder, attendant, technicianA, orderId, productId } =
+        createRuleFixture();
+      const finish = buildFinish(orderId, productId, { [field]: getOrder()[field] });
+      runOperation(attendant, buildOrderUpdate(orderId, { scheduledDate: '2026-03-20' }));
+      runOperation(technicianA, finish);
+
+      expect(getOrder().completionConflicts).toEqual(['rescheduled']);
+    },
+  );
+
   it('makes the order and its children immutable', () => {
     const { runOperation, getOrder, rows, admin, technicianA, orderId, productId } =
       createRuleFixture();

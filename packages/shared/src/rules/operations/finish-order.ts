@@ -36,20 +36,17 @@ const finishFieldsSchema = executionFieldsSchema.extend({
   completionSnapshot: z.looseObject({}).nullable(),
   issuerSnapshot: z.looseObject({}).nullable(),
   /** The `scheduleUpdatedAt` that the finishing device knew. */
-  baseScheduleUpdatedAt: timestampSchema.optional(),
+  baseScheduleUpdatedAt: timestampSchema.nullish(),
 });
 
 function listCompletionConflicts(
   order: ServiceOrder,
-  isReassigned: boolean,
-  baseScheduleUpdatedAt: string | undefined,
+  { isReassigned, isRescheduled }: { isReassigned: boolean; isRescheduled: boolean },
 ): CompletionConflict[] {
   const conflicts: CompletionConflict[] = [];
   if (order.cancelledAt) conflicts.push('cancelled');
   if (order.deletedAt) conflicts.push('deleted');
   if (isReassigned) conflicts.push('reassigned');
-  const isRescheduled =
-    baseScheduleUpdatedAt !== undefined && baseScheduleUpdatedAt < order.scheduleUpdatedAt;
   return conflicts.length === 0 && isRescheduled ? ['rescheduled'] : conflicts;
 }
 
@@ -62,7 +59,7 @@ export function finishOrder(
   const { actor, company, rows } = context;
   const { completionSnapshot, issuerSnapshot, baseScheduleUpdatedAt, ...execution } = parseFields(
     finishFieldsSchema,
-    { ...order, ...payload },
+    { ...order, baseScheduleUpdatedAt: payload.scheduleUpdatedAt, ...payload },
   );
   const { stamp } = resolveStamp(payload, order.updatedAt, context.now);
 
@@ -71,6 +68,9 @@ export function finishOrder(
   const isReassigned =
     order.formerTechnicianIds.includes(actor.id) &&
     (actor.role === 'technician' || !knowsCurrentSchedule);
+  const isRescheduled = baseScheduleUpdatedAt
+    ? baseScheduleUpdatedAt < order.scheduleUpdatedAt
+    : 'scheduledDate' in payload && payload.scheduledDate !== order.scheduledDate;
   const signedOrder = {
     ...(isReassigned ? assignOrder(order, actor.id) : order),
     ...parseNestedChildren(payload, { orderId: order.id, updatedAt: stamp }, order, context),
@@ -102,7 +102,7 @@ export function finishOrder(
       parseFields(companyFieldsSchema, { ...company, ...issuerSnapshot }),
       company,
     ),
-    completionConflicts: listCompletionConflicts(order, isReassigned, baseScheduleUpdatedAt),
+    completionConflicts: listCompletionConflicts(order, { isReassigned, isRescheduled }),
     executionUpdatedAt: stamp,
     deletedAt: null,
     childTombstones: {},

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { positiveDecimalSchema, shortTextSchema } from '../../schemas/fields';
 import { buildMediaKey } from '../../schemas/media';
 import {
   buildOrderPestId,
@@ -26,6 +27,19 @@ interface ChildDefinition {
   getDefaults: (fields: Payload, metadata: ChildMetadata, context: OperationContext) => Payload;
 }
 
+/** For a numeric value that rows hold as text. */
+function allowNumber(schema: z.ZodType): z.ZodType {
+  return z.preprocess((value) => (typeof value === 'number' ? String(value) : value), schema);
+}
+
+/** For an integer that a client sends as text, like a decimal. */
+function allowDigits(schema: z.ZodType): z.ZodType {
+  return z.preprocess(
+    (value) => (typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value),
+    schema,
+  );
+}
+
 const CHILD_DEFINITIONS: Record<ChildTable, ChildDefinition> = {
   orderPests: {
     schema: orderPestFieldsSchema,
@@ -41,14 +55,17 @@ const CHILD_DEFINITIONS: Record<ChildTable, ChildDefinition> = {
     },
   },
   productApplications: {
-    schema: productApplicationFieldsSchema,
+    schema: productApplicationFieldsSchema.extend({ quantity: allowNumber(positiveDecimalSchema) }),
     getDefaults: ({ productId }, _metadata, context) => ({
       productSnapshot: findOwnRow('products', productId, context),
       appliedConcentration: null,
     }),
   },
   equipmentInstalls: {
-    schema: equipmentInstallFieldsSchema,
+    schema: equipmentInstallFieldsSchema.extend({
+      quantity: allowDigits(equipmentInstallFieldsSchema.shape.quantity),
+      value: allowNumber(shortTextSchema),
+    }),
     getDefaults: ({ equipmentTypeId, stationId }, _metadata, context) => ({
       equipmentSnapshot: findOwnRow('equipmentTypes', equipmentTypeId, context),
       location: '',
@@ -76,6 +93,8 @@ const COPIED_FIELDS = [
   ['stationId', 'stationNumber'],
 ] as const;
 
+const SNAPSHOT_FIELDS = ['productSnapshot', 'equipmentSnapshot'];
+
 const nestedRowsSchema = z.array(
   z.looseObject({ id: z.string().optional(), pestId: z.string().optional() }),
 );
@@ -86,6 +105,17 @@ function omitOutdatedCopies(currentRow: ChildRow, payload: Payload): Payload {
     if (idField in payload && payload[idField] !== fields[idField]) delete fields[copiedField];
   }
   return fields;
+}
+
+/** Snapshots merge field by field too, so that a partial or null one keeps the other values. */
+function mergeRowFields(fields: Payload, overrides: Payload): Payload {
+  const mergedFields = mergeFields(fields, overrides);
+  for (const field of SNAPSHOT_FIELDS) {
+    const snapshot = overrides[field];
+    if (typeof snapshot !== 'object') continue;
+    mergedFields[field] = mergeFields(fields[field] ?? {}, snapshot ?? {});
+  }
+  return mergedFields;
 }
 
 /** Validates `payload` over the stored row of the same id; absent snapshots come from the catalogs. */
@@ -101,11 +131,11 @@ export function parseChildRow(
   const { schema, getDefaults } = CHILD_DEFINITIONS[table];
   const currentRow = findChildRow(children, table, id);
   const fields = currentRow
-    ? mergeFields(omitOutdatedCopies(currentRow, payload), payload)
+    ? mergeRowFields(omitOutdatedCopies(currentRow, payload), payload)
     : payload;
   const row = mergeFields(
     metadata,
-    parseFields(schema, mergeFields(getDefaults(fields, metadata, context), fields)),
+    parseFields(schema, mergeRowFields(getDefaults(fields, metadata, context), fields)),
   ) as ChildRow & Payload;
 
   if (table === 'orderPests') {
