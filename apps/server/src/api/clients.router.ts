@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { IMPORT_FIELDS, MAX_IMPORT_BYTES } from '@suindara/shared/schemas/client-import';
 
 import { previewClientImport } from '../services/client-import/import-preview';
-import { MAX_IMPORT_COLUMNS } from '../services/client-import/spreadsheet';
+import { MAX_IMPORT_COLUMNS } from '../services/client-import/sheet-limits';
 import type { ServerDependencies } from '../services/dependencies';
 import { MINUTE_MS } from '../services/durations';
 import { getActor, requireMember } from './middleware/authentication';

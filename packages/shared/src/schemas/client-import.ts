@@ -5,7 +5,9 @@ export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 
 export const IMPORT_FIELDS = [
   'name',
+  'lastName',
   'document',
+  'areaCode',
   'phone',
   'email',
   'address',

@@ -35,6 +35,8 @@ export default {
     accessNotes: 'Access notes',
     notes: 'Notes',
     contacts: 'Contact',
+    lastName: 'Last name',
+    areaCode: 'Area code',
     streetNumber: 'Number',
     complement: 'Complement',
     district: 'District',

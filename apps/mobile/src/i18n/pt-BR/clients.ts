@@ -38,6 +38,8 @@ export default {
     accessNotes: 'Instruções de acesso',
     notes: 'Observações',
     contacts: 'Contato',
+    lastName: 'Sobrenome',
+    areaCode: 'DDD',
     streetNumber: 'Número',
     complement: 'Complemento',
     district: 'Bairro',

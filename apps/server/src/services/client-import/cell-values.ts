@@ -4,6 +4,8 @@ const CPF_LENGTH = 11;
 const CNPJ_LENGTH = 14;
 const POSTAL_CODE_LENGTH = 8;
 
+export const AREA_CODE = /^\(?0?(\d\d)\)?([.,]0)?$/;
+const LOCAL_PHONE_NUMBER = /^\d{4,5}[ .-]?\d{4}$/;
 const EMPTY_VALUE_MARKER = /^([-–—.?]+|n\/?[ad]|#n\/[ad]|null|none|nan)$/i;
 const SCIENTIFIC_NOTATION = /^(\d)[.,](\d+)e\+?(\d+)$/i;
 
@@ -40,6 +42,13 @@ export function restoreTaxId(text: string): string {
   // A head office's CNPJ has branch number 0001 before its check digits.
   if (/0001\d\d$/.test(candidates[1] ?? '')) candidates.reverse();
   return formatTaxId(candidates.find(isValidTaxId) ?? taxId);
+}
+
+export function restorePhone(text: string, areaCode: string | undefined): string {
+  const phone = restoreInteger(text);
+  return areaCode && LOCAL_PHONE_NUMBER.test(phone)
+    ? `${areaCode.replace(AREA_CODE, '($1)')} ${phone}`
+    : phone;
 }
 
 export function restorePostalCode(text: string): string {

@@ -6,15 +6,28 @@ import type { ImportField, ImportProblem, ImportRow } from '@suindara/shared/sch
 import { emailSchema } from '@suindara/shared/schemas/fields';
 
 import {
+  AREA_CODE,
   cleanCell,
   hasLostDigits,
   restoreInteger,
+  restorePhone,
   restorePostalCode,
   restoreTaxId,
 } from './cell-values';
 
+/** Some systems keep "Rua" and "das Flores" in two columns, which no comma should separate. */
+const STREET_TYPE_COLUMN = /^((r|rua|av|avenida|al|alameda|travessa|praça|estrada|rodovia)\.?),/i;
+
 /** Several columns can map to one field, such as "Telefone" and "Celular". */
 type ValuesByField = Partial<Record<ImportField, string[]>>;
+
+/** A "Contato" column holds a person in some offices and a phone number or an e-mail in others. */
+function resolveField(mappedField: ImportField, value: string): ImportField {
+  if (mappedField === 'areaCode' && !AREA_CODE.test(value)) return 'phone';
+  if (mappedField !== 'contactName') return mappedField;
+  if (value.includes('@')) return 'email';
+  return /\p{L}/u.test(value) ? mappedField : 'phone';
+}
 
 function groupValues(
   cells: readonly string[],
@@ -24,10 +37,10 @@ function groupValues(
   mapping.forEach((mappedField, index) => {
     const value = mappedField && cleanCell(cells[index] ?? '');
     if (!value) return;
-    // A "Contato" column holds a person in some offices and a phone number in others.
-    const field = mappedField === 'contactName' && !/\p{L}/u.test(value) ? 'phone' : mappedField;
-    const text =
+    const field = resolveField(mappedField, value);
+    const line =
       field === 'notes' ? value : value.replace(/,?\s*\n\s*/g, field === 'name' ? ' ' : ', ');
+    const text = field === 'phone' ? restorePhone(line, values.areaCode?.at(-1)) : line;
     values[field] = [...new Set([...(values[field] ?? []), text])];
   });
   return values;
@@ -44,7 +57,7 @@ function buildAddress(values: ValuesByField): string {
     values.address,
     values.streetNumber?.map(restoreInteger),
     values.complement,
-  );
+  ).replace(STREET_TYPE_COLUMN, '$1');
   return joinParts(
     ', ',
     joinParts(' - ', street, values.district),
@@ -80,12 +93,12 @@ export function parseClientRow(
   const otherEmailText = emailText.toLowerCase() === email ? undefined : emailText;
 
   const client: ClientFields = {
-    name,
+    name: joinParts(' ', name, values.lastName),
     document,
-    phone: joinParts(' / ', values.phone?.map(restoreInteger)) || null,
+    phone: joinParts(' / ', values.phone) || null,
     email,
     address: buildAddress(values),
-    accessNotes: null,
+    accessNotes: joinParts('\n', values.accessNotes) || null,
     notes: joinParts('\n', values.notes, otherNames, otherDocuments, otherEmailText) || null,
     contacts: (values.contactName ?? []).map((contactName) => ({
       name: contactName,

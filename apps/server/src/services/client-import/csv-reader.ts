@@ -1,35 +1,62 @@
+import { isUtf8 } from 'node:buffer';
+
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 import { AppError } from '../../errors/app-error';
-import { findHeaderRow, MAX_TITLE_ROWS } from './column-detection';
+import { findHeader } from './header-detection';
+import { createRowLimitError, MAX_SHEET_ROWS } from './sheet-limits';
 
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
 const DELIMITERS = [';', ',', '\t', '|'];
+/** How much of the file the encoding and the delimiter are detected from. */
+const SAMPLE_LENGTH = 32 * 1024;
+/** Excel writes one for each formatted row, up to a million. */
+const DELIMITER_ONLY_LINE = /^[;,\t| ]+$/gm;
+
+function decodeText(bytes: Buffer): string {
+  if (isUtf8(bytes)) return iconv.decode(bytes, 'UTF-8');
+  const encoding = chardet.detect(bytes.subarray(0, SAMPLE_LENGTH));
+  return iconv.decode(bytes, encoding?.startsWith('UTF-16') ? encoding : 'windows-1252');
+}
 
 /**
- * The delimiter that yields the best header row. Papa Parse's own guess, which title rows and the
+ * The delimiter that yields the best header. Papa Parse's own guess, which title rows and the
  * commas of addresses mislead, serves for a file without a header.
  */
-function findHeaderDelimiter(text: string): string | undefined {
-  const fieldCounts = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview: 2 * MAX_TITLE_ROWS });
-    return findHeaderRow(data).fieldCount;
-  });
-  const bestFieldCount = Math.max(...fieldCounts);
-  return bestFieldCount > 0 ? DELIMITERS[fieldCounts.indexOf(bestFieldCount)] : undefined;
+function detectDelimiter(sample: string): string {
+  const options = { skipEmptyLines: true, delimitersToGuess: DELIMITERS };
+  const fieldCounts = DELIMITERS.map(
+    (delimiter) =>
+      findHeader(Papa.parse<string[]>(sample, { ...options, delimiter }).data).fieldCount,
+  );
+  return (
+    DELIMITERS[fieldCounts.indexOf(Math.max(1, ...fieldCounts))] ??
+    Papa.parse(sample, options).meta.delimiter
+  );
+}
+
+/** Exporters that never quote write `"Zé" Lanches`, which would read as an unclosed quoted cell. */
+function escapeLeadingQuotes(text: string, delimiter: string): string {
+  const quotedCell = `"[^"]*(?:""[^"]*)*" *(?=[${delimiter}\\n]|$)`;
+  const cellWithQuotedStart = `"[^"${delimiter}\\n]*"[^${delimiter}\\n]+`;
+  return text.replace(
+    new RegExp(`(?<![^${delimiter}\\n])(?:${quotedCell}|(${cellWithQuotedStart}))`, 'g'),
+    (match, cell?: string) => (cell ? `"${cell.replaceAll('"', '""')}"` : match),
+  );
 }
 
 /** Empty rows are kept, so that an index maps to the row number that the user sees. */
 export function readCsvRows(bytes: Buffer): string[][] {
-  const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name;
-  const text = iconv.decode(bytes, encoding ?? 'windows-1252').replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(DELIMITER_ONLY_LINE, '').trimEnd();
   if (text.includes('\0')) throw new AppError('import_unreadable', 'the file is not text');
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter: findHeaderDelimiter(text),
-    delimitersToGuess: DELIMITERS,
+  const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+  const { data, errors } = Papa.parse<string[]>(escapeLeadingQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    preview: MAX_SHEET_ROWS + 1,
   });
+  if (data.length > MAX_SHEET_ROWS) throw createRowLimitError();
   // An unclosed quote would silently merge the following rows into one cell.
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) {

@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -58,6 +58,12 @@ async function previewRow(valuesByHeader) {
   return rows[0];
 }
 
+async function createWorkbook(editSheetXml) {
+  const files = unzipSync(await writeWorkbook(TABLE).toBuffer());
+  const path = 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...files, [path]: strToU8(editSheetXml(strFromU8(files[path]))) }, { level: 0 });
+}
+
 describe('file formats', () => {
   const formats = [';', ',', '\t'].flatMap((delimiter) =>
     ['utf8', 'win1252', 'utf16'].map((encoding) => ({ delimiter, encoding })),
@@ -112,6 +118,74 @@ describe('file formats', () => {
       'postalCode',
       null,
     ]);
+  });
+});
+
+describe('layouts', () => {
+  const ANA = { name: 'Ana Lima', address: 'Rua Um, 10 - Centro' };
+
+  test.each([
+    ['a two-row header', 'Nome;Endereço;;\n;Rua;Nº;Bairro\nAna Lima;Rua Um;10;Centro', [ANA]],
+    [
+      'a two-row header whose upper row names more fields',
+      'Nome;CPF;E-mail;Endereço;;Telefone;\n;;;Rua;Bairro;Fixo;Celular\nAna Lima;;;Rua Um, 10;Centro;1932321111;19988887777',
+      [{ ...ANA, phone: '1932321111 / 19988887777' }],
+    ],
+    ['a row number column', 'Nº;Cliente;Rua;Nº;Bairro\n1;Ana Lima;Rua Um;10;Centro', [ANA]],
+    [
+      'a name and a street in two columns each',
+      'Nome;Sobrenome;Tipo de logradouro;Logradouro;Número;Bairro\nAna;Lima;Rua;Um;10;Centro',
+      [ANA],
+    ],
+    [
+      'area code columns',
+      'Estabelecimento;Endereço (rua, nº, bairro, CEP);DDD;Número;DDD2;FONE2\nAna Lima;Rua Um, 10 - Centro;019;3232-1111;11;988887777',
+      [{ ...ANA, phone: '(19) 3232-1111 / (11) 988887777' }],
+    ],
+    [
+      'a letterhead, repeated headings and totals',
+      'Dedetizadora Sol;Rua Dois, 55;Fone: 3232-0000\nNome;Endereço;Valor\nAna Lima;Rua Um, 10 - Centro;100\nSubtotal;1;R$ 100,00\nPágina 1 de 2\nDedetizadora Sol;Rua Dois, 55;Fone: 3232-0000\nNome;Endereço;Valor\nTotal;Av. Três;50\nTOTAL GERAL:;2 clientes;150',
+      [ANA, { name: 'Total', address: 'Av. Três' }],
+    ],
+    [
+      'values that resemble labels',
+      'Nome;Endereço;Ramo\nAna Lima;Rua Um, 10 - Centro;\nBar da Cidade;Rua das Flores;Celular;12',
+      [ANA, { name: 'Bar da Cidade' }],
+    ],
+    [
+      'names that start with a quotation mark',
+      'Nome;Rua\n"Zé" Lanches;"Rua A; fundos"\n"""Bom"" Bar";Rua B\nBar "do Rui";Rua C',
+      [
+        { name: '"Zé" Lanches', address: 'Rua A; fundos' },
+        { name: '"Bom" Bar' },
+        { name: 'Bar "do Rui"' },
+      ],
+    ],
+    [
+      'formatted empty rows beyond the row limit',
+      `Nome;Endereço\nAna Lima;Rua Um, 10 - Centro${'\r\n;'.repeat(50_000)}`,
+      [ANA],
+    ],
+  ])('reads %s', async (_description, text, expectedClients) => {
+    const { rows } = await previewFile(text);
+    expect(rows.map((row) => row.client)).toMatchObject(expectedClients);
+  });
+
+  test.each(['utf8', 'win1252'])(
+    'decodes %s when only the last row has accents',
+    async (encoding) => {
+      const text = `Nome;Rua\n${`Ana;${'A'.repeat(400)}\n`.repeat(100)}João;Rua Um – Sé`;
+      const { rows } = await previewFile(iconv.encode(text, encoding));
+      expect(rows.at(-1).client).toMatchObject({ name: 'João', address: 'Rua Um – Sé' });
+    },
+  );
+
+  test('reads a workbook that is formatted down to its last row', async () => {
+    const bytes = await createWorkbook((xml) =>
+      xml.replace('</sheetData>', '<row r="1048576"><c r="J1048576" s="0"/></row>$&'),
+    );
+    const { rows } = await previewFile(bytes, { fileName: 'a.xlsx' });
+    expect(rows.map((row) => row.client)).toMatchObject(EXPECTED_CLIENTS);
   });
 });
 
@@ -195,11 +269,6 @@ test('marks duplicates of stored clients and of earlier rows', async () => {
 });
 
 describe('refused files', () => {
-  async function createWorkbookWithSheet(sheetXml) {
-    const files = unzipSync(await writeWorkbook(TABLE).toBuffer());
-    return zipSync({ ...files, 'xl/worksheets/sheet1.xml': strToU8(sheetXml) }, { level: 0 });
-  }
-
   test.each([
     ['an empty file', 'a.csv', () => '\r\n', 'import_unreadable'],
     ['a legacy workbook', 'a.xls', () => 'x', 'import_unreadable'],
@@ -209,15 +278,16 @@ describe('refused files', () => {
     [
       'a workbook that unpacks beyond the limit',
       'a.xlsx',
-      () => createWorkbookWithSheet(' '.repeat(51 * 1024 * 1024)),
+      () => createWorkbook(() => ' '.repeat(51 * 1024 * 1024)),
       'payload_too_large',
     ],
     [
       'a workbook with a value in its last cell',
       'a.xlsx',
       () =>
-        createWorkbookWithSheet(
-          '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>',
+        createWorkbook(
+          () =>
+            '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>',
         ),
       'import_too_many_rows',
     ],

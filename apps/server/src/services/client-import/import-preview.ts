@@ -4,7 +4,7 @@ import type { ImportField, ImportPreview } from '@suindara/shared/schemas/client
 
 import type { ServerDependencies } from '../dependencies';
 import { parseClientRow } from './client-row';
-import { detectField } from './column-detection';
+import { detectMapping } from './column-detection';
 import { readSpreadsheet, type Spreadsheet } from './spreadsheet';
 
 const MAX_SAMPLE_LENGTH = 80;
@@ -19,7 +19,7 @@ interface ImportRequest {
 export function buildImportPreview(
   { headers, rows }: Spreadsheet,
   storedClients: readonly Pick<Client, 'id' | 'name' | 'document' | 'address'>[],
-  mapping = headers.map(detectField),
+  mapping = detectMapping(headers),
 ): ImportPreview {
   const duplicateIndex = new ClientDuplicateIndex();
   for (const client of storedClients) duplicateIndex.addClient(client, client.id);

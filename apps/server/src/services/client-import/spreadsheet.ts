@@ -1,11 +1,14 @@
 import { MAX_IMPORT_ROWS } from '@suindara/shared/schemas/client-import';
 
 import { AppError } from '../../errors/app-error';
-import { findHeaderRow } from './column-detection';
 import { readCsvRows } from './csv-reader';
+import { findHeader, hasText } from './header-detection';
+import { createRowLimitError, MAX_IMPORT_COLUMNS } from './sheet-limits';
 import { readXlsxRows } from './xlsx-reader';
 
-export const MAX_IMPORT_COLUMNS = 200;
+/** A totals row or a page number. A client named "Total" has an address, which adds other words. */
+const FOOTER_ROW =
+  /^\P{L}*((sub[ -]?)?tota(l|ls|is)|p[aá]gina|page)(\P{L}+(geral|de|of|r|clientes?|registros?|clients?|customers?|records?))*\P{L}*$/iu;
 
 export interface Spreadsheet {
   /** One entry per column; empty strings when the file has no header row. */
@@ -26,27 +29,15 @@ async function readRows(fileName: string, bytes: Buffer): Promise<string[][]> {
   }
 }
 
-/** Reads the client table of a file, without its title rows, empty rows and repeated headers. */
+/** Reads the client table of a file, without its titles, empty rows, repeated headers and totals. */
 export async function readSpreadsheet(fileName: string, bytes: Buffer): Promise<Spreadsheet> {
   const filledRows = (await readRows(fileName, bytes)).flatMap((cells, index) =>
-    cells.some((cell) => cell.trim()) ? { rowNumber: index + 1, cells } : [],
+    cells.some(hasText) ? { rowNumber: index + 1, cells } : [],
   );
-  const { rowIndex } = findHeaderRow(filledRows.map((row) => row.cells));
-  const headerCells = filledRows[rowIndex]?.cells ?? [];
-  const headerText = headerCells.join();
-  const rows = filledRows.slice(rowIndex + 1).filter((row) => row.cells.join() !== headerText);
-
-  if (rows.length > MAX_IMPORT_ROWS) {
-    throw new AppError(
-      'import_too_many_rows',
-      `row count ${rows.length} exceeds MAX_IMPORT_ROWS (${MAX_IMPORT_ROWS})`,
-    );
-  }
   if (filledRows.length === 0) throw new AppError('import_unreadable', 'the file is empty');
-  const columnCount = Math.max(
-    ...[headerCells, ...rows.map((row) => row.cells)].map(
-      (cells) => cells.findLastIndex((cell) => cell.trim()) + 1,
-    ),
+  const columnCount = filledRows.reduce(
+    (maxCount, { cells }) => Math.max(maxCount, cells.findLastIndex(hasText) + 1),
+    0,
   );
   if (columnCount > MAX_IMPORT_COLUMNS) {
     throw new AppError(
@@ -54,8 +45,16 @@ export async function readSpreadsheet(fileName: string, bytes: Buffer): Promise<
       `column count ${columnCount} exceeds MAX_IMPORT_COLUMNS (${MAX_IMPORT_COLUMNS})`,
     );
   }
+
+  const { labels, endIndex } = findHeader(filledRows.map(({ cells }) => cells));
+  // A printed report repeats its title and its header on every page.
+  const headingTexts = new Set(filledRows.slice(0, endIndex).map(({ cells }) => cells.join()));
+  const rows = filledRows
+    .slice(endIndex)
+    .filter(({ cells }) => !headingTexts.has(cells.join()) && !FOOTER_ROW.test(cells.join()));
+  if (rows.length > MAX_IMPORT_ROWS) throw createRowLimitError();
   return {
-    headers: Array.from({ length: columnCount }, (_, index) => headerCells[index]?.trim() ?? ''),
+    headers: Array.from({ length: columnCount }, (_, index) => labels[index]?.trim() ?? ''),
     rows,
   };
 }

@@ -1,14 +1,15 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 
-import { MAX_IMPORT_ROWS } from '@suindara/shared/schemas/client-import';
-
 import { AppError } from '../../errors/app-error';
-import { findHeaderRow } from './column-detection';
+import { findHeader, hasText } from './header-detection';
+import { createRowLimitError, MAX_SHEET_ROWS } from './sheet-limits';
 
 const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 const MAX_WORKBOOK_CELLS = 5_000_000;
 const ROW_OR_CELL_ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["']/g;
+const EMPTY_CELL = /<c r="[^<>]*\/>/g;
+const EMPTY_ROW = /<row r="[^<>]*(\/>|><\/row>)/g;
 
 function unpackWorkbook(bytes: Buffer): Record<string, Uint8Array> {
   let unpackedByteCount = 0;
@@ -38,6 +39,7 @@ function countGridCells(sheetXml: string): number {
   let columnCount = 1;
   for (const [, letters = '', digits] of sheetXml.matchAll(ROW_OR_CELL_ADDRESS)) {
     rowCount = Math.max(rowCount, Number(digits));
+    if (rowCount > MAX_SHEET_ROWS) throw createRowLimitError();
     columnCount = Math.max(columnCount, parseColumnNumber(letters));
   }
   return rowCount * columnCount;
@@ -48,20 +50,21 @@ function formatCell(cell: unknown): string {
   return typeof cell === 'string' || typeof cell === 'number' ? String(cell) : '';
 }
 
-/** The rows of the first sheet that has a client header, or else of the first sheet. */
+/** The rows of the sheet whose header names the most fields. */
 export async function readXlsxRows(bytes: Buffer): Promise<string[][]> {
   const files = unpackWorkbook(bytes);
-  const cellCount = Object.values(files).reduce(
-    (total, file) => total + countGridCells(strFromU8(file)),
-    0,
-  );
-  if (cellCount > MAX_WORKBOOK_CELLS) {
-    throw new AppError(
-      'import_too_many_rows',
-      `workbook spans ${cellCount} cells, more than MAX_IMPORT_ROWS (${MAX_IMPORT_ROWS}) rows need`,
-    );
+  let cellCount = 0;
+  for (const [name, file] of Object.entries(files)) {
+    // Formatting that extends to the end of a sheet is stored as cells without a value.
+    const xml = strFromU8(file).replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
+    cellCount += countGridCells(xml);
+    if (cellCount > MAX_WORKBOOK_CELLS) throw createRowLimitError();
+    files[name] = strToU8(xml);
   }
   const workbook = await readWorkbook(Buffer.from(zipSync(files, { level: 0 })));
   const sheets = workbook.map(({ data }) => data.map((row) => row.map(formatCell)));
-  return sheets.find((rows) => findHeaderRow(rows).rowIndex >= 0) ?? sheets[0] ?? [];
+  const fieldCounts = sheets.map(
+    (rows) => findHeader(rows.filter((cells) => cells.some(hasText))).fieldCount,
+  );
+  return sheets[fieldCounts.indexOf(Math.max(...fieldCounts))] ?? [];
 }
