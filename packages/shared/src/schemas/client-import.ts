@@ -17,6 +17,7 @@ export const IMPORT_FIELDS = [
   'city',
   'state',
   'postalCode',
+  'accessNotes',
   'contactName',
   'notes',
 ] as const;
