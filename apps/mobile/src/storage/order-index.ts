@@ -6,14 +6,19 @@ import type { OrderSummary } from './order-summary';
 import type { Shard } from './shards';
 
 /** Open orders have their own shards, so that finding the overdue ones reads no history. */
+export function getIndexGroup(order: Pick<OrderSummary, 'status' | 'deletedAt'>): string {
+  return isOpenOrder(order) && !order.deletedAt ? 'open' : 'closed';
+}
+
 export function getIndexShardId(
   order: Pick<OrderSummary, 'scheduledDate' | 'status' | 'deletedAt'>,
 ): string {
-  return `${order.scheduledDate}/${isOpenOrder(order) && !order.deletedAt ? 'open' : 'closed'}`;
+  return `${order.scheduledDate}/${getIndexGroup(order)}`;
 }
 
-export function getIndexShardDate(shardId: string): string {
-  return shardId.slice(0, shardId.indexOf('/'));
+export function parseIndexShardId(shardId: string): { date: string; group: string } {
+  const separatorIndex = shardId.indexOf('/');
+  return { date: shardId.slice(0, separatorIndex), group: shardId.slice(separatorIndex + 1) };
 }
 
 /** The summaries of the stored orders, sharded by day. Memory holds every shard's id. */

@@ -3,7 +3,7 @@ import { createSearchMatcher, normalizeSearchText } from '@suindara/shared/forma
 import type { Client } from '@suindara/shared/schemas/client';
 import { ORDER_STATUSES, type OrderStatus } from '@suindara/shared/schemas/service-order';
 
-import { getIndexShardDate, getIndexShardId } from '../../storage/order-index';
+import { getIndexGroup, parseIndexShardId } from '../../storage/order-index';
 import type { OrderSummary } from '../../storage/order-summary';
 import type { WorkingSet } from './working-set';
 
@@ -29,7 +29,8 @@ export interface OrderQueryResult {
 
 type OrderSource = Pick<WorkingSet, 'indexShardIds' | 'indexShards' | 'localSummaries'>;
 
-const MAX_SHARDS_PER_LOAD = 200;
+/** A query with a limit often ends within the first shards, so it loads them a part at a time. */
+const SHARDS_PER_LIMITED_LOAD = 200;
 
 const searchTextsBySummary = new WeakMap<OrderSummary, { clientName: string; text: string }>();
 
@@ -63,20 +64,29 @@ function compareWithinDay(left: OrderSummary, right: OrderSummary): number {
   return (left.number ?? Infinity) - (right.number ?? Infinity) || (left.id < right.id ? -1 : 1);
 }
 
-/** The dates within the query's bounds that have orders, each with its local summaries. */
-function listDays(source: OrderSource, query: OrderQuery): [string, OrderSummary[]][] {
-  const { fromDate, toDate } = query;
-  const isInRange = (date: string): boolean =>
-    (!fromDate || date >= fromDate) && (!toDate || date <= toDate);
-  const days = new Map<string, OrderSummary[]>();
-  for (const date of [...source.indexShardIds].map(getIndexShardDate).filter(isInRange)) {
-    days.set(date, []);
+interface Day {
+  shardIds: string[];
+  localSummaries: OrderSummary[];
+}
+
+/** The days that can hold a match of the query's dates and statuses, in ascending order. */
+function listDays(source: OrderSource, query: OrderQuery): Day[] {
+  const { fromDate, toDate, statuses = ORDER_STATUSES } = query;
+  const groups = statuses.map((status) => getIndexGroup({ status, deletedAt: null }));
+  const daysByDate = new Map<string, Day>();
+  function getDay(date: string): Day | undefined {
+    if ((fromDate && date < fromDate) || (toDate && date > toDate)) return undefined;
+    if (!daysByDate.has(date)) daysByDate.set(date, { shardIds: [], localSummaries: [] });
+    return daysByDate.get(date);
+  }
+  for (const shardId of source.indexShardIds) {
+    const { date, group } = parseIndexShardId(shardId);
+    if (groups.includes(group)) getDay(date)?.shardIds.push(shardId);
   }
   for (const summary of source.localSummaries.values()) {
-    if (!isInRange(summary.scheduledDate)) continue;
-    days.set(summary.scheduledDate, [...(days.get(summary.scheduledDate) ?? []), summary]);
+    getDay(summary.scheduledDate)?.localSummaries.push(summary);
   }
-  return [...days].sort(([left], [right]) => (left < right ? -1 : 1));
+  return [...daysByDate.keys()].sort().map((date) => daysByDate.get(date) as Day);
 }
 
 /** Answers `query` from the loaded shards, a day at a time. `clients` serves `query.search`. */
@@ -92,14 +102,9 @@ export function runOrderQuery(
   const missingShardIds: string[] = [];
   let searchedNumber = Number(normalizeSearchText(query.search ?? '')) || undefined;
 
-  for (const [scheduledDate, localSummaries] of newestFirst ? days.reverse() : days) {
+  for (const { shardIds, localSummaries } of newestFirst ? days.reverse() : days) {
     if (summaries.length >= limit && !searchedNumber) break;
-    if (missingShardIds.length >= MAX_SHARDS_PER_LOAD) break;
-    const shardIds = [
-      ...new Set(
-        statuses.map((status) => getIndexShardId({ scheduledDate, status, deletedAt: null })),
-      ),
-    ].filter((id) => source.indexShardIds.has(id));
+    if (limit < Infinity && missingShardIds.length >= SHARDS_PER_LIMITED_LOAD) break;
     missingShardIds.push(...shardIds.filter((id) => !source.indexShards.has(id)));
     if (missingShardIds.length > 0) continue;
 
