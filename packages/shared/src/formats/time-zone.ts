@@ -42,5 +42,6 @@ export function getLocalDate(instant: string | Date, timeZone: string): string {
 
 /** The wall-clock time (HH:mm) of `instant` in `timeZone`. */
 export function getLocalTime(instant: string | Date, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, '$4:$5');
+  // Hermes on Android ignores `hourCycle` and formats the first hour of the day as 24.
+  return formatInTimeZone(instant, timeZone, '$4:$5').replace(/^24/, '00');
 }
