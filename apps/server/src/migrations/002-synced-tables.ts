@@ -138,6 +138,7 @@ const ORDER_TABLES = [
     "scheduleUpdatedAt" timestamptz NOT NULL,
     "executionUpdatedAt" timestamptz,
     "formerTechnicianIds" uuid[] NOT NULL,
+    "formerLocations" json NOT NULL,
     "servicePlanId" uuid,
     "planOccurrenceDate" date,
     "isDetachedFromPlan" boolean NOT NULL,

@@ -104,6 +104,7 @@ const COLUMNS_BY_TABLE: {
     scheduleUpdatedAt: DATE,
     executionUpdatedAt: DATE,
     formerTechnicianIds: UUID_ARRAY,
+    formerLocations: JSON,
     servicePlanId: UUID,
     planOccurrenceDate: DATEONLY,
     isDetachedFromPlan: BOOLEAN,

@@ -117,6 +117,26 @@ export function defineVisibilityTests(server: ContractServer) {
     ]);
   });
 
+  it("completes an order under the client that the Finish names, only if it was the order's", async () => {
+    const { admin, technicianA, buildOrder, productId, clientId, otherClientId } =
+      await createCompanyWithStations();
+    const [movedId, unmovedId] = await admin.applyOperations(buildOrder(), buildOrder());
+    await admin.applyOperations(buildOrderUpdate(movedId, { clientId: otherClientId }));
+    await technicianA.pullAllPages();
+    await technicianA.applyOperations(
+      buildFinish(movedId, productId, { clientId }),
+      buildFinish(unmovedId, productId, { clientId: otherClientId }),
+    );
+
+    expect(await admin.pullOrder(movedId)).toMatchObject({
+      clientId,
+      completionSnapshot: { clientName: CLIENT_FIELDS.name },
+      completionConflicts: ['rescheduled'],
+    });
+    expect(await admin.pullOrder(unmovedId)).toMatchObject({ clientId, completionConflicts: [] });
+    expect(await pullRestrictedIds(technicianA)).not.toContain(otherClientId);
+  });
+
   it('returns a reassigned order to the former assignee who finished it', async () => {
     const { admin, technicianA, technicianB, buildOrder, productId, clientRowIds } =
       await createCompanyWithStations();

@@ -148,7 +148,7 @@ function buildValidOperations(table: SyncTable, isFinish: boolean): SyncOperatio
   };
   const finish = {
     finishedAt: TIMESTAMP,
-    baseScheduleUpdatedAt: TIMESTAMP,
+    baseSchedule: { scheduleUpdatedAt: TIMESTAMP, clientId, clientSiteId: null, address: 'A' },
     completionSnapshot,
     issuerSnapshot,
     ...Object.fromEntries(Object.entries(children).map(([childTable, row]) => [childTable, [row]])),

@@ -35,6 +35,7 @@ export function createOrder(
     executionUpdatedAt: null,
     deletedAt: null,
     formerTechnicianIds: [],
+    formerLocations: [],
     childTombstones: {},
     visitAttempts: [],
     previousVisit: null,

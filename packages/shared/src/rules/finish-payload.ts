@@ -20,6 +20,7 @@ export function buildFinishPayload(
   rows: Pick<RowReader, 'getRow'>,
   finishedAt: string,
 ): Payload {
+  const { scheduleUpdatedAt, clientId, clientSiteId, address } = order;
   return {
     startedAt: order.startedAt ?? finishedAt,
     finishedAt,
@@ -28,7 +29,7 @@ export function buildFinishPayload(
     technicianNotes: order.technicianNotes,
     completionSnapshot: buildCompletionSnapshot(order, rows),
     issuerSnapshot: buildIssuerSnapshot(company),
-    baseScheduleUpdatedAt: order.scheduleUpdatedAt,
+    baseSchedule: { scheduleUpdatedAt, clientId, clientSiteId, address },
     ...Object.fromEntries(CHILD_TABLES.map((table) => [table, order[table]])),
   };
 }

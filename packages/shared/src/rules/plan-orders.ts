@@ -2,7 +2,7 @@ import { addDays, addMonths, countDaysBetween } from '../formats/calendar-date';
 import { CHILD_TABLES } from '../schemas/order-children';
 import { type ServiceOrder, visitDetailsSchema } from '../schemas/service-order';
 import type { ServicePlan } from '../schemas/service-plan';
-import { assignOrder } from './assign-order';
+import { rescheduleOrder } from './assign-order';
 import { createOrder, SCHEDULE_DEFAULTS } from './create-order';
 import { hasChangedFields } from './operations/payload';
 import { getLaterStamp } from './operations/stamps';
@@ -50,8 +50,7 @@ function updateManagedOrder(
   if (!hasChangedFields(order, fields)) return [];
   return [
     {
-      ...assignOrder(order, fields.technicianId ?? order.technicianId),
-      ...fields,
+      ...rescheduleOrder(order, fields),
       scheduleUpdatedAt: getLaterStamp(stamp, order.scheduleUpdatedAt),
       updatedAt: getLaterStamp(stamp, order.updatedAt),
     },

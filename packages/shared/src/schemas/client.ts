@@ -50,3 +50,10 @@ export const serviceLocationSchema = z.object({
   clientSiteId: idSchema.nullable(),
 });
 export type ServiceLocation = z.infer<typeof serviceLocationSchema>;
+
+export function isSameLocation(location: ServiceLocation, otherLocation: ServiceLocation): boolean {
+  return (
+    location.clientId === otherLocation.clientId &&
+    location.clientSiteId === otherLocation.clientSiteId
+  );
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { serviceLocationSchema } from './client';
+import { type ServiceLocation, serviceLocationSchema } from './client';
 import {
   addressSchema,
   allowBlank,
@@ -75,6 +75,8 @@ export interface ServiceOrder
   scheduleUpdatedAt: string;
   executionUpdatedAt: string | null;
   formerTechnicianIds: string[];
+  /** Where the order was before the office changed its client or site. Empty once completed. */
+  formerLocations: ServiceLocation[];
   /** Deletion time by child row id. The child arrays hold live rows only. */
   childTombstones: Record<string, string>;
   visitAttempts: VisitAttempt[];

@@ -82,7 +82,7 @@ describe('Finish', () => {
         createRuleFixture();
       const finish = buildFinish(orderId, productId, {
         updatedAt: getTimestamp('10:00'),
-        baseScheduleUpdatedAt: getOrder().scheduleUpdatedAt,
+        baseSchedule: { scheduleUpdatedAt: getOrder().scheduleUpdatedAt },
       });
       const officeOperations = {
         rescheduled: buildOrderUpdate(orderId, { scheduledDate: '2026-03-20' }),
@@ -114,6 +114,20 @@ describe('Finish', () => {
       expect(getOrder().completionConflicts).toEqual(['rescheduled']);
     },
   );
+
+  it('returns the order to the site at which the device recorded it', () => {
+    const { runOperation, insertRow, getOrder, rows, admin, orderId, equipmentTypeId, schedule } =
+      createRuleFixture();
+    const { clientId, address } = schedule;
+    const clientSiteId = insertRow('clientSites', { clientId, name: 'Filial', address: 'Rua B' });
+    insertRow('equipmentInstalls', { orderId, equipmentTypeId, quantity: 2 });
+    insertRow('signatures', { orderId, signerName: 'João' });
+    const payload = buildFinishPayload(getOrder(), rows.company, rows, getTimestamp('10:00'));
+    runOperation(admin, buildOrderUpdate(orderId, { clientSiteId, address: 'Rua B' }));
+    runOperation(admin, buildOrderUpdate(orderId, payload));
+
+    expect(getOrder()).toMatchObject({ status: 'completed', clientSiteId: null, address });
+  });
 
   it('makes the order and its children immutable', () => {
     const { runOperation, getOrder, rows, admin, technicianA, orderId, productId } =

@@ -5,12 +5,10 @@ import { timestampSchema } from '../../schemas/fields';
 import { completionSnapshotSchema } from '../../schemas/order-snapshots';
 import {
   type CompletedOrder,
-  type CompletionConflict,
   executionFieldsSchema,
   type ServiceOrder,
 } from '../../schemas/service-order';
 import type { Payload } from '../../schemas/sync';
-import { assignOrder } from '../assign-order';
 import {
   buildCompletionSnapshot,
   buildDefaultInstructions,
@@ -25,6 +23,7 @@ import {
   type OperationEffect,
   OperationRejection,
 } from './effects';
+import { resolveFinishConflicts } from './finish-conflicts';
 import { holdDisplacedRows } from './held-work';
 import { parseNestedChildren } from './parse-child-row';
 import { parseFields } from './payload';
@@ -35,20 +34,7 @@ const finishFieldsSchema = executionFieldsSchema.extend({
   finishedAt: timestampSchema,
   completionSnapshot: z.looseObject({}).nullable(),
   issuerSnapshot: z.looseObject({}).nullable(),
-  /** The `scheduleUpdatedAt` that the finishing device knew. */
-  baseScheduleUpdatedAt: timestampSchema.nullish(),
 });
-
-function listCompletionConflicts(
-  order: ServiceOrder,
-  { isReassigned, isRescheduled }: { isReassigned: boolean; isRescheduled: boolean },
-): CompletionConflict[] {
-  const conflicts: CompletionConflict[] = [];
-  if (order.cancelledAt) conflicts.push('cancelled');
-  if (order.deletedAt) conflicts.push('deleted');
-  if (isReassigned) conflicts.push('reassigned');
-  return conflicts.length === 0 && isRescheduled ? ['rescheduled'] : conflicts;
-}
 
 /** Completes `order`. Nested child rows replace the stored ones: they are what the client signed. */
 export function finishOrder(
@@ -57,22 +43,14 @@ export function finishOrder(
   context: OperationContext,
 ): OperationEffect {
   const { actor, company, rows } = context;
-  const { completionSnapshot, issuerSnapshot, baseScheduleUpdatedAt, ...execution } = parseFields(
-    finishFieldsSchema,
-    { ...order, baseScheduleUpdatedAt: payload.scheduleUpdatedAt, ...payload },
-  );
+  const { completionSnapshot, issuerSnapshot, ...execution } = parseFields(finishFieldsSchema, {
+    ...order,
+    ...payload,
+  });
   const { stamp } = resolveStamp(payload, order.updatedAt, context.now);
 
-  // A former assignee did the work, unless this is the office finishing it for the current one.
-  const knowsCurrentSchedule = baseScheduleUpdatedAt === order.scheduleUpdatedAt;
-  const isReassigned =
-    order.formerTechnicianIds.includes(actor.id) &&
-    (actor.role === 'technician' || !knowsCurrentSchedule);
-  const isRescheduled = baseScheduleUpdatedAt
-    ? baseScheduleUpdatedAt < order.scheduleUpdatedAt
-    : 'scheduledDate' in payload && payload.scheduledDate !== order.scheduledDate;
   const signedOrder = {
-    ...(isReassigned ? assignOrder(order, actor.id) : order),
+    ...resolveFinishConflicts(order, payload, actor),
     ...parseNestedChildren(payload, { orderId: order.id, updatedAt: stamp }, order, context),
   };
   assertPhotoCount(signedOrder);
@@ -102,9 +80,7 @@ export function finishOrder(
       parseFields(companyFieldsSchema, { ...company, ...issuerSnapshot }),
       company,
     ),
-    completionConflicts: listCompletionConflicts(order, { isReassigned, isRescheduled }),
     executionUpdatedAt: stamp,
-    deletedAt: null,
     childTombstones: {},
     previousVisit: null,
   };

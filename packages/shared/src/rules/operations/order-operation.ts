@@ -5,7 +5,7 @@ import {
   type ServiceOrder,
 } from '../../schemas/service-order';
 import type { Payload, SyncOperation } from '../../schemas/sync';
-import { assignOrder } from '../assign-order';
+import { rescheduleOrder } from '../assign-order';
 import { createOrder, SCHEDULE_DEFAULTS } from '../create-order';
 import { hasPermission } from '../permissions';
 import {
@@ -101,8 +101,7 @@ function updateSchedule(
   assertReferences(fields, order, stamp, context);
   if (isStale) return null;
   return {
-    ...assignOrder(order, fields.technicianId),
-    ...fields,
+    ...rescheduleOrder(order, fields),
     scheduleUpdatedAt: stamp,
     isDetachedFromPlan: order.isDetachedFromPlan || (isChanged && order.servicePlanId !== null),
   };

@@ -92,6 +92,8 @@ export function addStoredReferences(
   addRowId(readSet, 'clientSites', clientSiteId);
   if (table === 'serviceOrders' && isFinishPayload(payload)) {
     addRowReferences(readSet, { clientId, technicianId, assistantIds, serviceTypeIds });
-    for (const id of listStrings(storedRow.formerTechnicianIds)) addRowId(readSet, 'members', id);
+    const order = rows.getRow(table, rowId);
+    for (const id of order?.formerTechnicianIds ?? []) addRowId(readSet, 'members', id);
+    for (const location of order?.formerLocations ?? []) addRowReferences(readSet, location);
   }
 }

@@ -1,6 +1,6 @@
 import type { RowChange } from '../../rules/operations/effects';
 import type { RowReader } from '../../rules/row-set';
-import type { ServiceLocation } from '../../schemas/client';
+import { isSameLocation, type ServiceLocation } from '../../schemas/client';
 import type { SyncStore } from '../sync-store';
 import type { WorkingSet } from '../working-set';
 
@@ -22,15 +22,14 @@ export function listAddressChanges({ table, row }: RowChange, rows: RowReader): 
 }
 
 function resolveAddress(
-  { clientId, clientSiteId, address }: ServiceLocation & { address: string },
+  row: ServiceLocation & { address: string },
   changes: readonly AddressChange[],
 ): string {
-  return changes
-    .filter((change) => change.clientId === clientId && change.clientSiteId === clientSiteId)
-    .reduce(
-      (current, change) => (current === change.oldAddress ? change.newAddress : current),
-      address,
-    );
+  let { address } = row;
+  for (const change of changes) {
+    if (isSameLocation(change, row) && address === change.oldAddress) address = change.newAddress;
+  }
+  return address;
 }
 
 /**
