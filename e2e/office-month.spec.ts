@@ -65,7 +65,7 @@ test('the office moves in, plans a monthly visit and finds an old certificate', 
       time: '06:00',
       services: ['Desratização'],
     });
-    await expect(page.getByText('Every month · 06:00')).toBeVisible();
+    await expect(page.getByText(/Every month \(day \d+\) · 06:00/)).toBeVisible();
     await expect(page.getByRole('heading', { name: 'Next visit' })).toBeVisible();
   });
 

@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
-import { addDays, addMonths } from '@suindara/shared/formats/calendar-date';
+import { addMonths } from '@suindara/shared/formats/calendar-date';
+import { addWorkdays } from '@suindara/shared/formats/week';
 
 import type { ClientKey, SiteKey } from './demo-clients';
 import type { MemberKey } from './demo-logins';
@@ -52,7 +51,6 @@ type VisitRow = [
   treatment: TreatmentKey,
 ];
 
-const SUNDAY = 0;
 const MONITORED_MONTH_COUNT = 12;
 
 /** Fills the current week and the next, whichever weekday today is. */
@@ -90,14 +88,6 @@ const ROUTINE_VISITS: VisitRow[] = [
   [8, '08:30', 'technicianA', 'carrier', 'insects'],
 ];
 
-/** Moves by `workdayOffset` days, not counting Sundays. */
-function addWorkdays(date: string, workdayOffset: number): string {
-  if (workdayOffset === 0) return date;
-  const step = Math.sign(workdayOffset);
-  const nextDate = addDays(date, step);
-  return addWorkdays(nextDate, workdayOffset - (dayjs(nextDate).day() === SUNDAY ? 0 : step));
-}
-
 export function buildVisit(
   today: string,
   [workdayOffset, time, technician, client, treatment]: VisitRow,
@@ -133,7 +123,7 @@ export function buildFeaturedVisits(today: string): Record<OrderKey, DemoVisit> 
     overdue: buildVisit(today, [-2, '16:00', 'technicianB', 'clinic', 'insects'], {
       isCompleted: false,
     }),
-    notPerformed: buildVisit(today, [-1, '14:00', 'technicianB', 'apartment', 'insects'], {
+    notPerformed: buildVisit(today, [-1, '11:30', 'technicianB', 'apartment', 'insects'], {
       isCompleted: false,
     }),
     conflicted: buildVisit(today, [-1, '09:00', 'technicianB', 'countryHouse', 'scorpions']),
@@ -159,8 +149,8 @@ export function listBackgroundVisits(today: string): DemoVisit[] {
   });
   // A warranty that is about to end, a tank cleaning that is due soon and one that is late.
   const followUpVisits: VisitRow[] = [
-    [-70, '08:00', 'technicianA', 'cafe', 'insects'],
-    [-146, '08:00', 'technicianB', 'condominium', 'waterTank'],
+    [-70, '07:00', 'technicianA', 'cafe', 'insects'],
+    [-146, '07:00', 'technicianB', 'condominium', 'waterTank'],
     [-162, '13:00', 'technicianB', 'school', 'waterTank'],
   ];
   return [

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { addDays } from '../formats/calendar-date';
-import { listFollowUps } from './follow-up';
+import { listFollowUps, proposeVisitDate } from './follow-up';
 
 const TODAY = '2027-06-15';
 const ROWS = {
@@ -155,4 +155,13 @@ describe('cleanings', () => {
       'cleaningDue 2027-06-20 tank',
     ]);
   });
+});
+
+test.each([
+  ['a future due date', '2027-03-19', '2027-03-10', '2027-03-19'],
+  ['Monday for a due date on Sunday', '2027-03-21', '2027-03-10', '2027-03-22'],
+  ['tomorrow when the due date is today', '2027-03-10', '2027-03-10', '2027-03-11'],
+  ['Monday for a past due date when today is Saturday', '2027-03-01', '2027-03-13', '2027-03-15'],
+])('proposeVisitDate returns %s', (_description, dueDate, today, expectedDate) => {
+  expect(proposeVisitDate(dueDate, today)).toBe(expectedDate);
 });

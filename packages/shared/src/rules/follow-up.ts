@@ -1,5 +1,6 @@
 import { addDays, addMonths } from '../formats/calendar-date';
 import { getLocalDate } from '../formats/time-zone';
+import { addWorkdays } from '../formats/week';
 import type { ServiceOrder } from '../schemas/service-order';
 import { isOpenOrder, isOverdueOrder } from './order-status';
 import type { RowReader } from './row-set';
@@ -59,6 +60,11 @@ export function getMissedVisitKind(
 ): 'notPerformed' | 'overdue' | undefined {
   if (order.needsRescheduling) return 'notPerformed';
   return isOverdueOrder(order, today) ? 'overdue' : undefined;
+}
+
+/** The first workday after `today` that is not before `dueDate`. */
+export function proposeVisitDate(dueDate: string, today: string): string {
+  return addWorkdays(dueDate > today ? addDays(dueDate, -1) : today, 1);
 }
 
 /** A cheap estimate with no false negatives: calendar arithmetic is too slow for a whole history. */

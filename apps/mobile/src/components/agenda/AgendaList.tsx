@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { usePermission } from '../../hooks/usePermission';
 import { Avatar } from '../common/Avatar';
-import { ChoiceChips } from '../common/ChoiceChips';
 import { Icon } from '../common/Icon';
 import { LoadingState } from '../common/LoadingState';
 import { NoOrdersState } from '../orders/NoOrdersState';
@@ -12,6 +11,7 @@ import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
 import { type OrderSection, OrderSectionList } from '../orders/OrderSectionList';
 import { WorkloadCount } from '../orders/WorkloadCount';
 import { NextDayPreview } from './NextDayPreview';
+import { TechnicianFilter } from './TechnicianFilter';
 import { TodayNotices } from './TodayNotices';
 import type { AgendaDay } from './useAgendaDay';
 
@@ -24,10 +24,10 @@ interface AgendaListProps {
 }
 
 export function AgendaList({ day, selectedOrderId, onChangeDate }: AgendaListProps): ReactElement {
-  const { t } = useTranslation(['agenda', 'common']);
+  const { t } = useTranslation('agenda');
   const isDesktop = useIsDesktop();
   const canViewAllOrders = usePermission('viewAllOrders');
-  const { date, technicians, technicianFilter, overdueSummaries } = day;
+  const { date, technicianFilter, overdueSummaries } = day;
 
   const sections: OrderSection[] = [
     ...day.groups.map(({ technicianId, name, summaries }) => ({
@@ -65,21 +65,11 @@ export function AgendaList({ day, selectedOrderId, onChangeDate }: AgendaListPro
       header={
         <>
           {day.isToday && !isDesktop && <TodayNotices />}
-          {technicians.length > 1 && (
-            <ChoiceChips
-              isScrollable
-              label={t('filterByTechnician')}
-              value={technicianFilter}
-              options={[
-                { value: null, label: t('common:all') },
-                ...technicians.map(({ technicianId, name }) => ({
-                  value: technicianId,
-                  label: name,
-                })),
-              ]}
-              onChange={day.setTechnicianFilter}
-            />
-          )}
+          <TechnicianFilter
+            options={day.technicianOptions}
+            value={technicianFilter}
+            onChange={day.setTechnicianFilter}
+          />
           {day.daySummaries.length === 0 && overdueSummaries.length > 0 && emptyState}
         </>
       }

@@ -42,7 +42,11 @@ export const DayOverview = memo(function DayOverview({ day }: { day: AgendaDay }
             <View>
               <Text variant="display">{countByStatus(day.daySummaries, status)}</Text>
               <Text variant="small" color="secondary">
-                {t(`overview.totals.${status}`)}
+                {t(
+                  countByStatus(day.daySummaries, status) === 1
+                    ? `common:statuses.${status}`
+                    : `overview.totals.${status}`,
+                )}
               </Text>
             </View>
           </Card>

@@ -8,8 +8,10 @@ import { useMember } from '../../hooks/useMember';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useRowReader } from '../../hooks/useRowReader';
+import { useStableValue } from '../../hooks/useStableValue';
 import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
+import type { Option } from '../../types/option';
 import { filterByDate, groupByTechnician, type TechnicianGroup } from '../orders/summary-groups';
 import { useFieldMembers } from '../orders/useFieldMembers';
 
@@ -23,7 +25,7 @@ export interface AgendaDay {
   overdueSummaries: OrderSummary[];
   groups: TechnicianGroup[];
   /** The technicians by whom the orders above can be filtered. */
-  technicians: Omit<TechnicianGroup, 'summaries'>[];
+  technicianOptions: Option[];
   technicianFilter: string | null;
   setTechnicianFilter: (technicianId: string | null) => void;
 }
@@ -46,6 +48,9 @@ export function useAgendaDay(date: string): AgendaDay {
         rows,
       )
     : [{ technicianId: member.id, name: member.name, summaries: week.summaries }];
+  const technicianOptions = useStableValue(
+    weekGroups.map(({ technicianId, name }) => ({ value: technicianId, label: name })),
+  );
   const matchesFilter = ({ technicianId }: { technicianId: string }): boolean =>
     technicianFilter === null || technicianId === technicianFilter;
   const weekSummaries = week.summaries.filter(matchesFilter);
@@ -61,7 +66,7 @@ export function useAgendaDay(date: string): AgendaDay {
     groups: weekGroups
       .filter(matchesFilter)
       .map((group) => ({ ...group, summaries: filterByDate(group.summaries, date) })),
-    technicians: weekGroups,
+    technicianOptions,
     technicianFilter,
     setTechnicianFilter,
   };

@@ -6,12 +6,13 @@ import { formatTaxId, isValidTaxId } from '@suindara/shared/formats/tax-id';
 import { type Client, clientFieldsSchema } from '@suindara/shared/schemas/client';
 
 import { useAppForm } from '../../hooks/useAppForm';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRows } from '../../hooks/useRows';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import { AddressFields } from './AddressFields';
 import { ContactChannelFields } from './ContactChannelFields';
-import { useClientRowActions } from './useClientRowActions';
 
 const clientFormSchema = clientFieldsSchema.omit({ contacts: true });
 
@@ -30,7 +31,8 @@ export function ClientSheet({
   onClose,
 }: ClientSheetProps): ReactElement {
   const { t } = useTranslation('clients');
-  const { saveRow, disabledReason } = useClientRowActions('clients');
+  const { saveRow } = useRowWriter('clients');
+  const readOnlyReason = useReadOnlyReason();
   const form = useAppForm({
     schema: clientFormSchema,
     defaultValues: client ?? {
@@ -63,7 +65,7 @@ export function ClientSheet({
     <FormSheet
       form={form}
       title={t(client ? 'editClient' : 'newClient')}
-      disabledReason={disabledReason}
+      disabledReason={readOnlyReason}
       onClose={onClose}
     >
       <TextField control={control} name="name" kind="name" label={t('fields.name')} />

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type Client, clientContactSchema } from '@suindara/shared/schemas/client';
 
 import { useAppForm } from '../../hooks/useAppForm';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import { ContactChannelFields } from './ContactChannelFields';
-import { useClientRowActions } from './useClientRowActions';
 
 interface ContactSheetProps {
   client: Client;
@@ -18,7 +19,8 @@ interface ContactSheetProps {
 
 export function ContactSheet({ client, contactIndex, onClose }: ContactSheetProps): ReactElement {
   const { t } = useTranslation('clients');
-  const { saveRow, disabledReason } = useClientRowActions('clients');
+  const { saveRow } = useRowWriter('clients');
+  const readOnlyReason = useReadOnlyReason();
   const contact = client.contacts[contactIndex];
   const form = useAppForm({
     schema: clientContactSchema,
@@ -36,7 +38,7 @@ export function ContactSheet({ client, contactIndex, onClose }: ContactSheetProp
       form={form}
       title={t(contact ? 'contacts.edit' : 'contacts.add')}
       subtitle={client.name}
-      disabledReason={disabledReason}
+      disabledReason={readOnlyReason}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" kind="name" label={t('fields.name')} />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Client, ClientContact } from '@suindara/shared/schemas/client';
 
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { ContactSheet } from './ContactSheet';
 import { EditableSection } from './EditableSection';
 import { RowMenu } from './RowMenu';
-import { useClientRowActions } from './useClientRowActions';
 import { useContactActions } from './useContactActions';
 
 export function ContactsSection({ client }: { client: Client }): ReactElement {
@@ -49,8 +49,8 @@ interface ContactRowProps {
 }
 
 function ContactRow({ client, contact, onEdit }: ContactRowProps): ReactElement {
-  const { t } = useTranslation(['clients', 'common']);
-  const { saveRow, disabledReason } = useClientRowActions('clients');
+  const { t } = useTranslation('clients');
+  const { saveRow } = useRowWriter('clients');
   const contactActions = useContactActions(contact);
   const { name, jobTitle, phone, email } = contact;
   return (
@@ -62,12 +62,7 @@ function ContactRow({ client, contact, onEdit }: ContactRowProps): ReactElement 
         <RowMenu
           name={name}
           leadingItems={contactActions}
-          deletePrompt={{
-            title: t('deleteTitle', { name }),
-            message: t('contacts.deleteMessage'),
-            confirmLabel: t('common:actions.delete'),
-          }}
-          disabledReason={disabledReason}
+          deletePrompt={{ message: t('contacts.deleteMessage') }}
           onEdit={onEdit}
           onDelete={() =>
             saveRow(client.id, { contacts: client.contacts.filter((item) => item !== contact) })

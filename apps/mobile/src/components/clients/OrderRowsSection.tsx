@@ -1,10 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
+import { getMissedVisitKind } from '@suindara/shared/rules/follow-up';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
+import { useRow } from '../../hooks/useRow';
+import { useToday } from '../../hooks/useToday';
 import type { OrderSummary } from '../../storage/order-summary';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { Button } from '../common/Button';
@@ -12,12 +15,15 @@ import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
 import { useOrderLabels } from '../orders/useOrderLabels';
 
 const PAGE_SIZE = 24;
 
 interface OrderRowsSectionProps {
   title: string;
+  emptyHint: string;
   summaries: readonly OrderSummary[];
   /** Rows shown before "Show more". */
   initialCount: number;
@@ -25,41 +31,48 @@ interface OrderRowsSectionProps {
 
 export function OrderRowsSection({
   title,
+  emptyHint,
   summaries,
   initialCount,
-}: OrderRowsSectionProps): ReactElement | null {
+}: OrderRowsSectionProps): ReactElement {
   const { t } = useTranslation('clients');
   const [visibleCount, setVisibleCount] = useState(initialCount);
-  if (summaries.length === 0) return null;
+  const hiddenCount = summaries.length - visibleCount;
+  const isEmpty = summaries.length === 0;
   return (
-    <Section title={title}>
-      <RowGroup>
-        {summaries.slice(0, visibleCount).map((summary) => (
-          <OrderRow key={summary.id} summary={summary} />
-        ))}
-      </RowGroup>
-      {summaries.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('history.showMore', { count: summaries.length - visibleCount })}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+    <Section title={title} description={isEmpty ? emptyHint : undefined}>
+      {!isEmpty && (
+        <RowGroup>
+          {summaries.slice(0, visibleCount).map((summary) => (
+            <OrderRow key={summary.id} summary={summary} />
+          ))}
+          {hiddenCount > 0 && (
+            <Button
+              variant="text"
+              label={t('history.showMore', { count: hiddenCount })}
+              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+            />
+          )}
+        </RowGroup>
       )}
     </Section>
   );
 }
 
-function OrderRow({ summary }: { summary: OrderSummary }): ReactElement {
-  const { t } = useTranslation(['clients', 'common']);
+const OrderRow = memo(function OrderRow({ summary }: { summary: OrderSummary }): ReactElement {
+  const { t } = useTranslation(['clients', 'orders', 'common']);
   const locale = useLocale();
   const { navigate } = useAppNavigation();
-  const { id: orderId, status, scheduledDate } = summary;
-  const { numberLabel, serviceNames } = useOrderLabels(summary);
+  const { id: orderId, status, scheduledDate, scheduledTime } = summary;
+  const { numberLabel, serviceNames, technicianName } = useOrderLabels(summary);
+  const site = useRow('clientSites', summary.clientSiteId);
+  const flag = getMissedVisitKind(summary, useToday());
+  const stateLabel = t(flag ? `orders:flags.${flag}` : `common:statuses.${status}`);
   return (
     <ListRow
-      {...ORDER_STATUS_APPEARANCE[status]}
-      title={`${formatDate(scheduledDate, locale)} · ${numberLabel}`}
-      description={`${t(`common:statuses.${status}`)} · ${serviceNames}`}
+      {...(flag ? ORDER_FLAG_APPEARANCE[flag] : ORDER_STATUS_APPEARANCE[status])}
+      title={`${formatDate(scheduledDate, locale)} · ${scheduledTime}`}
+      description={site ? `${serviceNames} · ${site.name}` : serviceNames}
       trailing={null}
       actions={
         status === 'completed' && (
@@ -72,6 +85,10 @@ function OrderRow({ summary }: { summary: OrderSummary }): ReactElement {
         )
       }
       onPress={() => navigate('OrderDetail', { orderId })}
-    />
+    >
+      <Text variant="small" color="secondary">
+        {[numberLabel, stateLabel, technicianName].join(' · ')}
+      </Text>
+    </ListRow>
   );
-}
+});

@@ -12,9 +12,11 @@ import {
 } from '@suindara/shared/schemas/service-plan';
 
 import { useAppForm } from '../../hooks/useAppForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n/i18n';
 import { Banner } from '../common/Banner';
@@ -25,7 +27,6 @@ import { FormSheet } from '../common/form/FormSheet';
 import { StepperField } from '../common/form/StepperField';
 import { useVisitDefaults, visitFormSchema } from '../orders/visit-form';
 import { VisitFields } from '../orders/VisitFields';
-import { useClientRowActions } from './useClientRowActions';
 
 const recurrenceSchema = servicePlanFieldsSchema.pick({
   intervalUnit: true,
@@ -50,8 +51,9 @@ interface PlanSheetProps {
 
 export function PlanSheet({ client, plan, onClose }: PlanSheetProps): ReactElement {
   const { t } = useTranslation('clients');
-  const { saveRow, disabledReason } = useClientRowActions('servicePlans');
-  const { isOnline } = useSyncStatus();
+  const { saveRow } = useRowWriter('servicePlans');
+  const readOnlyReason = useReadOnlyReason();
+  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const visitDefaults = useVisitDefaults({ clientId: client.id });
   const today = useToday();
@@ -77,7 +79,7 @@ export function PlanSheet({ client, plan, onClose }: PlanSheetProps): ReactEleme
       form={form}
       title={t(plan ? 'plans.edit' : 'plans.add')}
       subtitle={client.name}
-      disabledReason={disabledReason}
+      disabledReason={readOnlyReason}
       onClose={onClose}
     >
       {plan && <Banner tone="neutral" message={t('plans.editScope')} />}

@@ -9,12 +9,13 @@ import type { ServicePlan } from '@suindara/shared/schemas/service-plan';
 import { useClientRows } from '../../hooks/useClientRows';
 import { useLocale } from '../../hooks/useLocale';
 import { useRowReader } from '../../hooks/useRowReader';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { useToday } from '../../hooks/useToday';
+import { getDayOfMonth } from '../agenda/day-labels';
 import { ListRow } from '../common/ListRow';
 import { EditableSection } from './EditableSection';
 import { PlanSheet } from './PlanSheet';
 import { RowMenu } from './RowMenu';
-import { useClientRowActions } from './useClientRowActions';
 
 export function PlansSection({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation('clients');
@@ -42,13 +43,17 @@ function PlanRow({ plan, onEdit }: { plan: ServicePlan; onEdit: () => void }): R
   const locale = useLocale();
   const today = useToday();
   const rows = useRowReader();
-  const { deleteRow, disabledReason } = useClientRowActions('servicePlans');
+  const { deleteRow } = useRowWriter('servicePlans');
   const name = listOrderServices(plan, rows)
     .map((service) => service.name)
     .join(', ');
   const hasEnded = plan.endDate !== null && plan.endDate < today;
   const details = [
-    t(`plans.every.${plan.intervalUnit}`, { count: plan.intervalCount }),
+    t(`plans.every.${plan.intervalUnit}`, {
+      count: plan.intervalCount,
+      weekday: formatDate(plan.startDate, locale, 'weekday'),
+      day: getDayOfMonth(plan.startDate),
+    }),
     plan.scheduledTime,
     rows.getRow('members', plan.technicianId)?.name,
     plan.clientSiteId && rows.getRow('clientSites', plan.clientSiteId)?.name,
@@ -69,7 +74,6 @@ function PlanRow({ plan, onEdit }: { plan: ServicePlan; onEdit: () => void }): R
             message: t('plans.endMessage'),
             confirmLabel: t('plans.end'),
           }}
-          disabledReason={disabledReason}
           onEdit={onEdit}
           onDelete={() => deleteRow(plan.id)}
         />

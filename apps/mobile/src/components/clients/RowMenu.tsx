@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../hooks/useConfirm';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { ActionMenu, type MenuItem } from '../common/ActionMenu';
 
 interface RowMenuProps {
@@ -9,8 +10,7 @@ interface RowMenuProps {
   name: string;
   leadingItems?: MenuItem[];
   /** The question before `onDelete`; `confirmLabel` also labels the menu item. */
-  deletePrompt: { title: string; message: string; confirmLabel: string };
-  disabledReason: string | null;
+  deletePrompt: { title?: string; message: string; confirmLabel?: string };
   onEdit: () => void;
   onDelete: () => Promise<unknown>;
 }
@@ -20,15 +20,21 @@ export function RowMenu({
   name,
   leadingItems = [],
   deletePrompt,
-  disabledReason,
   onEdit,
   onDelete,
 }: RowMenuProps): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
   const confirm = useConfirm();
+  const disabledReason = useReadOnlyReason();
+  const prompt = {
+    title: t('deleteTitle', { name }),
+    confirmLabel: t('common:actions.delete'),
+    isDestructive: true,
+    ...deletePrompt,
+  };
 
   async function confirmAndDelete(): Promise<void> {
-    if (await confirm({ ...deletePrompt, isDestructive: true })) await onDelete();
+    if (await confirm(prompt)) await onDelete();
   }
 
   return (
@@ -44,7 +50,7 @@ export function RowMenu({
           onPress: onEdit,
         },
         {
-          label: deletePrompt.confirmLabel,
+          label: prompt.confirmLabel,
           icon: 'trash-can-outline',
           isDestructive: true,
           disabledReason,

@@ -8,10 +8,11 @@ import {
 } from '@suindara/shared/schemas/client';
 
 import { useAppForm } from '../../hooks/useAppForm';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import { AddressFields } from './AddressFields';
-import { useClientRowActions } from './useClientRowActions';
 
 interface SiteSheetProps {
   client: Client;
@@ -22,7 +23,8 @@ interface SiteSheetProps {
 
 export function SiteSheet({ client, site, onClose }: SiteSheetProps): ReactElement {
   const { t } = useTranslation('clients');
-  const { saveRow, disabledReason } = useClientRowActions('clientSites');
+  const { saveRow } = useRowWriter('clientSites');
+  const readOnlyReason = useReadOnlyReason();
   const form = useAppForm({
     schema: clientSiteFieldsSchema,
     defaultValues: site ?? { clientId: client.id, name: '', address: '', accessNotes: null },
@@ -34,7 +36,7 @@ export function SiteSheet({ client, site, onClose }: SiteSheetProps): ReactEleme
       form={form}
       title={t(site ? 'sites.edit' : 'sites.add')}
       subtitle={client.name}
-      disabledReason={disabledReason}
+      disabledReason={readOnlyReason}
       onClose={onClose}
     >
       <TextField

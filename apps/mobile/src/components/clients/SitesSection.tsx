@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import type { Client, ClientSite } from '@suindara/shared/schemas/client';
 
 import { useClientRows } from '../../hooks/useClientRows';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { ListRow } from '../common/ListRow';
 import { useOpenOrderForm } from '../orders/useOpenOrderForm';
 import { EditableSection } from './EditableSection';
 import { RowMenu } from './RowMenu';
 import { SiteSheet } from './SiteSheet';
-import { useClientRowActions } from './useClientRowActions';
 
 export function SitesSection({ client }: { client: Client }): ReactElement {
-  const { t } = useTranslation(['clients', 'common']);
+  const { t } = useTranslation('clients');
   const openOrderForm = useOpenOrderForm();
-  const { deleteRow, disabledReason } = useClientRowActions('clientSites');
+  const { deleteRow } = useRowWriter('clientSites');
   const sites = useClientRows('clientSites', client.id);
   const [editor, setEditor] = useState<{ site?: ClientSite } | null>(null);
 
-  function describeAddress({ address, accessNotes }: Client | ClientSite): string {
+  function describeAddress({ address, accessNotes }: ClientSite): string {
     return accessNotes ? `${address}\n${t('sites.access', { accessNotes })}` : address;
   }
 
@@ -27,13 +27,9 @@ export function SitesSection({ client }: { client: Client }): ReactElement {
       <EditableSection
         title={t('sites.title')}
         addLabel={t('sites.add')}
+        emptyHint={t('sites.emptyHint')}
         onAdd={() => setEditor({})}
       >
-        <ListRow
-          icon="home-outline"
-          title={t('sites.main')}
-          description={describeAddress(client)}
-        />
         {sites.map((site) => (
           <ListRow
             key={site.id}
@@ -47,16 +43,10 @@ export function SitesSection({ client }: { client: Client }): ReactElement {
                   {
                     label: t('scheduleOrder'),
                     icon: 'calendar-plus',
-                    disabledReason,
                     onPress: () => openOrderForm({ clientId: client.id, clientSiteId: site.id }),
                   },
                 ]}
-                deletePrompt={{
-                  title: t('deleteTitle', { name: site.name }),
-                  message: t('sites.deleteMessage'),
-                  confirmLabel: t('common:actions.delete'),
-                }}
-                disabledReason={disabledReason}
+                deletePrompt={{ message: t('sites.deleteMessage') }}
                 onEdit={() => setEditor({ site })}
                 onDelete={() => deleteRow(site.id)}
               />

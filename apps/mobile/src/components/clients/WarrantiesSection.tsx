@@ -24,6 +24,7 @@ import { Section } from '../common/Section';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { useOpenOrderForm } from '../orders/useOpenOrderForm';
+import { buildRepeatParams } from '../orders/visit-form';
 
 const DAYS_SHOWN_AFTER_END = 60;
 
@@ -66,16 +67,6 @@ function WarrantyCard({ order, warranties }: OrderWarranties): ReactElement {
     site?.name,
   ];
 
-  function scheduleReturn(): void {
-    openOrderForm({
-      parentOrderId: order.id,
-      clientId: order.clientId,
-      ...(site && { clientSiteId: site.id }),
-      technicianId: order.technicianId,
-      serviceTypeIds: order.serviceTypeIds.join(','),
-    });
-  }
-
   return (
     <Card>
       <Text variant="small" color="secondary">
@@ -103,7 +94,7 @@ function WarrantyCard({ order, warranties }: OrderWarranties): ReactElement {
           variant="tonal"
           icon="shield-refresh-outline"
           label={t('warranties.return')}
-          onPress={scheduleReturn}
+          onPress={() => openOrderForm({ ...buildRepeatParams(order), parentOrderId: order.id })}
         />
       )}
     </Card>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import type { FollowUp } from '@suindara/shared/rules/follow-up';
-import { isOpenOrder } from '@suindara/shared/rules/order-status';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
@@ -21,9 +20,10 @@ import { Touchable } from '../common/Touchable';
 import { IconLine } from '../orders/IconLine';
 import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
 import { useOrderLabels } from '../orders/useOrderLabels';
-import { useFollowUpActions } from './useFollowUpActions';
+import { useFollowUpMessage } from './useFollowUpMessage';
+import { useVisitProposal } from './useVisitProposal';
 
-const DESKTOP_ACTIONS_WIDTH = 340;
+const DESKTOP_ACTIONS_WIDTH = 360;
 
 const APPEARANCE_BY_KIND = {
   ...ORDER_FLAG_APPEARANCE,
@@ -38,9 +38,13 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp<OrderSummary> })
   const isDesktop = useIsDesktop();
   const { navigate } = useAppNavigation();
   const { kind, order, dueDate, serviceTypeIds } = followUp;
-  const { numberLabel, clientName, serviceNames } = useOrderLabels({ ...order, serviceTypeIds });
+  const { numberLabel, clientName, technicianName, serviceNames } = useOrderLabels({
+    ...order,
+    serviceTypeIds,
+  });
   const attempt = useOrder(kind === 'notPerformed' ? order.id : null).order?.visitAttempts.at(-1);
-  const { scheduleVisit, openWhatsApp } = useFollowUpActions(followUp, serviceNames);
+  const openWhatsApp = useFollowUpMessage(followUp, serviceNames);
+  const { acceptAction, editProposal } = useVisitProposal(followUp);
 
   return (
     <Card
@@ -59,6 +63,7 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp<OrderSummary> })
         <Text variant="heading">{clientName}</Text>
         <IconLine icon="map-marker-outline" text={order.address} />
         <IconLine icon="clipboard-text-outline" text={`${numberLabel} · ${serviceNames}`} />
+        <IconLine icon="account-outline" text={technicianName} />
         {attempt && (
           <IconLine
             icon="message-alert-outline"
@@ -68,15 +73,12 @@ export function FollowUpCard({ followUp }: { followUp: FollowUp<OrderSummary> })
           />
         )}
       </Touchable>
-      <View style={isDesktop ? styles.desktopActions : styles.actions}>
+      <View style={[styles.actions, isDesktop && styles.desktopActions]}>
         <ButtonRow>
           <Button icon="whatsapp" label={t('whatsApp')} onPress={openWhatsApp} />
-          <Button
-            variant="tonal"
-            label={t(isOpenOrder(order) ? 'reschedule' : 'schedule')}
-            onPress={scheduleVisit}
-          />
+          <Button label={t('pickDate')} onPress={editProposal} />
         </ButtonRow>
+        {acceptAction && <Button variant="tonal" {...acceptAction} />}
       </View>
     </Card>
   );
@@ -92,6 +94,6 @@ const useStyles = createStyles(({ spacing, radii }) => ({
     padding: spacing.card,
     borderRadius: radii.card,
   },
-  actions: { padding: spacing.card, paddingTop: 0 },
-  desktopActions: { width: DESKTOP_ACTIONS_WIDTH, padding: spacing.card },
+  actions: { gap: spacing.sm, padding: spacing.card, paddingTop: 0 },
+  desktopActions: { width: DESKTOP_ACTIONS_WIDTH, paddingTop: spacing.card },
 }));

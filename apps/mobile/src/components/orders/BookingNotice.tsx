@@ -13,7 +13,7 @@ import { IconLine } from './IconLine';
 import { useDescribeDoubleBooking } from './useDescribeDoubleBooking';
 
 /** Lists the other visits of the form's technician on the form's date, and warns of a collision. */
-export function BookingNotice({ orderId }: { orderId: string }): ReactElement | null {
+export function BookingNotice({ orderId = '' }: { orderId?: string }): ReactElement | null {
   const { control } = useFormContext<Booking>();
   const [technicianId, assistantIds, scheduledDate, scheduledTime] = useWatch({
     control,

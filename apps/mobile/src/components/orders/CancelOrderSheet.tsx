@@ -8,13 +8,13 @@ import { longTextSchema } from '@suindara/shared/schemas/fields';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useClock } from '../../hooks/useClock';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useUpdateSchedule } from '../../hooks/useUpdateSchedule';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import type { OrderSheetProps } from './managed-order';
 import { useOrderLabels } from './useOrderLabels';
+import { useUpdateSchedule } from './useUpdateSchedule';
 
 const SUGGESTED_REASONS = ['clientRequest', 'weather', 'mistake'] as const;
 
@@ -30,7 +30,7 @@ export function CancelOrderSheet({ order, onClose }: OrderSheetProps): ReactElem
     schema: cancellationSchema,
     defaultValues: { cancellationReason: '' },
     async onSubmit(fields) {
-      await updateSchedule([order.id], { ...fields, cancelledAt: clock.getNow().toISOString() });
+      await updateSchedule(order.id, { ...fields, cancelledAt: clock.getNow().toISOString() });
       onClose();
       showSnackbar(t('actions.cancelled'));
     },

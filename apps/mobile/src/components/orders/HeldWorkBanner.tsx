@@ -5,10 +5,10 @@ import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import type { HeldWork } from '@suindara/shared/schemas/held-work';
 
 import { useConfirm } from '../../hooks/useConfirm';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useOrder } from '../../hooks/useOrder';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRow } from '../../hooks/useRow';
-import { useSaveOperations } from '../../hooks/useSaveOperations';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { Banner } from '../common/Banner';
 import { PrimaryAction } from '../common/PrimaryAction';
 import { Sheet } from '../common/Sheet';
@@ -27,11 +27,13 @@ export function HeldWorkBanner({ heldWork, showOrder }: HeldWorkBannerProps): Re
   const { order } = useOrder(heldWork.orderId);
   const client = useRow('clients', order?.clientId ?? null);
   const author = useRow('members', heldWork.memberId);
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const confirm = useConfirm();
-  const saveOperations = useSaveOperations();
+  const { deleteRow } = useRowWriter('heldWork');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const isReviewed = heldWork.deletedAt !== null;
+  const title = t(isReviewed ? 'heldWork.reviewedTitle' : 'heldWork.title');
   const orderLabel = order
     ? `${t('common:orderNumber', { number: formatOrderNumber(order) })} · ${client?.name ?? ''}`
     : heldWork.completionSnapshot?.clientName;
@@ -41,34 +43,44 @@ export function HeldWorkBanner({ heldWork, showOrder }: HeldWorkBannerProps): Re
   const explanation = `${authorLabel}. ${t(`heldWork.reasons.${heldWork.reason}`)}`;
 
   async function markReviewed(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('heldWork.confirmTitle'),
-      message: t('heldWork.confirmMessage'),
-      confirmLabel: t('common:actions.confirm'),
-    });
+    // Reviewed work stays on its order, so it is out of reach only when that cannot be opened.
+    const isConfirmed =
+      order?.deletedAt === null ||
+      (await confirm({
+        title: t('heldWork.confirmTitle'),
+        message: t('heldWork.confirmMessage'),
+        confirmLabel: t('common:actions.confirm'),
+      }));
     if (!isConfirmed) return;
-    await saveOperations([{ table: 'heldWork', rowId: heldWork.id, op: 'delete', payload: {} }]);
+    await deleteRow(heldWork.id);
+    setIsSheetOpen(false);
   }
 
   return (
     <>
       <Banner
         {...ORDER_FLAG_APPEARANCE.heldWork}
-        title={t('heldWork.title')}
+        {...(isReviewed && { tone: 'neutral' })}
+        title={title}
         message={(showOrder && orderLabel) || explanation}
-        action={{ label: t('heldWork.review'), onPress: () => setIsSheetOpen(true) }}
+        action={{
+          label: t(isReviewed ? 'edit.view' : 'heldWork.review'),
+          onPress: () => setIsSheetOpen(true),
+        }}
       />
       {isSheetOpen && (
         <Sheet
-          title={t('heldWork.title')}
+          title={title}
           subtitle={orderLabel}
           onClose={() => setIsSheetOpen(false)}
           footer={
-            <PrimaryAction
-              label={t('heldWork.markReviewed')}
-              disabledReason={isReadOnly ? t('common:readOnlyReason') : undefined}
-              onPress={markReviewed}
-            />
+            !isReviewed && (
+              <PrimaryAction
+                label={t('heldWork.markReviewed')}
+                disabledReason={readOnlyReason}
+                onPress={markReviewed}
+              />
+            )
           }
         >
           <Banner tone="neutral" message={`${explanation} ${t('heldWork.notPrinted')}`} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
@@ -8,7 +8,13 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 /** A secondary fact on a card. */
-export function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+export const IconLine = memo(function IconLine({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.line}>
@@ -20,7 +26,7 @@ export function IconLine({ icon, text }: { icon: IconName; text: string }): Reac
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   line: { flexDirection: 'row', gap: spacing.sm },

@@ -6,16 +6,17 @@ import { isOpenOrder } from '@suindara/shared/rules/order-status';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { usePermission } from '../../hooks/usePermission';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRowReader } from '../../hooks/useRowReader';
-import { useSaveOperations } from '../../hooks/useSaveOperations';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useUpdateSchedule } from '../../hooks/useUpdateSchedule';
 import { ActionMenu, type MenuItem } from '../common/ActionMenu';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import type { ManagedOrder } from './managed-order';
 import { MoveOrderSheet } from './MoveOrderSheet';
+import { useUpdateSchedule } from './useUpdateSchedule';
+import { buildRepeatParams } from './visit-form';
 
 interface OrderActionsMenuProps {
   order: ManagedOrder;
@@ -24,7 +25,7 @@ interface OrderActionsMenuProps {
   onDeleted?: () => void;
 }
 
-/** The office's actions on an unfinished order. Renders nothing when no item applies. */
+/** The office's actions on an order. Renders nothing when no item applies. */
 export function OrderActionsMenu({
   order,
   extraItems = [],
@@ -32,10 +33,10 @@ export function OrderActionsMenu({
 }: OrderActionsMenuProps): ReactElement | null {
   const { t } = useTranslation(['orders', 'common']);
   const canSchedule = usePermission('scheduleOrders');
-  const disabledReason = useIsReadOnly() ? t('common:readOnlyReason') : null;
+  const disabledReason = useReadOnlyReason();
   const rows = useRowReader();
   const { navigate } = useAppNavigation();
-  const saveOperations = useSaveOperations();
+  const { deleteRow } = useRowWriter('serviceOrders');
   const updateSchedule = useUpdateSchedule();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -45,7 +46,7 @@ export function OrderActionsMenu({
   const closeSheet = (): void => setOpenSheet(null);
 
   async function reactivateOrder(): Promise<void> {
-    await updateSchedule([order.id], { cancelledAt: null, cancellationReason: null });
+    await updateSchedule(order.id, { cancelledAt: null, cancellationReason: null });
     showSnackbar(t('actions.reactivated'));
   }
 
@@ -57,13 +58,18 @@ export function OrderActionsMenu({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await saveOperations([{ table: 'serviceOrders', rowId: order.id, op: 'delete', payload: {} }]);
+    await deleteRow(order.id);
     onDeleted?.();
     showSnackbar(t('actions.deleted'));
   }
 
   const isOpen = isOpenOrder(order);
-  const officeItems: (MenuItem | false)[] = [
+  const repeatItem: MenuItem = {
+    label: t('actions.repeat'),
+    icon: 'calendar-plus',
+    onPress: () => navigate('OrderEdit', buildRepeatParams(order)),
+  };
+  const editItems: (MenuItem | false)[] = [
     isOpen && {
       label: t('edit.title'),
       icon: 'pencil-outline',
@@ -84,10 +90,10 @@ export function OrderActionsMenu({
       onPress: deleteOrder,
     },
   ];
-  const canManage = canSchedule && order.status !== 'completed';
+  const officeItems = order.status === 'completed' ? [repeatItem] : editItems;
   const items = [
     ...extraItems,
-    ...officeItems.map((item) => canManage && item && { ...item, disabledReason }),
+    ...officeItems.map((item) => canSchedule && item && { ...item, disabledReason }),
   ];
   if (!items.some(Boolean)) return null;
 

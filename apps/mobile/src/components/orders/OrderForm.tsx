@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -9,14 +9,12 @@ import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLocale } from '../../hooks/useLocale';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRow } from '../../hooks/useRow';
-import { useSaveOperations } from '../../hooks/useSaveOperations';
-import { useServices } from '../../hooks/useServices';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useToday } from '../../hooks/useToday';
-import { useUpdateSchedule } from '../../hooks/useUpdateSchedule';
 import type { OrderEditParams } from '../../types/routes';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
@@ -24,6 +22,7 @@ import { DetailItem } from '../common/DetailItem';
 import { DateField } from '../common/form/DateField';
 import { FormScreen } from '../common/form/FormScreen';
 import { BookingNotice } from './BookingNotice';
+import { useUpdateSchedule } from './useUpdateSchedule';
 import { useVisitDefaults, visitFormSchema } from './visit-form';
 import { VisitFields } from './VisitFields';
 import { WarrantyReturnBanner } from './WarrantyReturnBanner';
@@ -41,21 +40,18 @@ export function OrderForm({ order, params }: OrderFormProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const locale = useLocale();
   const today = useToday();
-  const { random } = useServices();
   const { navigate, goBack } = useAppNavigation();
-  const saveOperations = useSaveOperations();
+  const { saveRow } = useRowWriter('serviceOrders');
   const updateSchedule = useUpdateSchedule();
   const showSnackbar = useSnackbar();
-  const readOnlyReason = useIsReadOnly() ? t('common:readOnlyReason') : undefined;
-  const [orderId] = useState(() => order?.id ?? random.createId());
+  const readOnlyReason = useReadOnlyReason();
   const visitDefaults = useVisitDefaults(params);
   const initialVisit = order ?? visitDefaults;
   const parentOrderId = idSchema.safeParse((order ?? params).parentOrderId).data ?? null;
   const warrantyClient = useRow('clients', parentOrderId && initialVisit.clientId);
 
   async function createOrder(values: OrderFormValues): Promise<void> {
-    const payload = { ...values, parentOrderId };
-    await saveOperations([{ table: 'serviceOrders', rowId: orderId, op: 'upsert', payload }]);
+    const orderId = await saveRow(undefined, { ...values, parentOrderId });
     goBack();
     const date = formatDate(values.scheduledDate, locale, 'dayMonth');
     showSnackbar(t('edit.scheduled', { date, time: values.scheduledTime }), {
@@ -63,8 +59,8 @@ export function OrderForm({ order, params }: OrderFormProps): ReactElement {
     });
   }
 
-  async function updateOrder(values: OrderFormValues): Promise<void> {
-    await updateSchedule([orderId], values);
+  async function updateOrder(orderId: string, values: OrderFormValues): Promise<void> {
+    await updateSchedule(orderId, values);
     goBack();
     showSnackbar(t('common:saved'));
   }
@@ -75,7 +71,7 @@ export function OrderForm({ order, params }: OrderFormProps): ReactElement {
       ...initialVisit,
       scheduledDate: dateSchema.safeParse(params.date).data ?? order?.scheduledDate ?? today,
     },
-    onSubmit: order ? updateOrder : createOrder,
+    onSubmit: (values) => (order ? updateOrder(order.id, values) : createOrder(values)),
   });
   const isPastDate = dateSchema
     .refine((date) => date < today)
@@ -103,7 +99,7 @@ export function OrderForm({ order, params }: OrderFormProps): ReactElement {
             />
           }
         >
-          <BookingNotice orderId={orderId} />
+          <BookingNotice orderId={order?.id} />
         </VisitFields>
       </Card>
     </FormScreen>

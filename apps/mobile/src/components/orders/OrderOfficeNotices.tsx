@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isHeldWorkEmpty } from '@suindara/shared/rules/held-work-content';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { usePermission } from '../../hooks/usePermission';
 import { useRow } from '../../hooks/useRow';
-import { useRows } from '../../hooks/useRows';
+import { selectWorkingSet } from '../../store/session-selectors';
 import { Banner } from '../common/Banner';
 import { HeldWorkBanner } from './HeldWorkBanner';
 import { WarrantyReturnBanner } from './WarrantyReturnBanner';
@@ -15,9 +17,12 @@ export function OrderOfficeNotices({ order }: { order: ServiceOrder }): ReactEle
   const { t } = useTranslation('orders');
   const isOffice = usePermission('scheduleOrders');
   const technician = useRow('members', order.technicianId);
-  const heldWorkRows = useRows('heldWork').filter(({ orderId }) => orderId === order.id);
+  const heldWorkById = useAppSelector((state) => selectWorkingSet(state).tables.heldWork);
   if (!isOffice) return null;
 
+  const heldWorkRows = [...heldWorkById.values()].filter(
+    (row) => row.orderId === order.id && !isHeldWorkEmpty(row),
+  );
   return (
     <>
       {order.completionConflicts.map((conflict) => (

@@ -1,4 +1,5 @@
-import { addDays, addMonths } from '@suindara/shared/formats/calendar-date';
+import { addDays } from '@suindara/shared/formats/calendar-date';
+import { type DateRange, getPresetRange } from '@suindara/shared/formats/date-range';
 import { getWeekRange } from '@suindara/shared/formats/week';
 import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 import type { OrderStatus } from '@suindara/shared/schemas/service-order';
@@ -32,14 +33,7 @@ export const EMPTY_ORDER_FILTERS: OrderFilters = {
   date: null,
 };
 
-type DateRange = Pick<OrderQuery, 'fromDate' | 'toDate'>;
-
-function getMonthRange(date: string): DateRange {
-  const fromDate = date.replace(/\d\d$/, '01');
-  return { fromDate, toDate: addDays(addMonths(fromDate, 1), -1) };
-}
-
-function getPeriodRange({ period, date }: OrderFilters, today: string): DateRange {
+function getPeriodRange({ period, date }: OrderFilters, today: string): Partial<DateRange> {
   switch (period) {
     case null:
       return { toDate: today };
@@ -50,9 +44,8 @@ function getPeriodRange({ period, date }: OrderFilters, today: string): DateRang
     case 'upcoming':
       return { fromDate: addDays(today, 1) };
     case 'thisMonth':
-      return getMonthRange(today);
     case 'lastMonth':
-      return getMonthRange(addMonths(today, -1));
+      return getPresetRange(period, today);
     case 'day':
       return { fromDate: date ?? today, toDate: date ?? today };
   }

@@ -7,7 +7,7 @@ import { scheduleFieldsSchema } from '@suindara/shared/schemas/service-order';
 import { useLocale } from '../../hooks/useLocale';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { useUpdateSchedule } from '../../hooks/useUpdateSchedule';
+import { useUpdateSchedule } from './useUpdateSchedule';
 
 export const moveFieldsSchema = scheduleFieldsSchema.pick({
   technicianId: true,
@@ -25,13 +25,13 @@ export function useMoveOrder(): (order: Booking, target: Omit<Booking, 'id'>) =>
   const showSnackbar = useSnackbar();
 
   return async (order, target) => {
-    await updateSchedule([order.id], moveFieldsSchema.parse(target));
+    await updateSchedule(order.id, moveFieldsSchema.parse(target));
     const message = t('actions.moved', {
       name: rows.getRow('members', target.technicianId)?.name,
       date: formatDate(target.scheduledDate, locale, 'dayMonth'),
       time: target.scheduledTime,
     });
-    const undoMove = (): Promise<void> => updateSchedule([order.id], moveFieldsSchema.parse(order));
+    const undoMove = (): Promise<void> => updateSchedule(order.id, moveFieldsSchema.parse(order));
     showSnackbar(message, { action: { label: t('common:actions.undo'), onPress: undoMove } });
   };
 }

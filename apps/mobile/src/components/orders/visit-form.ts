@@ -3,9 +3,11 @@ import type { z } from 'zod';
 import { timeSchema } from '@suindara/shared/schemas/fields';
 import { visitDetailsSchema } from '@suindara/shared/schemas/service-order';
 
+import { useClientRows } from '../../hooks/useClientRows';
 import { useRow } from '../../hooks/useRow';
 import { useRows } from '../../hooks/useRows';
 import type { OrderEditParams } from '../../types/routes';
+import type { ManagedOrder } from './managed-order';
 import { useFieldMembers } from './useFieldMembers';
 
 export const visitFormSchema = visitDetailsSchema.extend({
@@ -13,12 +15,25 @@ export const visitFormSchema = visitDetailsSchema.extend({
 });
 export type VisitFormValues = z.input<typeof visitFormSchema>;
 
-/** Initial values of a new visit. `params` may come from a URL, so unknown ids are dropped. */
+/** The parameters of a new order that repeats `order` on another date. */
+export function buildRepeatParams(order: ManagedOrder): OrderEditParams {
+  return {
+    clientId: order.clientId,
+    clientSiteId: order.clientSiteId ?? undefined,
+    technicianId: order.technicianId,
+    serviceTypeIds: order.serviceTypeIds.join(','),
+    time: order.scheduledTime,
+  };
+}
+
+/** Initial values of a new visit. Ids of unknown and deleted rows in `params` are dropped. */
 export function useVisitDefaults(params: OrderEditParams): VisitFormValues {
-  const client = useRow('clients', params.clientId ?? null);
-  const requestedSite = useRow('clientSites', params.clientSiteId ?? null);
-  const site = requestedSite?.clientId === client?.id ? requestedSite : undefined;
-  const requestedTechnician = useRow('members', params.technicianId ?? null);
+  const requestedClient = useRow('clients', params.clientId);
+  const client = requestedClient?.deletedAt ? undefined : requestedClient;
+  const site = useClientRows('clientSites', client?.id).find(
+    ({ id }) => id === params.clientSiteId,
+  );
+  const requestedTechnician = useRow('members', params.technicianId);
   const fieldMembers = useFieldMembers();
   const defaultTechnician = fieldMembers.length === 1 ? fieldMembers[0] : undefined;
   const requestedServiceIds = params.serviceTypeIds?.split(',') ?? [];

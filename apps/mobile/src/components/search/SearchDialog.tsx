@@ -9,6 +9,7 @@ import { useClientSearch } from '../../hooks/useClientSearch';
 import { useKeyboardHighlight } from '../../hooks/useKeyboardHighlight';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import type { OrderSummary } from '../../storage/order-summary';
 import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
@@ -52,7 +53,7 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation('orders');
   const { navigate } = useAppNavigation();
   const [text, setText] = useState('');
-  const query = text.trim();
+  const query = useValueAfterPaint(text.trim());
   const { results, isLoading } = useSearchResults(query);
   const { listRef, highlightedIndex, moveHighlight, resetHighlight } =
     useKeyboardHighlight(results);
@@ -101,7 +102,7 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
           value={text}
           onChangeText={changeText}
           onKeyPress={moveHighlight}
-          onSubmitEditing={() => openResult(results[highlightedIndex])}
+          onSubmitEditing={() => query === text.trim() && openResult(results[highlightedIndex])}
         />
       }
     >

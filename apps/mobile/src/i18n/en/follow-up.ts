@@ -13,8 +13,9 @@ export default {
     warrantyEnding: 'Warranty ends on {{date}}',
     cleaningDue: 'Cleaning due on {{date}}',
   },
-  schedule: 'Schedule',
-  reschedule: 'Reschedule',
+  schedule: 'Schedule {{weekday}}, {{date}}, {{time}}',
+  reschedule: 'Move to {{weekday}}, {{date}}, {{time}}',
+  pickDate: 'Choose date',
   whatsApp: 'WhatsApp',
   messages: {
     notPerformed:

@@ -71,6 +71,7 @@ export default {
   },
   actions: {
     menu: 'Actions for order {{number}}',
+    repeat: 'Schedule again',
     move: 'Reschedule or reassign',
     moved: 'Moved to {{name}}, {{date}} at {{time}}',
     cancel: 'Cancel order',
@@ -101,6 +102,7 @@ export default {
   },
   heldWork: {
     title: 'Field work held for review',
+    reviewedTitle: 'Field work already reviewed',
     author: 'Recorded by {{name}}',
     unknownAuthor: 'Recorded on another device',
     reasons: {
@@ -117,7 +119,8 @@ export default {
     finishedAt: 'Finished',
     markReviewed: 'Mark as reviewed',
     confirmTitle: 'Mark this work as reviewed?',
-    confirmMessage: 'It will no longer be shown. Copy anything you need first.',
+    confirmMessage:
+      'Its order cannot be opened, so it will no longer be shown. Copy anything you need first.',
   },
   search: {
     title: 'Search',

@@ -15,8 +15,9 @@ export default {
     warrantyEnding: 'Garantia vence em {{date}}',
     cleaningDue: 'Limpeza prevista para {{date}}',
   },
-  schedule: 'Agendar',
-  reschedule: 'Reagendar',
+  schedule: 'Agendar {{weekday}}, {{date}}, {{time}}',
+  reschedule: 'Reagendar {{weekday}}, {{date}}, {{time}}',
+  pickDate: 'Escolher data',
   whatsApp: 'WhatsApp',
   messages: {
     notPerformed:

@@ -73,6 +73,7 @@ export default {
   },
   actions: {
     menu: 'Ações da OS {{number}}',
+    repeat: 'Agendar de novo',
     move: 'Reagendar ou trocar técnico',
     moved: 'Movida para {{name}}, {{date}} às {{time}}',
     cancel: 'Cancelar OS',
@@ -103,6 +104,7 @@ export default {
   },
   heldWork: {
     title: 'Registro de campo a revisar',
+    reviewedTitle: 'Registro de campo já revisado',
     author: 'Registrado por {{name}}',
     unknownAuthor: 'Registrado em outro aparelho',
     reasons: {
@@ -119,7 +121,8 @@ export default {
     finishedAt: 'Finalizado',
     markReviewed: 'Marcar como revisado',
     confirmTitle: 'Marcar este registro como revisado?',
-    confirmMessage: 'Ele deixará de ser exibido. Copie antes o que precisar.',
+    confirmMessage:
+      'Como a OS não pode ser aberta, ele deixará de ser exibido. Copie antes o que precisar.',
   },
   search: {
     title: 'Buscar',

@@ -11,6 +11,7 @@ import { BoardGrid } from '../../components/board/BoardGrid';
 import { CompactBoard } from '../../components/board/CompactBoard';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
+import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { groupByTechnician } from '../../components/orders/summary-groups';
 import { useFieldMembers } from '../../components/orders/useFieldMembers';
@@ -30,9 +31,10 @@ export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactEleme
   const openOrderForm = useOpenOrderForm();
   const [date, setDate] = useDateParam(route.params?.date);
   const { fromDate, toDate } = getWeekRange(date);
-  const { summaries } = useOrderSummaries({ fromDate, toDate });
+  const { summaries, isLoading } = useOrderSummaries({ fromDate, toDate });
   const groups = groupByTechnician(summaries, useFieldMembers(), useRowReader());
   const layout = buildBoardLayout(groups, listWeekDates(date), today);
+  const Board = isDesktop ? BoardGrid : CompactBoard;
   const thisWeekAction = { label: t('board.thisWeek'), onPress: () => setDate(today) };
   const addAction = { label: t('orders:newOrder'), onPress: () => openOrderForm({ date }) };
 
@@ -53,7 +55,7 @@ export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactEleme
       }
       addAction={isDesktop ? addAction : undefined}
     >
-      {isDesktop ? <BoardGrid {...layout} /> : <CompactBoard {...layout} />}
+      {isLoading ? <LoadingState /> : <Board {...layout} />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ClientPane } from '../../components/clients/ClientPane';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../types/routes';
-import { ClientPane } from './ClientPane';
 
 export function ClientDetailScreen({ route }: ScreenProps<'ClientDetail'>): ReactElement {
   const { goBack } = useAppNavigation();

@@ -6,9 +6,9 @@ import {
   ImportErrorBanner,
 } from '../../components/clients/import/ImportErrorBanner';
 import { ImportPreviewLayout } from '../../components/clients/import/ImportPreviewLayout';
+import { ImportRowList } from '../../components/clients/import/ImportRowList';
 import { getRowState } from '../../components/clients/import/row-state';
 import { useClientImport } from '../../components/clients/import/useClientImport';
-import { useClientRowActions } from '../../components/clients/useClientRowActions';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PrimaryAction } from '../../components/common/PrimaryAction';
@@ -16,12 +16,13 @@ import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 
 export function ClientImportScreen(): ReactElement {
   const { t } = useTranslation('clients');
   const { navigate } = useAppNavigation();
   const offlineReason = useOfflineReason();
-  const { disabledReason } = useClientRowActions('clients');
+  const readOnlyReason = useReadOnlyReason();
   const { file, isReading, readError, importedCount, pickFile, changeMapping, importRows } =
     useClientImport();
 
@@ -33,7 +34,7 @@ export function ClientImportScreen(): ReactElement {
           <PrimaryAction
             label={t('import.pickFile')}
             icon="file-upload-outline"
-            disabledReason={disabledReason ?? offlineReason}
+            disabledReason={readOnlyReason ?? offlineReason}
             onPress={pickFile}
           />
         }
@@ -50,20 +51,25 @@ export function ClientImportScreen(): ReactElement {
 
   const readyRows = file.rows.filter((row) => getRowState(row) === 'ready');
   if (importedCount === readyRows.length) {
-    const skippedCount = file.rows.length - importedCount;
+    const skippedRows = file.rows.filter((row) => getRowState(row) !== 'ready');
+    const hasSkippedRows = skippedRows.length > 0;
+    const result = (
+      <EmptyState
+        icon="check"
+        tone="success"
+        title={t('import.imported', { count: importedCount })}
+        hint={hasSkippedRows ? t('import.skipped', { count: skippedRows.length }) : undefined}
+      />
+    );
     return (
       <Screen
         title={t('import.title')}
+        isScrollable={!hasSkippedRows}
         footer={
           <PrimaryAction label={t('import.viewClients')} onPress={() => navigate('Clients')} />
         }
       >
-        <EmptyState
-          icon="check"
-          tone="success"
-          title={t('import.imported', { count: importedCount })}
-          hint={skippedCount > 0 ? t('import.skipped', { count: skippedCount }) : undefined}
-        />
+        {hasSkippedRows ? <ImportRowList rows={skippedRows} header={result} /> : result}
       </Screen>
     );
   }
@@ -97,7 +103,7 @@ export function ClientImportScreen(): ReactElement {
             }
             isLoading={isReading}
             disabledReason={
-              disabledReason ?? (readyRows.length === 0 ? t('import.nothingToImport') : null)
+              readOnlyReason ?? (readyRows.length === 0 ? t('import.nothingToImport') : null)
             }
             onPress={() => importRows(readyRows)}
           />

@@ -1,44 +1,19 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/common/EmptyState';
-import { Screen } from '../../components/common/Screen';
 import { SplitView } from '../../components/common/SplitView';
-import { FilteredOrderList } from '../../components/orders/FilteredOrderList';
-import { EMPTY_ORDER_FILTERS, type OrderFilters } from '../../components/orders/order-filters';
-import { OrderFilterBar } from '../../components/orders/OrderFilterBar';
-import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
-import { usePermission } from '../../hooks/usePermission';
+import { OrderListPane } from '../../components/orders/OrderListPane';
 import type { ScreenProps } from '../../types/routes';
 import { OrderDetailPane } from './detail/OrderDetailPane';
 
 export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation('orders');
   const orderId = route.params?.orderId;
-  const canSchedule = usePermission('scheduleOrders');
-  const openOrderForm = useOpenOrderForm();
-  const [filters, setFilters] = useState(EMPTY_ORDER_FILTERS);
-  const changeFilters = useCallback(
-    (changes: Partial<OrderFilters>) => setFilters((current) => ({ ...current, ...changes })),
-    [],
-  );
 
   return (
     <SplitView
-      list={
-        <Screen
-          title={t('title')}
-          isScrollable={false}
-          toolbar={<OrderFilterBar filters={filters} onChange={changeFilters} />}
-          addAction={canSchedule ? { label: t('newOrder'), onPress: openOrderForm } : undefined}
-        >
-          <FilteredOrderList
-            filters={filters}
-            selectedOrderId={orderId}
-            onChangeFilters={changeFilters}
-          />
-        </Screen>
-      }
+      list={<OrderListPane selectedOrderId={orderId} />}
       detail={
         orderId ? (
           <OrderDetailPane orderId={orderId} />

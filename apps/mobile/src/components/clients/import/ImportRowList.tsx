@@ -42,7 +42,6 @@ export function ImportRowList({ rows, header }: ImportRowListProps): ReactElemen
 
   return (
     <List
-      variant="rows"
       data={filterRows(rows, filter)}
       keyExtractor={(row) => String(row.rowNumber)}
       renderItem={({ item }) => <ImportRowItem row={item} />}
@@ -50,6 +49,7 @@ export function ImportRowList({ rows, header }: ImportRowListProps): ReactElemen
         <>
           {header}
           <ChoiceChips
+            isScrollable
             label={t('import.rows')}
             options={options}
             value={filter}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
@@ -12,15 +12,16 @@ import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { DatePicker } from '../common/DatePicker';
 import { OptionSheet } from '../common/OptionSheet';
-import { SearchBar } from '../common/SearchBar';
 import { ORDER_PERIODS, type OrderFilters } from './order-filters';
 
-interface OrderFilterBarProps {
-  filters: OrderFilters;
+interface OrderFilterChipsProps extends Omit<OrderFilters, 'search'> {
   onChange: (changes: Partial<OrderFilters>) => void;
 }
 
-export function OrderFilterBar({ filters, onChange }: OrderFilterBarProps): ReactElement {
+export const OrderFilterChips = memo(function OrderFilterChips({
+  onChange,
+  ...filters
+}: OrderFilterChipsProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const locale = useLocale();
   const members = useRows('members');
@@ -29,11 +30,6 @@ export function OrderFilterBar({ filters, onChange }: OrderFilterBarProps): Reac
 
   return (
     <>
-      <SearchBar
-        placeholder={t('list.search')}
-        value={filters.search}
-        onChangeText={(search) => onChange({ search })}
-      />
       <ChipRow isScrollable>
         <FilterChip
           title={t('list.status')}
@@ -75,7 +71,7 @@ export function OrderFilterBar({ filters, onChange }: OrderFilterBarProps): Reac
       )}
     </>
   );
-}
+});
 
 interface FilterChipProps<Value> {
   title: string;
