@@ -1,37 +1,38 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ChildMetadata } from '@suindara/shared/schemas/order-children';
+
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { useEditorActions } from './editors/editor-context';
-import { useExecution } from './execution-context';
 import { useDeleteEntry } from './useDeleteEntry';
 
 const TABLE_BY_KIND = { product: 'productApplications', equipment: 'equipmentInstalls' } as const;
 
 interface EntryRowProps {
   kind: keyof typeof TABLE_BY_KIND;
-  rowId: string;
+  row: ChildMetadata;
   name: string;
+  isEditable: boolean;
   children: ReactNode;
 }
 
 /** A recorded product or piece of equipment, which can be edited and deleted until completion. */
-export function EntryRow({ kind, rowId, name, children }: EntryRowProps): ReactElement {
+export function EntryRow({ kind, row, name, isEditable, children }: EntryRowProps): ReactElement {
   const { t } = useTranslation('execution');
-  const { isEditable } = useExecution();
   const { openEditor } = useEditorActions();
-  const deleteEntry = useDeleteEntry();
+  const deleteEntry = useDeleteEntry(row.orderId);
   if (!isEditable) return <ListRow title={name}>{children}</ListRow>;
   return (
     <ListRow
       title={name}
-      onPress={() => openEditor(kind, rowId)}
+      onPress={() => openEditor(kind, row.id)}
       actions={
         <IconButton
           icon="trash-can-outline"
           label={t('deleteEntry.action', { name })}
-          onPress={() => deleteEntry(TABLE_BY_KIND[kind], rowId, name)}
+          onPress={() => deleteEntry(TABLE_BY_KIND[kind], row.id, name)}
         />
       }
     >

@@ -22,7 +22,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { ContactButtons } from './ContactButtons';
 import { ElapsedTime } from './ElapsedTime';
-import { useOrderWriter } from './useOrderWriter';
+import { useStartOrder } from './useStartOrder';
 import { useVisitContact } from './useVisitContact';
 
 const MIN_ACTION_WIDTH = 150;
@@ -38,10 +38,10 @@ export function NextOrderCard(): ReactElement | null {
     toDate: today,
   });
   const nextOrder = findNextOrder(summaries, today);
-  return nextOrder ? <OrderCallout summary={nextOrder} /> : null;
+  return nextOrder ? <NextOrderContent summary={nextOrder} /> : null;
 }
 
-function OrderCallout({ summary }: { summary: OrderSummary }): ReactElement {
+function NextOrderContent({ summary }: { summary: OrderSummary }): ReactElement {
   const { t } = useTranslation(['execution', 'common']);
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -50,7 +50,7 @@ function OrderCallout({ summary }: { summary: OrderSummary }): ReactElement {
   const readOnlyReason = useReadOnlyReason();
   const { clientName, accessNotes } = useVisitContact(summary);
   const { id, address, scheduledTime, startedAt, status } = summary;
-  const { startOrder } = useOrderWriter(id);
+  const startOrder = useStartOrder(summary);
   const { tone } = ORDER_STATUS_APPEARANCE[status];
   const openOrder = (): void => navigate('OrderDetail', { orderId: id });
 

@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { ChildTable } from '@suindara/shared/schemas/order-children';
 
 import { useConfirm } from '../../hooks/useConfirm';
-import { useExecution } from './execution-context';
 import { useOrderWriter } from './useOrderWriter';
 
 /** Returns a function that asks, deletes the child row, and resolves with whether it did. */
-export function useDeleteEntry(): (
-  table: ChildTable,
-  rowId: string,
-  name: string,
-) => Promise<boolean> {
+export function useDeleteEntry(
+  orderId: string,
+): (table: ChildTable, rowId: string, name: string) => Promise<boolean> {
   const { t } = useTranslation(['execution', 'common']);
   const confirm = useConfirm();
-  const { saveRows } = useOrderWriter(useExecution().order.id);
+  const { saveRows } = useOrderWriter(orderId);
   return async (table, rowId, name) => {
     const isConfirmed = await confirm({
       title: t('deleteEntry.title', { name }),

@@ -6,7 +6,7 @@ import type { HeldWork } from '@suindara/shared/schemas/held-work';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { DetailItem } from '../common/DetailItem';
 import { PhotoGrid } from '../execution/photos/PhotoGrid';
-import { useDescribeUse } from '../execution/products/useDescribeUse';
+import { useFormatApplication } from '../execution/products/useFormatApplication';
 import { SignatureCard } from '../execution/signatures/SignatureCard';
 
 function joinParts(...parts: (string | null)[]): string {
@@ -15,7 +15,7 @@ function joinParts(...parts: (string | null)[]): string {
 
 export function HeldWorkDetails({ heldWork }: { heldWork: HeldWork }): ReactElement {
   const { t } = useTranslation(['orders', 'execution']);
-  const describeUse = useDescribeUse();
+  const formatApplication = useFormatApplication();
   const formatInstant = useFormatInstant();
 
   const linesByLabel = {
@@ -27,7 +27,7 @@ export function HeldWorkDetails({ heldWork }: { heldWork: HeldWork }): ReactElem
     [t('execution:tabs.products')]: heldWork.productApplications.map((row) =>
       joinParts(
         row.productSnapshot.name,
-        describeUse(row),
+        formatApplication(row),
         t('execution:products.batchSummary', { batch: row.batch, batchExpiry: row.batchExpiry }),
       ),
     ),

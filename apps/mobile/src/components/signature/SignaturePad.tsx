@@ -9,11 +9,8 @@ import { signatureFieldsSchema } from '@suindara/shared/schemas/order-children';
 import { useAppForm } from '../../hooks/useAppForm';
 import { i18n } from '../../i18n/i18n';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
-import { Form } from '../common/form/Form';
+import { FormDialog } from '../common/form/FormDialog';
 import { TextField } from '../common/form/TextField';
-import { FullScreenDialog } from '../common/FullScreenDialog';
 import { SignatureCanvas } from './SignatureCanvas';
 import { isSignatureBlank, type Stroke } from './strokes';
 
@@ -55,45 +52,32 @@ export function SignaturePad({
       onClose();
     },
   });
-  const { field } = useController({ control: form.control, name: 'strokes' });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const error = errors.root ?? errors.strokes;
+  const { field, fieldState } = useController({ control: form.control, name: 'strokes' });
 
   return (
-    <Form form={form}>
-      <FullScreenDialog
-        title={title}
-        hasUnsavedChanges={isDirty}
-        onClose={onClose}
-        controls={
-          <>
-            {error && <Banner tone="error" message={error.message} />}
-            <TextField
-              control={form.control}
-              name="signerName"
-              kind="name"
-              label={t('signature.signerName')}
-              selectTextOnFocus
-            />
-            <ButtonRow>
-              <Button
-                icon="eraser"
-                label={t('common:actions.clear')}
-                onPress={() => field.onChange([])}
-              />
-              <Button
-                variant="filled"
-                icon="check"
-                label={t('common:actions.save')}
-                isLoading={isSubmitting}
-                onPress={form.submit}
-              />
-            </ButtonRow>
-          </>
-        }
-      >
-        <SignatureCanvas strokes={field.value} onChange={field.onChange} imageRef={imageRef} />
-      </FullScreenDialog>
-    </Form>
+    <FormDialog
+      form={form}
+      title={title}
+      fields={
+        <>
+          {fieldState.error && <Banner tone="error" message={fieldState.error.message} />}
+          <TextField
+            control={form.control}
+            name="signerName"
+            kind="name"
+            label={t('signature.signerName')}
+            selectTextOnFocus
+          />
+        </>
+      }
+      secondaryAction={{
+        icon: 'eraser',
+        label: t('common:actions.clear'),
+        onPress: () => field.onChange([]),
+      }}
+      onClose={onClose}
+    >
+      <SignatureCanvas strokes={field.value} onChange={field.onChange} imageRef={imageRef} />
+    </FormDialog>
   );
 }

@@ -12,6 +12,10 @@ export default {
     notFoundHint:
       'It was deleted, is assigned to someone else, or has not reached this device yet.',
     start: 'Start service',
+    startTitle: 'Start this service now?',
+    startMessage:
+      'It is scheduled for {{date}}, with {{name}}. The start time is printed on the proof.',
+    startNow: 'Start now',
     resume: 'Continue service',
     finish: 'Finish',
     documents: 'Documents',

@@ -13,6 +13,10 @@ export default {
     notFound: 'OS indisponível',
     notFoundHint: 'Ela foi excluída, está com outro técnico ou ainda não chegou a este aparelho.',
     start: 'Iniciar serviço',
+    startTitle: 'Iniciar este serviço agora?',
+    startMessage:
+      'Ele está agendado para {{date}}, com {{name}}. O horário de início sai no relatório de visita.',
+    startNow: 'Iniciar agora',
     resume: 'Continuar serviço',
     finish: 'Finalizar',
     documents: 'Documentos',

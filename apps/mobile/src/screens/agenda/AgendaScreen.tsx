@@ -9,7 +9,7 @@ import { useAgendaDay } from '../../components/agenda/useAgendaDay';
 import { useDateParam } from '../../components/agenda/useDateParam';
 import { Screen } from '../../components/common/Screen';
 import { SplitView } from '../../components/common/SplitView';
-import { useDraftRecovery } from '../../components/execution/useDraftRecovery';
+import { DraftRecovery } from '../../components/execution/editors/DraftRecovery';
 import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../types/routes';
@@ -23,7 +23,6 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
   const deferredDay = useDeferredValue(day);
   const canSchedule = usePermission('scheduleOrders');
   const openOrderForm = useOpenOrderForm();
-  useDraftRecovery(orderId);
 
   const addAction = {
     label: t('orders:newOrder'),
@@ -53,6 +52,7 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
 
             onChangeDate={setDate}
           />
+          <DraftRecovery visibleOrderId={orderId} />
         </Screen>
       }
       detail={orderId ? <OrderDetailPane orderId={orderId} /> : <DayOverview day={deferredDay} />}

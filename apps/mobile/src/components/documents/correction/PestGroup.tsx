@@ -11,6 +11,7 @@ import { Button } from '../../common/Button';
 import { StepperField } from '../../common/form/StepperField';
 import { IconButton } from '../../common/IconButton';
 import { OptionSheet } from '../../common/OptionSheet';
+import { buildPestFields } from '../../execution/pests/pest-choices';
 import { FieldGroup } from './FieldGroup';
 
 const WARRANTY_STEP_DAYS = 30;
@@ -25,9 +26,7 @@ export function PestGroup({ isInitiallyExpanded }: { isInitiallyExpanded: boolea
 
   function appendPest(pestId: string): void {
     const pest = pests.find(({ id }) => id === pestId);
-    if (!pest) return;
-    const { name: pestName, scientificName, defaultWarrantyDays: warrantyDays } = pest;
-    append({ pestId, pestName, scientificName, warrantyDays }, { shouldFocus: false });
+    if (pest) append(buildPestFields(pest), { shouldFocus: false });
   }
 
   return (

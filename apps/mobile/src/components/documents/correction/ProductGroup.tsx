@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { computeAppliedConcentration } from '@suindara/shared/formats/concentration';
 import type { CorrectionDraft } from '@suindara/shared/rules/correction-draft';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
-import { QUANTITY_UNITS } from '@suindara/shared/schemas/order-children';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
-import { ChoiceField } from '../../common/form/ChoiceField';
 import { FieldRow } from '../../common/form/FieldRow';
 import { TextField } from '../../common/form/TextField';
 import { BatchExpiryField } from '../../execution/products/BatchExpiryField';
+import { QuantityFields } from '../../execution/products/QuantityFields';
 import { useDocumentLanguage } from '../useDocumentLanguage';
 import { FieldGroup } from './FieldGroup';
 import { useDraftValue } from './useDraftValue';
@@ -55,13 +54,7 @@ export function ProductGroup({ index, order }: ProductGroupProps): ReactElement 
         <TextField name={`${path}.batch`} kind="code" label={fields.batch} />
         <BatchExpiryField name={`${path}.batchExpiry`} applicationDate={getExecutionDate(order)} />
       </FieldRow>
-      <TextField name={`${path}.quantity`} kind="decimal" label={fields.quantity} />
-      <ChoiceField
-        name={`${path}.unit`}
-        label={t('products.unit')}
-        options={QUANTITY_UNITS.map((value) => ({ value, label: t(`products.units.${value}`) }))}
-      />
-
+      <QuantityFields namePrefix={`${path}.`} />
       <TextField
         name={`${path}.dilution`}
         label={fields.dilution}
@@ -72,7 +65,6 @@ export function ProductGroup({ index, order }: ProductGroupProps): ReactElement 
         label={fields.appliedConcentration}
         isOptional
       />
-
       <TextField name={`${path}.area`} label={fields.area} />
       <TextField name={`${path}.productSnapshot.name`} label={fields.productName} />
       <TextField

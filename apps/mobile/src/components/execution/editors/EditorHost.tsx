@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  useDeferredValue,
   type PropsWithChildren,
   type ReactElement,
   useCallback,
@@ -10,7 +11,7 @@ import {
 } from 'react';
 
 import { useServices } from '../../../hooks/useServices';
-import { useExecution } from '../execution-context';
+import { ExecutionContext, useExecution } from '../execution-context';
 import {
   type Editor,
   type EditorActions,
@@ -71,7 +72,9 @@ export function EditorHost({ children }: PropsWithChildren): ReactElement {
     };
     return (
       <EditorDraftContext key={editor.rowId} value={draft}>
-        <Component rowId={editor.rowId} />
+        <DeferredExecution>
+          <Component rowId={editor.rowId} />
+        </DeferredExecution>
       </EditorDraftContext>
     );
   }, [editor, order.id, storeDraft]);
@@ -82,4 +85,9 @@ export function EditorHost({ children }: PropsWithChildren): ReactElement {
       {editorElement}
     </EditorActionsContext>
   );
+}
+
+/** A save changes the order just before it closes the editor, which need not render that change. */
+function DeferredExecution({ children }: PropsWithChildren): ReactElement {
+  return <ExecutionContext value={useDeferredValue(useExecution())}>{children}</ExecutionContext>;
 }

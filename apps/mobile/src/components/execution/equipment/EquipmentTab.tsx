@@ -42,7 +42,7 @@ export function EquipmentTab(): ReactElement {
       <List
         data={sortByStationNumber(order.equipmentInstalls)}
         keyExtractor={(install) => install.id}
-        renderItem={({ item }) => <InstallRow install={item} />}
+        renderItem={({ item }) => <InstallRow install={item} isEditable={false} />}
         emptyState={emptyState}
       />
     );
@@ -53,7 +53,7 @@ export function EquipmentTab(): ReactElement {
       {otherInstalls.length > 0 && (
         <RowGroup>
           {otherInstalls.map((install) => (
-            <InstallRow key={install.id} install={install} />
+            <InstallRow key={install.id} install={install} isEditable={isEditable} />
           ))}
         </RowGroup>
       )}

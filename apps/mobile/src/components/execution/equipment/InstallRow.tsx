@@ -7,13 +7,23 @@ import { Text } from '../../common/Text';
 import { ReadingTag } from '../../stations/ReadingTag';
 import { EntryRow } from '../EntryRow';
 
-export function InstallRow({ install }: { install: EquipmentInstall }): ReactElement {
+interface InstallRowProps {
+  install: EquipmentInstall;
+  isEditable: boolean;
+}
+
+export function InstallRow({ install, isEditable }: InstallRowProps): ReactElement {
   const { t } = useTranslation('stations');
-  const { id, equipmentSnapshot, quantity, location, stationNumber } = install;
+  const { equipmentSnapshot, quantity, location, stationNumber } = install;
   const prefix =
     stationNumber === null ? `${quantity} ×` : `${t('station', { number: stationNumber })} ·`;
   return (
-    <EntryRow kind="equipment" rowId={id} name={`${prefix} ${equipmentSnapshot.name}`}>
+    <EntryRow
+      kind="equipment"
+      row={install}
+      isEditable={isEditable}
+      name={`${prefix} ${equipmentSnapshot.name}`}
+    >
       {!!location && (
         <Text variant="small" color="secondary">
           {location}

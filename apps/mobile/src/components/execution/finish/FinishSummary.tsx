@@ -10,13 +10,13 @@ import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 import { Banner } from '../../common/Banner';
 import { DetailItem } from '../../common/DetailItem';
 import { useExecution } from '../execution-context';
-import { useDescribeUse } from '../products/useDescribeUse';
+import { useFormatApplication } from '../products/useFormatApplication';
 import { TAB_ICONS } from '../tab-icons';
 
 /** What the documents will state, tab by tab. */
 export function FinishSummary(): ReactElement {
   const { t } = useTranslation(['execution', 'stations']);
-  const describeUse = useDescribeUse();
+  const formatApplication = useFormatApplication();
   const { order, stationEntries, otherInstalls } = useExecution();
   const unreadCount = listUnreadStations(stationEntries).length;
   const stationSummary = t('stations:summary', {
@@ -30,7 +30,7 @@ export function FinishSummary(): ReactElement {
         `${pestName} · ${t('pests.warranty', { count: warrantyDays })}`,
     ),
     products: order.productApplications.map(
-      (application) => `${application.productSnapshot.name} · ${describeUse(application)}`,
+      (application) => `${application.productSnapshot.name} · ${formatApplication(application)}`,
     ),
     equipment: [
       ...(stationEntries.length > 0 ? [stationSummary] : []),

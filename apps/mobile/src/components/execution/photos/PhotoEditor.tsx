@@ -4,12 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 import { type Photo, photoFieldsSchema } from '@suindara/shared/schemas/order-children';
 
-import { Banner } from '../../common/Banner';
-import { Button } from '../../common/Button';
-import { ButtonRow } from '../../common/ButtonRow';
-import { Form } from '../../common/form/Form';
+import { FormDialog } from '../../common/form/FormDialog';
 import { TextField } from '../../common/form/TextField';
-import { FullScreenDialog } from '../../common/FullScreenDialog';
 import { type EditorProps, useEditorActions } from '../editors/editor-context';
 import { useDraftForm } from '../editors/useDraftForm';
 import { useExecution } from '../execution-context';
@@ -30,51 +26,35 @@ export function PhotoEditor({ rowId }: EditorProps): ReactElement | null {
 
 function PhotoDialog({ photo, name }: { photo: Photo; name: string }): ReactElement {
   const { t } = useTranslation(['execution', 'common']);
-  const { order } = useExecution();
   const { closeEditor } = useEditorActions();
-  const { saveRows } = useOrderWriter(order.id);
-  const deleteEntry = useDeleteEntry();
+  const { saveRows } = useOrderWriter(photo.orderId);
+  const deleteEntry = useDeleteEntry(photo.orderId);
   const form = useDraftForm({
     schema: photoFieldsSchema,
     defaultValues: { caption: photo.caption ?? '' },
     onSubmit: (fields) => saveRows([{ table: 'photos', rowId: photo.id, fields }]),
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
 
   async function deletePhoto(): Promise<void> {
     if (await deleteEntry('photos', photo.id, name)) closeEditor();
   }
 
-  const captionForm = (
-    <Form form={form}>
-      {errors.root && <Banner tone="error" message={errors.root.message} />}
-      <TextField control={form.control} name="caption" label={t('photos.caption')} isOptional />
-      <ButtonRow>
-        <Button
-          tone="error"
-          icon="trash-can-outline"
-          label={t('common:actions.delete')}
-          onPress={deletePhoto}
-        />
-        <Button
-          variant="filled"
-          icon="check"
-          label={t('common:actions.save')}
-          isLoading={isSubmitting}
-          onPress={form.submit}
-        />
-      </ButtonRow>
-    </Form>
-  );
-
   return (
-    <FullScreenDialog
+    <FormDialog
+      form={form}
       title={name}
-      hasUnsavedChanges={isDirty}
+      fields={
+        <TextField control={form.control} name="caption" label={t('photos.caption')} isOptional />
+      }
+      secondaryAction={{
+        tone: 'error',
+        icon: 'trash-can-outline',
+        label: t('common:actions.delete'),
+        onPress: deletePhoto,
+      }}
       onClose={closeEditor}
-      controls={captionForm}
     >
       <MediaImage mediaKey={buildMediaKey('photos', photo.id)} label={name} resizeMode="contain" />
-    </FullScreenDialog>
+    </FormDialog>
   );
 }

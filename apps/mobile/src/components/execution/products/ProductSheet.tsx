@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QUANTITY_UNITS } from '@suindara/shared/schemas/order-children';
-
 import { useCompany } from '../../../hooks/useCompany';
-import { ChoiceField } from '../../common/form/ChoiceField';
 import { FormSheet } from '../../common/form/FormSheet';
 import { TextField } from '../../common/form/TextField';
 import { CatalogField } from '../CatalogField';
 import { type EditorProps, useEditorActions } from '../editors/editor-context';
 import { SuggestionChips } from '../SuggestionChips';
 import { BatchFields } from './BatchFields';
+import { QuantityFields } from './QuantityFields';
 import { useProductForm } from './useProductForm';
 
 export function ProductSheet({ rowId }: EditorProps): ReactElement {
@@ -28,16 +26,7 @@ export function ProductSheet({ rowId }: EditorProps): ReactElement {
       onClose={closeEditor}
     >
       <CatalogField table="products" onChange={applyLastUse} />
-      <TextField control={control} name="quantity" kind="decimal" label={t('products.quantity')} />
-      <ChoiceField
-        control={control}
-        name="unit"
-        label={t('products.unit')}
-        options={QUANTITY_UNITS.map((unit) => ({
-          value: unit,
-          label: t(`products.units.${unit}`),
-        }))}
-      />
+      <QuantityFields />
       <TextField
         control={control}
         name="dilution"

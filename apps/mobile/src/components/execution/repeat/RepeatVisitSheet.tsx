@@ -15,7 +15,7 @@ import { useEditorActions } from '../editors/editor-context';
 import { useDraftForm } from '../editors/useDraftForm';
 import { useExecution } from '../execution-context';
 import { BatchFields } from '../products/BatchFields';
-import { useDescribeUse } from '../products/useDescribeUse';
+import { useFormatApplication } from '../products/useFormatApplication';
 import { TAB_ICONS } from '../tab-icons';
 import { useOrderWriter } from '../useOrderWriter';
 import {
@@ -75,7 +75,7 @@ function RepeatVisitForm({ proposal }: { proposal: RepeatProposal }): ReactEleme
 function ProposedProducts(): ReactElement[] {
   const { t } = useTranslation('execution');
   const styles = useStyles();
-  const describeUse = useDescribeUse();
+  const formatApplication = useFormatApplication();
   const { fields } = useFieldArray<{ products: ProposedProduct[] }>({ name: 'products' });
   return fields.map((product, index) => (
     <View
@@ -84,7 +84,7 @@ function ProposedProducts(): ReactElement[] {
       aria-label={product.productSnapshot.name}
       style={styles.product}
     >
-      <Section title={product.productSnapshot.name} description={describeUse(product)}>
+      <Section title={product.productSnapshot.name} description={formatApplication(product)}>
         <BatchFields namePrefix={`products.${index}.`} />
         <ChoiceField
           name={`products.${index}.decision`}

@@ -14,7 +14,7 @@ export function SignaturesTab(): ReactElement {
   const { t } = useTranslation('execution');
   const { order, isEditable } = useExecution();
   const { openEditor } = useEditorActions();
-  const deleteEntry = useDeleteEntry();
+  const deleteEntry = useDeleteEntry(order.id);
   const isSigned = order.signatures.length > 0;
   const signButton = (
     <Button

@@ -7,7 +7,7 @@ import { listMissingFinishRequirements } from '@suindara/shared/rules/finish-req
 import { PrimaryAction } from '../../../components/common/PrimaryAction';
 import { useEditorActions } from '../../../components/execution/editors/editor-context';
 import { useExecution } from '../../../components/execution/execution-context';
-import { useOrderWriter } from '../../../components/execution/useOrderWriter';
+import { useStartOrder } from '../../../components/execution/useStartOrder';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
 
@@ -17,7 +17,7 @@ export function OrderPrimaryAction({ style }: { style: ViewStyle }): ReactElemen
   const { navigate } = useAppNavigation();
   const { order, isEditable } = useExecution();
   const { openEditor } = useEditorActions();
-  const { startOrder } = useOrderWriter(order.id);
+  const startOrder = useStartOrder(order);
   const disabledReason = useReadOnlyReason(order);
   if (order.status === 'cancelled' && !isEditable) return null;
 

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOrders } from '../../hooks/useOrders';
-import { useStoredDraft } from './editors/editor-context';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useOrders } from '../../../hooks/useOrders';
+import { useStoredDraft } from './editor-context';
 
 /**
  * For the home screen: opens the order whose editor was in use when the app was last closed,
  * unless a link opened another screen or `visibleOrderId` is already that order.
  */
-export function useDraftRecovery(visibleOrderId?: string): void {
+export function DraftRecovery({ visibleOrderId }: { visibleOrderId?: string }): null {
   const { navigate } = useAppNavigation();
   const isFocused = useIsFocused();
   const [draft] = useStoredDraft();
@@ -22,6 +22,9 @@ export function useDraftRecovery(visibleOrderId?: string): void {
     if (orderIds.length === 0 || isLoading) return;
     setOrderIds([]);
     const [order] = orders;
-    if (order && !order.finishedAt) navigate('OrderDetail', { orderId: order.id });
+    if (order && !order.finishedAt && !order.deletedAt)
+      navigate('OrderDetail', { orderId: order.id });
   }, [orderIds, orders, isLoading, navigate]);
+
+  return null;
 }

@@ -6,7 +6,7 @@ import type { ProductUse } from '@suindara/shared/rules/execution/usage-defaults
 import { useLocale } from '../../../hooks/useLocale';
 
 /** Returns a function that describes an application in one line: "50 ml · 10 ml/L · Kitchen". */
-export function useDescribeUse(): (use: ProductUse) => string {
+export function useFormatApplication(): (use: ProductUse) => string {
   const { t } = useTranslation('execution');
   const locale = useLocale();
   return ({ quantity, unit, dilution, area }) =>
