@@ -24,7 +24,7 @@ test('two tabs share one queue, and each fault is told in words', async ({
     await expect(otherTab.getByRole('button', { name: 'Start service' }).last()).toBeVisible();
     await context.setOffline(true);
 
-    await new OrderDetailPage(otherTab).startService();
+    await new OrderDetailPage(otherTab).startService({ expectsConfirmation: true });
     await getPest(0).click();
     await expect(new AppShellPage(otherTab).statusBanners).toContainText('2 pending');
     await otherTab.close();

@@ -51,8 +51,10 @@ export class OrderDetailPage {
     await this.getTab(name).click();
   }
 
-  async startService() {
+  /** The app asks first for a colleague's order or one of a later day. */
+  async startService({ expectsConfirmation = false } = {}) {
     await this.getButton('Start service').last().click();
+    if (expectsConfirmation) await this.submitDialog('Start now');
     await expect(this.getButton('Finish')).toBeVisible();
   }
 

@@ -20,7 +20,10 @@ export function ActivityTrend(location: ServiceLocation): ReactElement | null {
   const { t } = useTranslation('documents');
   const { clientId, clientSiteId } = location;
   const site = useRow('clientSites', clientSiteId);
-  const { summaries } = useOrderSummaries({ clientId, statuses: ['completed'] });
+  const { summaries, isLoading: isIndexLoading } = useOrderSummaries({
+    clientId,
+    statuses: ['completed'],
+  });
   const orderIds = useMemo(
     () =>
       summaries
@@ -30,9 +33,9 @@ export function ActivityTrend(location: ServiceLocation): ReactElement | null {
         .map(({ id }) => id),
     [summaries, clientSiteId],
   );
-  const { orders } = useOrders(orderIds);
+  const { orders, isLoading } = useOrders(orderIds);
   const trend = useMemo(() => buildActivityTrend(orders.filter(isCompletedOrder)), [orders]);
-  if (!trend) return null;
+  if (!trend || isIndexLoading || isLoading) return null;
 
   return (
     <Section

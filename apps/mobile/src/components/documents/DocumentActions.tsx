@@ -119,6 +119,6 @@ export function DocumentActions({
 
 const useStyles = createStyles(({ spacing }) => ({
   column: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  primary: { flex: 1, marginLeft: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  primary: { flexGrow: 1, marginLeft: spacing.xs },
 }));

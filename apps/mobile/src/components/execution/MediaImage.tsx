@@ -37,7 +37,7 @@ export function MediaImage({ mediaKey, label, resizeMode }: MediaImageProps): Re
       ) : (
         <>
           <Icon name="cloud-off-outline" />
-          <Text variant="caption" color="secondary" align="center">
+          <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1}>
             {t('media.unavailable')}
           </Text>
         </>

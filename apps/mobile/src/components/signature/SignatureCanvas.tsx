@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { PALETTES } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Text } from '../common/Text';
 import {
   buildStrokePath,
@@ -26,6 +27,8 @@ interface SignatureCanvasProps {
   onChange: (strokes: readonly Stroke[]) => void;
   /** Receives a hidden copy of the ink, cropped to the size that documents print. */
   imageRef: Ref<Svg>;
+  /** Replaces the hint. Shown elsewhere, it would resize the canvas in the middle of a signature. */
+  error: string | undefined;
 }
 
 const Ink = memo(function Ink({
@@ -51,7 +54,7 @@ const Ink = memo(function Ink({
 const SignatureImage = memo(function SignatureImage({
   strokes,
   imageRef,
-}: Omit<SignatureCanvasProps, 'onChange'>) {
+}: Pick<SignatureCanvasProps, 'strokes' | 'imageRef'>) {
   const { x, y, width, height } = getInkFrame(strokes, IMAGE_SIZE);
   return (
     <Svg ref={imageRef} {...IMAGE_SIZE} viewBox={`${x} ${y} ${width} ${height}`}>
@@ -64,6 +67,7 @@ export function SignatureCanvas({
   strokes,
   onChange,
   imageRef,
+  error,
 }: SignatureCanvasProps): ReactElement {
   const { t } = useTranslation('execution');
   const styles = useStyles();
@@ -111,17 +115,23 @@ export function SignatureCanvas({
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
           style={styles.paper}
         >
-          <View style={styles.baseline}>
-            <Text variant="small" align="center" style={styles.hint}>
-              {t('signature.signHere')}
-            </Text>
-          </View>
           <Svg width={size.width} height={size.height} style={styles.ink}>
             <Ink strokes={visibleStrokes} penWidth={PEN_WIDTH} />
             <Ink strokes={[activeStroke]} penWidth={PEN_WIDTH} />
           </Svg>
         </View>
       </GestureDetector>
+      <View style={styles.baseline}>
+        <Text
+          role={error ? 'alert' : undefined}
+          variant={error ? 'label' : 'small'}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={error ? styles.error : styles.hint}
+        >
+          {error ?? t('signature.signHere')}
+        </Text>
+      </View>
     </GestureHandlerRootView>
   );
 }
@@ -147,5 +157,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     pointerEvents: 'none',
   },
   hint: { color: PALETTES.light.colors.secondaryText },
+  error: { color: PALETTES.light.tones.error.color },
   ink: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 }));

@@ -8,7 +8,6 @@ import { signatureFieldsSchema } from '@suindara/shared/schemas/order-children';
 
 import { useAppForm } from '../../hooks/useAppForm';
 import { i18n } from '../../i18n/i18n';
-import { Banner } from '../common/Banner';
 import { FormDialog } from '../common/form/FormDialog';
 import { TextField } from '../common/form/TextField';
 import { SignatureCanvas } from './SignatureCanvas';
@@ -59,16 +58,13 @@ export function SignaturePad({
       form={form}
       title={title}
       fields={
-        <>
-          {fieldState.error && <Banner tone="error" message={fieldState.error.message} />}
-          <TextField
-            control={form.control}
-            name="signerName"
-            kind="name"
-            label={t('signature.signerName')}
-            selectTextOnFocus
-          />
-        </>
+        <TextField
+          control={form.control}
+          name="signerName"
+          kind="name"
+          label={t('signature.signerName')}
+          selectTextOnFocus
+        />
       }
       secondaryAction={{
         icon: 'eraser',
@@ -77,7 +73,12 @@ export function SignaturePad({
       }}
       onClose={onClose}
     >
-      <SignatureCanvas strokes={field.value} onChange={field.onChange} imageRef={imageRef} />
+      <SignatureCanvas
+        strokes={field.value}
+        onChange={field.onChange}
+        imageRef={imageRef}
+        error={fieldState.error?.message}
+      />
     </FormDialog>
   );
 }

@@ -133,6 +133,8 @@ export default {
     camera: 'Take photo',
     gallery: 'Choose from gallery',
     caption: 'Caption',
+    count_one: '{{count}} photo',
+    count_other: '{{count}} photos',
     photo: 'Photo {{number}}',
     cameraDenied:
       'Camera access is off. Choose from the gallery, or allow the camera in the settings.',

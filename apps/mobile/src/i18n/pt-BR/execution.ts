@@ -133,6 +133,8 @@ export default {
     camera: 'Tirar foto',
     gallery: 'Escolher da galeria',
     caption: 'Legenda',
+    count_one: '{{count}} foto',
+    count_other: '{{count}} fotos',
     photo: 'Foto {{number}}',
     cameraDenied:
       'O acesso à câmera está desativado. Escolha da galeria ou libere a câmera nas configurações.',

@@ -88,9 +88,9 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
       actions={<IconButton icon="history" label={t('revisions.title')} onPress={openPanel} />}
       footer={actions}
     >
-      <View style={styles.warnings}>
+      <ScrollView style={styles.warnings} contentContainerStyle={styles.warningsContent}>
         <DocumentWarnings {...orderDocument} onShowDetails={openPanel} />
-      </View>
+      </ScrollView>
       {preview}
       {isPanelOpen && (
         <Sheet title={screenProps.subtitle} onClose={closePanel}>
@@ -111,5 +111,11 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingTop: spacing.md,
     paddingLeft: spacing.xs,
   },
-  warnings: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  // With large text, the warnings would otherwise leave no room for the preview.
+  warnings: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  warningsContent: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 }));

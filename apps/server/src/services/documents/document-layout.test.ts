@@ -41,7 +41,7 @@ describe('a large order', () => {
     productApplications: buildList(25, buildProductApplication),
     equipmentInstalls: buildList(60, (index) =>
       buildEquipmentInstall({
-        stationNumber: index + 1,
+        stationNumber: 60 - index,
         location: `Start${index}. ${'corredor '.repeat(8)} End${index}.`,
       }),
     ),
@@ -68,6 +68,7 @@ describe('a large order', () => {
       expect(findPage(`Start${index}.`)).toContain(`End${index}.`);
       expect(findPage(`Start${index}.`)).toContain('Qtd. Local Leitura');
     }
+    expect(pages.join(' ').match(/nº \d+/g)).toEqual(buildList(60, (index) => `nº ${index + 1}`));
     expect(findPage('Marcos Tavares')).toMatch(/Helena Prado.*João Batista.*Código de verificação/);
     expect(pages.every((page) => /LT26|Start|Legenda|Marcos Tavares/.test(page))).toBe(true);
     expect(content.toString('latin1').match(/DCTDecode/g)).toHaveLength(10);

@@ -22,7 +22,7 @@ export function renderLetterhead(
       renderLicense(issuer.environmentalLicense, issuer.environmentalLicenseExpiryDate),
     ],
   ]);
-  const taxId = `${texts.issuer.taxId} ${formatTaxId(issuer.taxId)}`;
+  const taxId = `${texts.issuer.taxId}\u00a0${formatTaxId(issuer.taxId)}`;
   return html`<header class="letterhead">
     ${renderImage(images, issuer.logoPath, texts.issuer.logoPath)}
     <p class="issuer">

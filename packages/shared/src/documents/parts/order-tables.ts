@@ -1,5 +1,6 @@
 import { formatDate } from '../../formats/calendar-date';
 import { html, type HtmlContent } from '../../formats/html';
+import { sortByStationNumber } from '../../rules/execution/station-readings';
 import { listPestWarranties } from '../../rules/warranty';
 import type { EquipmentInstall, ProductApplication } from '../../schemas/order-children';
 import type { DocumentContext } from '../document-context';
@@ -67,7 +68,7 @@ export function renderEquipmentSection(
 ): HtmlContent {
   const { fields } = context.texts;
   return renderTableSection({
-    rows,
+    rows: sortByStationNumber(rows),
     columns: [
       [heading, 22, (row) => html`<b>${formatEquipmentName(row, context)}</b>`],
       [fields.equipmentCount, 7, (row) => row.quantity],

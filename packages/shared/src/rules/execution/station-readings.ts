@@ -42,6 +42,13 @@ export function groupOrderEquipment(
   };
 }
 
+/** Rows without a station come first, in their recorded order. */
+export function sortByStationNumber(installs: readonly EquipmentInstall[]): EquipmentInstall[] {
+  return [...installs].sort(
+    (first, second) => (first.stationNumber ?? 0) - (second.stationNumber ?? 0),
+  );
+}
+
 export function listUnreadStations(entries: readonly StationEntry[]): StationEntry[] {
   return entries.filter((entry) => !entry.reading);
 }
@@ -68,7 +75,7 @@ export function findInactiveReading(equipmentType: EquipmentType): ReadingValue 
     : listOptionReadings(equipmentType).find((reading) => reading.activity === 0);
 }
 
-function foldText(text: string): string {
+function normalizeLabel(text: string): string {
   return removeAccents(text).toLowerCase();
 }
 
@@ -79,7 +86,7 @@ export function parseReading(text: string, equipmentType: EquipmentType): Readin
     return createCountReading(Number(value));
   }
   const option = listOptionReadings(equipmentType).find(
-    (reading) => foldText(reading.value) === foldText(value),
+    (reading) => normalizeLabel(reading.value) === normalizeLabel(value),
   );
   return option ?? { value, activity: null };
 }

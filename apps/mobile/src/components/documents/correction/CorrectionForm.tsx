@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { applyCorrections } from '@suindara/shared/rules/corrections';
+import { sortByStationNumber } from '@suindara/shared/rules/execution/station-readings';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
@@ -70,8 +71,12 @@ export function CorrectionForm({ storedOrder, expandedGroup }: CorrectionFormPro
       {order.equipmentInstalls.length > 0 && (
         <Section title={sections.equipment}>
           <RowGroup>
-            {order.equipmentInstalls.map((install, index) => (
-              <EquipmentGroup key={install.id} install={install} index={index} />
+            {sortByStationNumber(order.equipmentInstalls).map((install) => (
+              <EquipmentGroup
+                key={install.id}
+                install={install}
+                index={order.equipmentInstalls.indexOf(install)}
+              />
             ))}
           </RowGroup>
         </Section>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sortByStationNumber } from '@suindara/shared/rules/execution/station-readings';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
-import type { EquipmentInstall } from '@suindara/shared/schemas/order-children';
 
 import { Button } from '../../common/Button';
 import { ButtonRow } from '../../common/ButtonRow';
@@ -62,10 +62,4 @@ export function EquipmentTab(): ReactElement {
   );
   if (stationEntries.length > 0) return <StationList footer={otherEquipment} />;
   return <TabScrollView>{otherInstalls.length > 0 ? otherEquipment : emptyState}</TabScrollView>;
-}
-
-function sortByStationNumber(installs: readonly EquipmentInstall[]): EquipmentInstall[] {
-  return [...installs].sort(
-    (first, second) => (first.stationNumber ?? 0) - (second.stationNumber ?? 0),
-  );
 }

@@ -29,6 +29,7 @@ export function OrderHeader({ order, isFixed }: OrderHeaderProps): ReactElement 
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isInProgress = order.status === 'in_progress';
 
   return (
     <View
@@ -46,12 +47,10 @@ export function OrderHeader({ order, isFixed }: OrderHeaderProps): ReactElement 
       >
         <View style={styles.statusLine}>
           <StatusChip status={order.status} />
-          {order.status === 'in_progress' && order.startedAt && (
-            <ElapsedTime startedAt={order.startedAt} />
-          )}
+          {isInProgress && order.startedAt && <ElapsedTime startedAt={order.startedAt} />}
           <Icon name="chevron-down" />
         </View>
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" numberOfLines={isInProgress ? 1 : 3}>
           {order.address}
         </Text>
       </Touchable>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_PHOTOS_PER_ORDER } from '@suindara/shared/schemas/limits';
 
 import { createStyles } from '../../../theme/create-styles';
+import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { Button } from '../../common/Button';
 import { Icon } from '../../common/Icon';
 import { Section } from '../../common/Section';
@@ -46,7 +47,12 @@ export function PhotosTab(): ReactElement {
       style={[styles.addTile, isFull && styles.disabledTile]}
     >
       <Icon name="camera-plus-outline" color={addColor} />
-      <Text variant="label" color={addColor} align="center">
+      <Text
+        variant="label"
+        color={addColor}
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {t('photos.add')}
       </Text>
     </Touchable>
