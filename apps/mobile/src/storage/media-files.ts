@@ -2,10 +2,8 @@ import type { FileStore } from '../platform/storage';
 import { type DatabaseOwner, getDatabaseNamespace } from './namespaces';
 import { accessStorage } from './storage-error';
 
-/** Above this size, the oldest files that the server also has are removed. */
-export const MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
 /** An eviction leaves room, so that the next photo does not cause another. */
-const BYTES_AFTER_EVICTION = MEDIA_CACHE_BYTES * 0.8;
+const FILL_RATIO_AFTER_EVICTION = 0.8;
 
 /** The photos, signatures and logos of one user in one company, by media key. */
 export class MediaFiles {
@@ -34,22 +32,22 @@ export class MediaFiles {
     return accessStorage('read', mediaKey, () => this.fileStore.getFileUri(this.getPath(mediaKey)));
   }
 
-  mayExceedCacheSize(): boolean {
-    return this.estimatedByteCount > MEDIA_CACHE_BYTES;
+  mayExceedSize(cacheBytes: number): boolean {
+    return this.estimatedByteCount > cacheBytes;
   }
 
-  /** Keeps the files outside `keptMediaKeys` within MEDIA_CACHE_BYTES by removing the oldest. */
-  async evictFiles(keptMediaKeys: readonly string[]): Promise<void> {
+  /** Keeps the files outside `keptMediaKeys` within `cacheBytes` by removing the oldest. */
+  async evictFiles(cacheBytes: number, keptMediaKeys: readonly string[]): Promise<void> {
     const keptPaths = new Set(keptMediaKeys.map((mediaKey) => this.getPath(mediaKey)));
     const storedFiles = await accessStorage('read', this.directory, () =>
       this.fileStore.listFiles(this.directory),
     );
     const files = storedFiles.filter((file) => !keptPaths.has(file.path));
     let byteCount = files.reduce((total, file) => total + file.byteCount, 0);
-    if (byteCount > MEDIA_CACHE_BYTES) {
+    if (byteCount > cacheBytes) {
       const evictedPaths: string[] = [];
       for (const file of files.sort((left, right) => left.modifiedAtMs - right.modifiedAtMs)) {
-        if (byteCount <= BYTES_AFTER_EVICTION) break;
+        if (byteCount <= cacheBytes * FILL_RATIO_AFTER_EVICTION) break;
         evictedPaths.push(file.path);
         byteCount -= file.byteCount;
       }

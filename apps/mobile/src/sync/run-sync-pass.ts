@@ -1,9 +1,11 @@
 import { hasErrorCode } from '@suindara/shared/api/api-error';
 
+import { StorageError } from '../storage/storage-error';
 import { downloadCompanyMedia } from './steps/download-company-media';
 import { dropAppliedOperations } from './steps/drop-applied-operations';
 import { evictMedia } from './steps/evict-media';
 import { handOverUnsentWork } from './steps/hand-over-unsent-work';
+import { handleFullStorage } from './steps/handle-full-storage';
 import { pullPage } from './steps/pull-page';
 import { listPushableItems, pushOperations } from './steps/push-operations';
 import { reloadStoredState } from './steps/reload-stored-state';
@@ -12,9 +14,7 @@ import { updateRetainedOrders } from './steps/update-retained-orders';
 import { uploadNextFile } from './steps/upload-next-file';
 import type { SyncContext } from './sync-context';
 
-async function runSteps(context: SyncContext): Promise<boolean> {
-  await reloadStoredState(context);
-  const hasPushed = await pushOperations(context);
+async function pullAndUpload(context: SyncContext): Promise<boolean> {
   const isCaughtUp = await pullPage(context);
   if (isCaughtUp) {
     await sweepStaleRows(context);
@@ -24,9 +24,21 @@ async function runSteps(context: SyncContext): Promise<boolean> {
   }
   await downloadCompanyMedia(context);
   const hasAttemptedUpload = await uploadNextFile(context);
+  return !isCaughtUp || hasAttemptedUpload;
+}
+
+async function runSteps(context: SyncContext): Promise<boolean> {
+  await reloadStoredState(context);
+  const hasPushed = await pushOperations(context).catch(async (error: unknown) => {
+    // A batch that the server cannot process must not keep new orders from arriving.
+    if (hasErrorCode(error, 'internal_error', 'invalid_request', 'payload_too_large')) {
+      await pullAndUpload(context);
+    }
+    throw error;
+  });
+  const hasMoreWork = await pullAndUpload(context);
   // The pull may have brought the payment for which deferred operations were waiting.
-  const isUnblocked = !hasPushed && listPushableItems(context.getWorkingSet()).length > 0;
-  return !isCaughtUp || hasAttemptedUpload || isUnblocked;
+  return hasMoreWork || (!hasPushed && listPushableItems(context.getWorkingSet()).length > 0);
 }
 
 /**
@@ -39,6 +51,9 @@ export function runSyncPass(context: SyncContext): Promise<boolean> {
       return await runSteps(context);
     } catch (error) {
       if (hasErrorCode(error, 'member_removed')) await handOverUnsentWork(context);
+      if (error instanceof StorageError && error.code === 'storage_full') {
+        await handleFullStorage(context);
+      }
       throw error;
     }
   });

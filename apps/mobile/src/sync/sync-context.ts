@@ -17,6 +17,8 @@ export interface SyncContext {
   mediaFiles: MediaFiles;
   orderLoader: OrderLoader;
   random: RandomSource;
+  /** The files that were sent while storage was too full to record it. */
+  unrecordedUploadKeys: Set<string>;
   /** When each upload that is in backoff last failed, in milliseconds, by media key. */
   uploadFailureTimes: Map<string, number>;
   /** Current also while a load of several chunks has yet to report its change. */

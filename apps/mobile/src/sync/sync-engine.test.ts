@@ -16,10 +16,10 @@ import {
   setCompanySignature,
   startOrder,
 } from '../../test/device/user-actions';
-import { MEDIA_CACHE_BYTES } from '../storage/media-files';
 import { loadMedia } from '../store/media-thunks';
 import { watchOrders } from '../store/order-thunks';
 import { setForeground } from '../store/sync-thunks';
+import { MEDIA_CACHE_BYTES } from './steps/evict-media';
 
 afterEach(() => void vi.useRealTimers());
 

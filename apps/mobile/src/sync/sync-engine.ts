@@ -67,6 +67,7 @@ export class SyncEngine {
       mediaFiles,
       orderLoader: new OrderLoader(database, getWorkingSet),
       random: services.random,
+      unrecordedUploadKeys: new Set(),
       uploadFailureTimes: new Map(),
       getWorkingSet,
       isOnline: () => this.scheduler.isOnline,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createMemoryServer } from '../../../../dev/memory-server';
+import { PRODUCT_FIELDS } from '../../../../packages/shared/test/operations';
 import { setSubscriptionDates } from '../../../server/src/services/companies/subscription';
 import { createTestClock } from '../../../server/test/test-clock';
 import { createTestCompany } from '../../../server/test/test-company';
-import { PRODUCT_FIELDS } from '../../../../packages/shared/test/operations';
 import type { TestServer } from '../../../server/test/test-server';
 import { type ServerAddress, startDevice, syncDevices } from './test-device';
 import { createOrder, upsertRow } from './user-actions';

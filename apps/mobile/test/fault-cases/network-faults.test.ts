@@ -120,6 +120,18 @@ describe('a failing server', async () => {
     expect((await device.getOrder(finishedOrderId)).status).toBe('completed');
   });
 
+  it('that fails only the push still delivers new orders', async () => {
+    const { admin, technicianA, orderId } = await createTestTeam(server);
+    await addPhoto(technicianA, orderId);
+    const newOrderId = await createOrder(admin, technicianA);
+    technicianA.network.interceptRequests('/sync/push', respondWithError('internal_error'));
+
+    await syncDevices(admin, technicianA);
+
+    expect(await technicianA.listOrderIds()).toEqual([orderId, newOrderId]);
+    expect(technicianA.getStatus()).toMatchObject({ pendingCount: 2, errorCode: 'internal_error' });
+  });
+
   it('does not keep the app from opening, with unopened orders and the company signatures', async () => {
     const { admin, technicianA, orderId } = await createTestTeam(server);
     const mediaKey = await setCompanySignature(admin);

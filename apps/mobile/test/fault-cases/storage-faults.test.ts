@@ -43,7 +43,9 @@ async function killAtEachWrite<State>(
   for (let writeCount = 0, wasKilled = true; wasKilled; writeCount++) {
     const state = await scenario.prepare();
     device.storage.scheduleFault('kill', writeCount);
-    await scenario.run(state).catch(() => expect(device.storage.isKilled).toBe(true));
+    await scenario.run(state).catch((error) => {
+      if (!device.storage.isKilled) throw error;
+    });
     wasKilled = device.storage.isKilled;
     await device.restart();
     await scenario.verify(state);
@@ -62,15 +64,12 @@ function saveClientWithOrder(device: TestDevice, clientId: string, orderId: stri
 describe('a kill at any storage write', () => {
   it('of a visit and its sync loses nothing that was reported as saved', async () => {
     const { users, attendant, technicianA } = await createTestTeam(server);
-    const orderIds: string[] = [];
-    while (orderIds.length < 40) orderIds.push(await createOrder(attendant, technicianA));
-    await syncDevices(attendant, technicianA);
     await killAtEachWrite(technicianA, {
-      prepare: async () => ({
-        orderId: orderIds.pop()!,
-        savedFields: {},
-        mediaKeys: [] as string[],
-      }),
+      async prepare() {
+        const orderId = await createOrder(attendant, technicianA);
+        await syncDevices(attendant, technicianA);
+        return { orderId, savedFields: {}, mediaKeys: [] as string[] };
+      },
       async run({ orderId, savedFields, mediaKeys }) {
         await startOrder(technicianA, orderId);
         Object.assign(savedFields, { startedAt: expect.any(String) });
@@ -208,17 +207,21 @@ describe('full storage', () => {
     expect(await technicianA.listOrderIds()).toEqual([nextOrderId]);
   });
 
-  it('keeps neither the app from opening nor the queue from reaching the server', async () => {
+  it('keeps neither the app from opening nor a visit and its files from the server', async () => {
     const { attendant, technicianA, orderId } = await createTestTeam(server);
-    await performVisit(technicianA, orderId);
+    const { photoKey } = await performVisit(technicianA, orderId);
     const fullStorage = new FaultyStorage();
     fullStorage.scheduleFault('full');
 
     await technicianA.restart(fullStorage);
-    await syncDevices(technicianA, attendant);
+    await syncDevices(technicianA, technicianA, attendant);
 
     expect(technicianA.getSession().status).toBe('ready');
-    expect((await attendant.getOrder(orderId)).status).toBe('completed');
+    expect(await attendant.getOrder(orderId)).toMatchObject({
+      status: 'completed',
+      photos: [{ remoteKey: photoKey }],
+    });
+    expect(technicianA.network.requestUrls.filter((url) => /photos/.test(url))).toHaveLength(1);
   });
 });
 

@@ -1,8 +1,8 @@
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 import type { OperationResult } from '@suindara/shared/schemas/sync';
 
-import { addTestMember, createTestAdmin, type TestMember } from '../../../server/test/test-company';
 import { PRODUCT_FIELDS } from '../../../../packages/shared/test/operations';
+import { addTestMember, createTestAdmin, type TestMember } from '../../../server/test/test-company';
 import type { TestServer } from '../../../server/test/test-server';
 import { startDevice, type TestDevice } from '../device/test-device';
 import { createOrder, upsertRow } from '../device/user-actions';

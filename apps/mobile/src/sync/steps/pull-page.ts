@@ -4,6 +4,8 @@ import { hasErrorCode } from '@suindara/shared/api/api-error';
 import type { PullResponse } from '@suindara/shared/schemas/sync';
 
 import type { Checkpoint } from '../../storage/records';
+import { addNestedMediaKeys } from '../nested-media';
+import { isRefused } from '../queue';
 import { storeChanges } from '../store-changes';
 import type { SyncContext } from '../sync-context';
 
@@ -18,19 +20,23 @@ async function requestPage({ api }: SyncContext, cursor: string | null): Promise
   }
 }
 
+/** A restored database may lack what the server had acknowledged. Repeating it is harmless. */
+function requeueOperations({ database, mediaFiles }: SyncContext): Promise<void> {
+  return database.runExclusive('queue', async () => {
+    const items = await Promise.all(
+      [...database.operations.records.values()]
+        .filter((item) => !isRefused(item))
+        .map((item) => addNestedMediaKeys(mediaFiles, { ...item, state: 'pending' })),
+    );
+    await database.operations.writeRecords(items.map((item) => [item.operation.id, item]));
+  });
+}
+
 /** The stored rows stay usable during a first pull; those that it does not bring are then swept. */
 async function startGeneration(
   { database, random }: SyncContext,
   firstPage: PullResponse,
 ): Promise<Checkpoint> {
-  // A restored database may lack what the server had acknowledged. Repeating it is harmless.
-  await database.runExclusive('queue', () =>
-    database.operations.writeRecords(
-      [...database.operations.records]
-        .filter(([, item]) => item.state === 'applied')
-        .map(([id, item]) => [id, { ...item, state: 'pending' }]),
-    ),
-  );
   const totalOrderCount =
     firstPage.progress?.totalOrderCount ?? firstPage.changes.serviceOrders.length;
   const checkpoint = {
@@ -56,6 +62,7 @@ export async function pullPage(context: SyncContext): Promise<boolean> {
   const { clock, database } = context;
   const stored = database.getCheckpoint();
   const page = await clock.measureRequest(() => requestPage(context, stored?.cursor ?? null));
+  if (page.resetReason === 'database_restored') await requeueOperations(context);
   const previous =
     stored?.cursor && !page.resetRequired ? stored : await startGeneration(context, page);
   await storeChanges(context, page, previous.generation);

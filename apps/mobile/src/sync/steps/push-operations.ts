@@ -3,8 +3,8 @@ import isDeepEqual from 'fast-deep-equal';
 import { MAX_OPERATIONS_PER_PUSH } from '@suindara/shared/schemas/limits';
 import type { OperationResult, SyncOperation } from '@suindara/shared/schemas/sync';
 
-import type { LocalDatabase } from '../../storage/local-database';
 import type { QueuedOperation, QueuedUpload } from '../../storage/records';
+import { addNestedMediaKeys } from '../nested-media';
 import { isWaiting } from '../queue';
 import type { SyncContext } from '../sync-context';
 import type { WorkingSet } from '../view/working-set';
@@ -61,14 +61,21 @@ function listUploads(item: QueuedOperation): QueuedUpload[] {
   }));
 }
 
-async function storeResults(database: LocalDatabase, results: OperationResult[]): Promise<void> {
+async function storeResults(
+  { database, mediaFiles }: SyncContext,
+  results: OperationResult[],
+): Promise<void> {
   const settlementCount = database.getCheckpoint()?.settlementCount ?? 0;
-  const changedItems = results.flatMap((result) => {
+  const changedItems: QueuedOperation[] = [];
+  for (const result of results) {
     // The user may have discarded the operation during the request.
     const item = database.operations.records.get(result.id);
-    const answeredItem = item && applyResult(item, result, settlementCount);
-    return answeredItem && !isDeepEqual(answeredItem, item) ? [answeredItem] : [];
-  });
+    if (!item) continue;
+    let answeredItem = applyResult(item, result, settlementCount);
+    if (result.code === 'order_not_found')
+      answeredItem = await addNestedMediaKeys(mediaFiles, answeredItem);
+    if (!isDeepEqual(answeredItem, item)) changedItems.push(answeredItem);
+  }
   // Uploads first: after a kill in between, the operations are pushed and answered again.
   await database.uploads.writeRecords(
     changedItems.flatMap(listUploads).map((upload) => [upload.mediaKey, upload]),
@@ -78,13 +85,14 @@ async function storeResults(database: LocalDatabase, results: OperationResult[])
 
 /** Sends the operations in order, and stores each outcome. */
 export async function sendOperations(
-  { api, database }: SyncContext,
+  context: SyncContext,
   items: readonly QueuedOperation[],
 ): Promise<void> {
+  const { api, database } = context;
   const operations = items.map((item) => item.operation);
   while (operations.length > 0) {
     const { results } = await api.sync.pushOperations(takeBatch(operations));
-    await database.runExclusive('queue', () => storeResults(database, results));
+    await database.runExclusive('queue', () => storeResults(context, results));
   }
 }
 
