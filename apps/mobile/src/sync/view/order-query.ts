@@ -95,7 +95,7 @@ export function runOrderQuery(
   query: OrderQuery,
   clients?: ReadonlyMap<string, Client>,
 ): OrderQueryResult {
-  const { limit = Infinity, newestFirst = limit < Infinity, statuses = ORDER_STATUSES } = query;
+  const { limit = Infinity, newestFirst = limit < Infinity } = query;
   const isMatch = createFilter(query, clients);
   const days = listDays(source, query);
   const summaries: OrderSummary[] = [];
