@@ -1,3 +1,6 @@
+// Compiles each schema on its first use. It must precede every module that defines one.
+import 'zod/compile';
+
 import { access, constants, mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
