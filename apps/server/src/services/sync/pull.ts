@@ -1,8 +1,7 @@
 import { Transaction } from 'sequelize';
 
 import { parseCursor } from '@suindara/shared/sync/pull/cursor';
-import { isUpToDate, pullChanges } from '@suindara/shared/sync/pull/pull-changes';
-import { createEmptySource } from '@suindara/shared/sync/pull/pull-source';
+import { answerUnchangedPull, pullChanges } from '@suindara/shared/sync/pull/pull-changes';
 
 import { AppError } from '../../errors/app-error';
 import { toCompany } from '../../models/company.model';
@@ -24,10 +23,12 @@ export async function executePull(
   const request = { cursor, member, company: toCompany(company, now), syncEpoch, publicUrl, now };
 
   // Most pulls are polls without a change, which the row read at authentication already reveals.
-  if (isUpToDate(request, syncVersion)) return pullChanges(request, createEmptySource(syncVersion));
-  return database.sequelize.transaction(
-    { isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ },
-    async (transaction) =>
-      pullChanges(request, await openPullSource({ database, transaction }, member)),
+  return (
+    answerUnchangedPull(request, syncVersion) ??
+    database.sequelize.transaction(
+      { isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ },
+      async (transaction) =>
+        pullChanges(request, await openPullSource({ database, transaction }, member)),
+    )
   );
 }

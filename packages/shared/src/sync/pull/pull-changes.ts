@@ -17,6 +17,11 @@ export interface PullRequest {
   now: string;
 }
 
+interface PullResult extends Pick<PullResponse, 'hasMore' | 'resetReason'> {
+  cursor: PullCursor;
+  sections: Page['sections'];
+}
+
 function getResetReason(
   { cursor, member, syncEpoch }: PullRequest,
   syncVersion: number,
@@ -27,10 +32,6 @@ function getResetReason(
   const cursorVersion = Math.max(cursor.position?.untilVersion ?? 0, cursor.sinceVersion ?? 0);
   if (cursor.syncEpoch !== syncEpoch || cursorVersion > syncVersion) return 'database_restored';
   return cursor.role === member.role ? null : 'role_changed';
-}
-
-export function isUpToDate(request: PullRequest, syncVersion: number): boolean {
-  return request.cursor?.sinceVersion === syncVersion && !getResetReason(request, syncVersion);
 }
 
 async function advanceProgress(
@@ -49,23 +50,47 @@ async function advanceProgress(
   };
 }
 
-/** The fragments of a JSON object with one array per table. */
-function listJsonFragments(sections: Page['sections']): string[] {
-  const separateWithCommas = (items: string[][]): string[] =>
-    items.flatMap((fragments, index) => (index === 0 ? fragments : [',', ...fragments]));
-  const properties = ROOT_TABLES.map((table) => {
+/** A JSON object with one array per table. */
+function serializeSections(sections: Page['sections']): string {
+  let json = '';
+  for (const table of ROOT_TABLES) {
     const values = sections.flatMap((section) => (section.table === table ? section.values : []));
-    return [`"${table}":[`, ...separateWithCommas(values.map((value) => [value])), ']'];
-  });
-  return ['{', ...separateWithCommas(properties), '}'];
+    // Concatenation links strings, whereas a second join would copy the page's megabytes.
+    json += `${json && ','}"${table}":[${values.join(',')}]`;
+  }
+  return `{${json}}`;
 }
 
-/**
- * One page of a pull, as the JSON text of a PullResponse. Rows stay text from `source` to the
- * response, because parsing and serializing them again would dominate a first pull.
- */
+/** Rows stay text, because parsing and serializing them again would dominate a first pull. */
+function serializeResponse(
+  { company, publicUrl, now }: PullRequest,
+  { cursor, hasMore, resetReason, sections }: PullResult,
+): string {
+  const envelope: Omit<PullResponse, 'changes' | 'removals'> = {
+    cursor: encodeCursor(cursor),
+    hasMore,
+    resetRequired: resetReason !== null,
+    resetReason,
+    progress: cursor.progress,
+    serverTime: now,
+    publicUrl,
+    company,
+  };
+  const changes = serializeSections(sections.filter(({ selection }) => selection !== 'revoked'));
+  const removals = serializeSections(sections.filter(({ selection }) => selection === 'revoked'));
+  return `${JSON.stringify(envelope).slice(0, -1)},"changes":${changes},"removals":${removals}}`;
+}
+
+/** What `pullChanges` returns for a cursor at the company's `syncVersion`; null for any other. */
+export function answerUnchangedPull(request: PullRequest, syncVersion: number): string | null {
+  const { cursor } = request;
+  if (cursor?.sinceVersion !== syncVersion || getResetReason(request, syncVersion)) return null;
+  return serializeResponse(request, { cursor, hasMore: false, resetReason: null, sections: [] });
+}
+
+/** One page of a pull, as the JSON text of a PullResponse. */
 export async function pullChanges(request: PullRequest, source: PullSource): Promise<string> {
-  const { member, company, syncEpoch, publicUrl, now } = request;
+  const { member, company, syncEpoch, now } = request;
   const resetReason = getResetReason(request, source.syncVersion);
   const cursor = resetReason ? null : request.cursor;
   const sinceVersion = cursor?.sinceVersion ?? null;
@@ -80,31 +105,17 @@ export async function pullChanges(request: PullRequest, source: PullSource): Pro
   // A row that was stamped between two pages has left the range, so the pull is complete only
   // once a range ends at the snapshot's version.
   const hasMore = page.nextPosition !== null || position.untilVersion < source.syncVersion;
-  const progress = hasMore ? await advanceProgress(cursor, page, source) : null;
-  const envelope: Omit<PullResponse, 'changes' | 'removals'> = {
-    cursor: encodeCursor({
+  return serializeResponse(request, {
+    cursor: {
       syncEpoch,
       memberId: member.id,
       role: member.role,
       sinceVersion: page.nextPosition ? sinceVersion : position.untilVersion,
       position: page.nextPosition,
-      progress,
-    }),
+      progress: hasMore ? await advanceProgress(cursor, page, source) : null,
+    },
     hasMore,
-    resetRequired: resetReason !== null,
     resetReason,
-    progress,
-    serverTime: now,
-    publicUrl,
-    company,
-  };
-  // One join, so that the megabytes of a page are copied once.
-  return [
-    JSON.stringify(envelope).slice(0, -1),
-    ',"changes":',
-    ...listJsonFragments(page.sections.filter(({ selection }) => selection !== 'revoked')),
-    ',"removals":',
-    ...listJsonFragments(page.sections.filter(({ selection }) => selection === 'revoked')),
-    '}',
-  ].join('');
+    sections: page.sections,
+  });
 }

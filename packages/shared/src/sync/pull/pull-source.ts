@@ -30,12 +30,3 @@ export interface PullSource {
   /** Null when no row matches. */
   readSection(query: SectionQuery): Promise<SectionRows | null>;
 }
-
-/** For a request that `isUpToDate`, which needs no read. */
-export function createEmptySource(syncVersion: number): PullSource {
-  return {
-    syncVersion,
-    countOrders: () => Promise.resolve(0),
-    readSection: () => Promise.resolve(null),
-  };
-}

@@ -28,13 +28,16 @@ export async function readPage(
 
   for (const [sectionIndex, section] of listPullSections(viewer, sinceVersion === null).entries()) {
     if (sectionIndex < position.sectionIndex) continue;
-    const hasOrders = section.table === 'serviceOrders' && section.selection !== 'revoked';
+    const { table, selection } = section;
+    const hasOrders = table === 'serviceOrders' && selection !== 'revoked';
     const maxRowCount = hasOrders
       ? Math.min(remainingRowCount, MAX_PULL_PAGE_ORDERS - page.orderCount)
       : remainingRowCount;
     const rows = await source.readSection({
-      ...section,
-      ...position,
+      table,
+      selection,
+      today: position.today,
+      untilVersion: position.untilVersion,
       lastKey: sectionIndex === position.sectionIndex ? position.lastKey : null,
       sinceVersion,
       maxRowCount,
@@ -42,7 +45,7 @@ export async function readPage(
     });
     if (!rows) continue;
 
-    page.sections.push({ ...section, ...rows });
+    page.sections.push({ table, selection, ...rows });
     if (hasOrders) page.orderCount += rows.values.length;
     remainingRowCount -= rows.values.length;
     remainingByteCount -= rows.byteCount;
