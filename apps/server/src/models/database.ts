@@ -2,6 +2,7 @@ import pg from 'pg';
 import { Sequelize } from 'sequelize';
 
 import { defineModels, type Models } from './model-registry';
+import { preparingDriver } from './prepared-statements';
 
 const MAX_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -25,7 +26,7 @@ function setTypeParsers(connection: pg.Client): void {
 /** Connections open on first use; `sequelize.close()` ends them. */
 export function openDatabase(databaseUrl: string): Database {
   const sequelize = new Sequelize(databaseUrl, {
-    dialectModule: pg,
+    dialectModule: preparingDriver,
     dialectOptions: {
       keepAlive: true,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

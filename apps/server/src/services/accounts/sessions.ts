@@ -7,9 +7,10 @@ import type { Member, User } from '@suindara/shared/schemas/member';
 import { AppError } from '../../errors/app-error';
 import type { CompanyRecord } from '../../models/company.model';
 import type { Database } from '../../models/database';
-import { type MemberRecord, toMember } from '../../models/member.model';
+import { markAsPrepared } from '../../models/prepared-statements';
 import type { ServerDependencies } from '../dependencies';
 import { addDuration, DAY_MS, HOUR_MS } from '../durations';
+import { getRowJson } from '../sync/sql';
 
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
@@ -30,36 +31,35 @@ export interface Session {
   actor: Actor | null;
 }
 
-/** The company's columns are null when `member` is. */
-interface SessionRow extends CompanyRecord {
+/** `company` and `syncVersion` are null when `member` is. */
+interface SessionRow {
   lastUsedAt: string;
   user: User;
-  member: MemberRecord | null;
+  member: Member | null;
+  company: Omit<CompanyRecord, 'syncVersion'>;
+  syncVersion: number;
 }
 
 // One round trip, because every request runs it.
-const SESSION_QUERY = `
-  SELECT sessions."lastUsedAt", to_json(users) AS user, to_json(members) AS member, companies.*
-  FROM sessions
-  JOIN users ON users.id = sessions."userId"
-  LEFT JOIN members ON members."userId" = users.id
-    AND ($2::uuid IS NULL OR members."companyId" = $2)
-  LEFT JOIN companies ON companies.id = members."companyId"
-  WHERE sessions."tokenHash" = $1
-  ORDER BY members."removedAt" DESC NULLS FIRST
-  LIMIT 1`;
+function buildSessionQuery(database: Database): string {
+  return markAsPrepared(`
+    SELECT "lastUsedAt", to_json(users) AS user, member, company, "syncVersion"
+    FROM sessions
+    JOIN users ON users.id = sessions."userId"
+    LEFT JOIN LATERAL (
+      SELECT ${getRowJson(database, 'members')} AS member, "companyId" FROM members stored
+      WHERE "userId" = users.id AND ($2::uuid IS NULL OR "companyId" = $2)
+      ORDER BY "removedAt" DESC NULLS FIRST LIMIT 1
+    ) members ON true
+    LEFT JOIN LATERAL (
+      SELECT ${getRowJson(database, 'companies')} AS company, "syncVersion" FROM companies stored
+      WHERE id = members."companyId"
+    ) companies ON true
+    WHERE "tokenHash" = $1`);
+}
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
-}
-
-/** `to_json` writes timestamps with an offset; rows carry them in the `toISOString` format. */
-function parseMemberJson(record: MemberRecord): Member {
-  return {
-    ...toMember(record),
-    removedAt: record.removedAt && new Date(record.removedAt).toISOString(),
-    updatedAt: new Date(record.updatedAt).toISOString(),
-  };
 }
 
 /** Returns the bearer token, of which only the hash is stored. */
@@ -87,21 +87,25 @@ export async function authenticateToken(
 ): Promise<Session> {
   const tokenHash = hashToken(token);
   const now = clock.getNow();
-  const [row] = await database.sequelize.query<SessionRow>(SESSION_QUERY, {
+  const [row] = await database.sequelize.query<SessionRow>(buildSessionQuery(database), {
     type: QueryTypes.SELECT,
     bind: [tokenHash, companyId],
   });
   if (!row || row.lastUsedAt <= addDuration(now, -SESSION_IDLE_TIMEOUT_MS)) {
     throw new AppError('unauthenticated', 'the bearer token is unknown, revoked or expired');
   }
-  const { lastUsedAt, user, member, ...company } = row;
+  const { lastUsedAt, user, member, company, syncVersion } = row;
   if (lastUsedAt <= addDuration(now, -LAST_USED_RESOLUTION_MS)) {
     await database.models.sessions.update(
       { lastUsedAt: now.toISOString() },
       { where: { tokenHash } },
     );
   }
-  return { tokenHash, user, actor: member && { user, member: parseMemberJson(member), company } };
+  return {
+    tokenHash,
+    user,
+    actor: member && { user, member, company: { syncVersion, ...company } },
+  };
 }
 
 export async function revokeSession(

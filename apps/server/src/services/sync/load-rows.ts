@@ -3,7 +3,7 @@ import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import { ROOT_TABLES, type RowsByTable } from '@suindara/shared/schemas/tables';
 import type { OperationReceipt, OrderKey, RowQuery } from '@suindara/shared/sync/sync-store';
 
-import { type BindValue, buildRowJson, OPEN_ORDER_CONDITION, runSql, type SqlContext } from './sql';
+import { type BindValue, getRowJson, OPEN_ORDER_CONDITION, runSql, type SqlContext } from './sql';
 
 interface LoadedRows extends RowsByTable {
   orderKeys: OrderKey[];
@@ -21,7 +21,7 @@ async function loadTables(
   const [rows = {}] = await runSql<Partial<LoadedRows>>(context, (bindValue) => {
     const subqueries = filters.map(
       ([table, buildCondition]) => `(
-        SELECT coalesce(json_agg(${buildRowJson(context.database, table)}), '[]')
+        SELECT coalesce(json_agg(${getRowJson(context.database, table)}), '[]')
         FROM "${table}" stored WHERE ${buildCondition(bindValue)}
       ) AS "${table}"`,
     );

@@ -4,8 +4,9 @@ import { ROOT_TABLES, type RootTable } from '@suindara/shared/schemas/tables';
 import type { PullSource, SectionQuery, SectionRows } from '@suindara/shared/sync/pull/pull-source';
 
 import { AppError } from '../../errors/app-error';
+import { markAsPrepared } from '../../models/prepared-statements';
 import { buildSectionCondition } from './section-condition';
-import { buildRowJson, runSql, type SqlContext } from './sql';
+import { getRowJson, runSql, type SqlContext } from './sql';
 
 /** The highest version in each table; null for a table without rows. */
 type TableVersions = Record<RootTable | 'clientAssignments', number | null>;
@@ -22,8 +23,8 @@ async function readVersions(
       ...ROOT_TABLES.map((table) => selectVersion(table, '"companyId" = companies.id')),
       selectVersion('clientAssignments', `"technicianId" = ${bindValue(member.id)}`),
     ];
-    return `SELECT "syncVersion", ${subqueries.join(', ')}
-      FROM companies WHERE id = ${bindValue(member.companyId)}`;
+    return markAsPrepared(`SELECT "syncVersion", ${subqueries.join(', ')}
+      FROM companies WHERE id = ${bindValue(member.companyId)}`);
   });
   if (!versions) throw new AppError('member_removed', `company ${member.companyId} was deleted`);
   return versions;
@@ -38,7 +39,7 @@ async function readSection(
   const [direction, comparison] = sinceVersion === null ? ['DESC', '<'] : ['ASC', '>'];
   const orderClause = `ORDER BY "syncVersion" ${direction}, id ${direction}`;
   const jsonExpression =
-    selection === 'revoked' ? 'to_json(id)' : buildRowJson(context.database, table);
+    selection === 'revoked' ? 'to_json(id)' : getRowJson(context.database, table);
 
   const rows = await runSql<SectionRows['lastKey'] & { json: string; endOffset: number }>(
     context,
@@ -48,7 +49,7 @@ async function readSection(
         : 'true';
       // A limit that the planner cannot see makes it follow the index. Otherwise, when it
       // underestimates a company, it sorts all of the company's rows for every page.
-      return `
+      const sql = `
         WITH stored AS (
           SELECT * FROM "${table}" stored
           WHERE ${keyCondition} AND ${buildSectionCondition(query, member, bindValue)}
@@ -61,6 +62,7 @@ async function readSection(
         )
         SELECT * FROM measured WHERE "endOffset" - octet_length(json) < ${bindValue(maxByteCount)}
         ${orderClause}`;
+      return selection === 'changed' ? markAsPrepared(sql) : sql;
     },
   );
   const lastRow = rows.at(-1);

@@ -1,4 +1,11 @@
-import { DataTypes, type Model, type ModelStatic, QueryTypes, type Transaction } from 'sequelize';
+import {
+  DataTypes,
+  type Model,
+  type ModelAttributeColumnOptions,
+  type ModelStatic,
+  QueryTypes,
+  type Transaction,
+} from 'sequelize';
 
 import type { Database } from '../../models/database';
 import type { Models } from '../../models/model-registry';
@@ -24,25 +31,32 @@ export function runSql<Row extends object>(
   return database.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
 }
 
-export function listColumns(
+function listAttributes(
   { models }: Database,
   table: keyof Models,
-): { name: string; isTimestamp: boolean }[] {
+): [string, ModelAttributeColumnOptions][] {
   const model: ModelStatic<Model> = models[table];
-  return Object.entries(model.getAttributes()).map(([name, { type }]) => ({
-    name,
-    isTimestamp: type instanceof DataTypes.DATE,
-  }));
+  return Object.entries(model.getAttributes());
 }
 
-/** An expression for the row aliased `stored` as the JSON of its shared type. */
-export function buildRowJson(database: Database, table: keyof Models): string {
-  const expressions = listColumns(database, table)
-    .filter(({ name }) => name !== 'syncVersion')
-    .map(({ name, isTimestamp }) =>
-      isTimestamp
+export function listColumnNames(database: Database, table: keyof Models): string[] {
+  return listAttributes(database, table).map(([name]) => name);
+}
+
+function buildRowJson(database: Database, table: keyof Models): string {
+  const expressions = listAttributes(database, table)
+    .filter(([name]) => name !== 'syncVersion')
+    .map(([name, { type }]) =>
+      type instanceof DataTypes.DATE
         ? `to_char(stored."${name}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${name}"`
         : `stored."${name}"`,
     );
   return `(SELECT row_to_json(fields) FROM (SELECT ${expressions.join(', ')}) fields)`;
+}
+
+const rowJsonByTable: Partial<Record<keyof Models, string>> = {};
+
+/** An expression for the row aliased `stored` as the JSON of its shared type. */
+export function getRowJson(database: Database, table: keyof Models): string {
+  return (rowJsonByTable[table] ??= buildRowJson(database, table));
 }

@@ -9,7 +9,7 @@ import type { ChangeSet } from '@suindara/shared/sync/sync-store';
 import type { CompanyRecord } from '../../models/company.model';
 import type { Database } from '../../models/database';
 import type { Models } from '../../models/model-registry';
-import { type BindValue, listColumns, runSql, type SqlContext } from './sql';
+import { type BindValue, listColumnNames, runSql, type SqlContext } from './sql';
 
 interface TableWrite {
   table: keyof Models;
@@ -54,7 +54,7 @@ function buildInsert(
     companyId: company.id,
     syncVersion: company.syncVersion,
   };
-  const names = listColumns(database, write.table).map(({ name }) => name);
+  const names = listColumnNames(database, write.table);
   const columns = names.map((name) => `"${name}"`);
   const values = names.map((name) =>
     name in stampedValues ? bindValue(stampedValues[name]) : `"${name}"`,
