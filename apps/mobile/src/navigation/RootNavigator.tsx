@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { CoveredInset } from '../components/common/CoveredInset';
 import { StatusBanners } from '../components/sync/StatusBanners';
 import { useIsDesktop } from '../hooks/useIsDesktop';
+import { CoverageProvider } from '../providers/CoverageProvider';
 import { createNavigationTheme } from '../theme/library-themes';
 import { useTheme } from '../theme/theme';
 import { TABS_ROUTE_NAME } from '../types/routes';
@@ -50,7 +51,9 @@ const RootStack = memo(function RootStack(): ReactElement {
       screenOptions={{ headerShown: false }}
       layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
       screenLayout={({ route, children }) => (
-        <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        <CoverageProvider>
+          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        </CoverageProvider>
       )}
     >
       <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />

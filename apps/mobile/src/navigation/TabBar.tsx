@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BottomBar } from '../components/common/BottomBar';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useMember } from '../hooks/useMember';
 import { createStyles } from '../theme/create-styles';
 import { DESTINATION_ICONS } from '../theme/destination-icons';
@@ -17,15 +19,16 @@ export function TabBar({
   state,
   navigation,
   insets,
-}: Omit<BottomTabBarProps, 'descriptors'>): ReactElement {
+}: Omit<BottomTabBarProps, 'descriptors'>): ReactElement | null {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
   const { role } = useMember();
   const focusedName = state.routes[state.index]?.name ?? '';
   const activeName = isOverflowTab(focusedName) ? 'More' : focusedName;
+  if (useIsKeyboardVisible()) return null;
 
   return (
-    <View
+    <BottomBar
       role="tablist"
       aria-label={t('mainNavigation')}
       style={[
@@ -61,7 +64,7 @@ export function TabBar({
           );
         },
       )}
-    </View>
+    </BottomBar>
   );
 }
 

@@ -7,6 +7,8 @@ import {
   useState,
 } from 'react';
 
+import { recordModalDismissal, runAfterModalDismissal } from '../platform/modal-dismissal';
+
 export interface SnackbarOptions {
   action?: { label: string; onPress: () => unknown };
   isError?: boolean;
@@ -67,7 +69,8 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
             ...options,
             resolve(isConfirmed) {
               setConfirmations((queue) => queue.filter((queued) => queued !== request));
-              resolvePromise(isConfirmed);
+              recordModalDismissal();
+              runAfterModalDismissal(() => resolvePromise(isConfirmed));
             },
           };
           setConfirmations((queue) => [...queue, request]);

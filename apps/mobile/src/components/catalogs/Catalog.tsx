@@ -59,7 +59,7 @@ export function Catalog<Table extends CatalogTable>({
     <>
       <Screen
         title={t('title')}
-        isScrollable={isEmpty}
+        hasList={!isEmpty}
         addAction={isEmpty ? undefined : addAction}
         toolbar={
           !isEmpty && <SearchBar placeholder={t('search')} value={query} onChangeText={setQuery} />

@@ -5,9 +5,8 @@ import type { z } from 'zod';
 
 import { type AppForm, useAppForm } from '../../hooks/useAppForm';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
-import { useSaveOperations } from '../../hooks/useSaveOperations';
-import { useServices } from '../../hooks/useServices';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { Button } from '../common/Button';
 import { FormSheet } from '../common/form/FormSheet';
@@ -37,22 +36,21 @@ export function CatalogSheet<Input extends FieldValues, Output extends FieldValu
   children,
 }: CatalogSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation(['catalogs', 'common']);
-  const { random } = useServices();
-  const saveOperations = useSaveOperations();
+  const { saveRow, deleteRow } = useRowWriter(table);
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const form = useAppForm({
     schema,
     defaultValues,
     async onSubmit(payload) {
-      await saveOperations([{ table, rowId: row?.id ?? random.createId(), op: 'upsert', payload }]);
+      await saveRow(row?.id, payload);
       onClose();
       showSnackbar(t('common:saved'));
     },
   });
 
-  async function deleteRow({ id, name }: { id: string; name: string }): Promise<void> {
+  async function confirmDeletion({ id, name }: { id: string; name: string }): Promise<void> {
     const isConfirmed = await confirm({
       title: t('deleteTitle', { name }),
       message: t('deleteMessage'),
@@ -60,7 +58,7 @@ export function CatalogSheet<Input extends FieldValues, Output extends FieldValu
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await saveOperations([{ table, rowId: id, op: 'delete', payload: {} }]);
+    await deleteRow(id);
     onClose();
     showSnackbar(t('deleted', { name }));
   }
@@ -70,18 +68,18 @@ export function CatalogSheet<Input extends FieldValues, Output extends FieldValu
       form={form}
       title={t(`${table}.${row ? 'edit' : 'add'}`)}
       subtitle={subtitle}
-      disabledReason={isReadOnly ? t('common:readOnlyReason') : null}
+      disabledReason={readOnlyReason}
       onClose={onClose}
     >
       <CatalogNameField table={table} rowId={row?.id} />
       {children(form)}
-      {row && !isReadOnly && (
+      {row && !readOnlyReason && (
         <Button
           variant="text"
           tone="error"
           icon="trash-can-outline"
           label={t(`${table}.delete`)}
-          onPress={() => deleteRow(row)}
+          onPress={() => confirmDeletion(row)}
         />
       )}
     </FormSheet>

@@ -16,8 +16,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
     <WindowProvider>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View style={styles.frame}>
-          <ErrorBoundary>{children}</ErrorBoundary>
-          <FeedbackHost />
+          <FeedbackHost>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </FeedbackHost>
         </View>
       </KeyboardAvoidingView>
     </WindowProvider>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
 import type { IconName } from '../../types/icon';
+import { BottomBar } from './BottomBar';
 
 export interface FabProps {
   /** The accessible name. */
@@ -18,22 +19,24 @@ export function Fab({ label, icon = 'plus', onPress }: FabProps): ReactElement {
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <FAB
-      icon={icon}
-      mode="flat"
-      color={tones.primary.onColor}
-      accessibilityLabel={label}
-      onPress={() => onPress()}
-      style={[styles.button, { marginBottom: insets.bottom, marginRight: insets.right }]}
-    />
+    <BottomBar style={[styles.area, { paddingBottom: insets.bottom, right: insets.right }]}>
+      <FAB
+        icon={icon}
+        mode="flat"
+        color={tones.primary.onColor}
+        accessibilityLabel={label}
+        onPress={() => onPress()}
+        style={styles.button}
+      />
+    </BottomBar>
   );
 }
 
 const useStyles = createStyles(({ tones, spacing, radii, shadows }) => ({
+  area: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
   button: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
+    marginRight: spacing.lg,
+    marginBottom: spacing.lg,
     borderRadius: radii.round,
     backgroundColor: tones.primary.color,
     boxShadow: shadows.raised,

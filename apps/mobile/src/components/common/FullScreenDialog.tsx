@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';
 import { FeedbackHost } from './FeedbackHost';
@@ -35,31 +34,42 @@ export function FullScreenDialog({
 }: FullScreenDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const confirmDiscard = useConfirmDiscard();
+  // SafeAreaView reads a native provider, and a modal's view hierarchy has none.
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const { run: dismiss } = useAsyncAction(async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
-  });
+  const dismiss = useGuardedClose(hasUnsavedChanges, onClose);
   useUnsavedChangesGuard(hasUnsavedChanges);
 
   return (
     <Overlay label={title} placement="anchored" onDismiss={dismiss}>
-      <SafeAreaView style={styles.dialog}>
-        <View style={styles.header}>
-          <IconButton icon="close" color="text" label={t('actions.close')} onPress={dismiss} />
-          <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.fill}>
-            {title}
-          </Text>
+      <FeedbackHost>
+        <View
+          style={[
+            styles.dialog,
+            { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+          ]}
+        >
+          <View style={styles.header}>
+            <IconButton icon="close" color="text" label={t('actions.close')} onPress={dismiss} />
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="title"
+              numberOfLines={2}
+              style={styles.fill}
+            >
+              {title}
+            </Text>
+          </View>
+          <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+            <View style={styles.fill}>{children}</View>
+            {controls && (
+              <View style={[styles.controls, isLandscape && styles.sideControls]}>{controls}</View>
+            )}
+          </View>
         </View>
-        <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-          <View style={styles.fill}>{children}</View>
-          {controls && (
-            <View style={[styles.controls, isLandscape && styles.sideControls]}>{controls}</View>
-          )}
-        </View>
-      </SafeAreaView>
-      <FeedbackHost />
+      </FeedbackHost>
     </Overlay>
   );
 }

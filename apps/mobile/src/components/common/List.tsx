@@ -4,8 +4,8 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { createContext, type ReactElement, type Ref, use } from 'react';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListTabOrder } from '../../hooks/useListTabOrder';
@@ -15,6 +15,9 @@ import { SIZES, SPACING } from '../../theme/metrics';
 import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
+
+/** The width and alignment of the enclosing Screen's content. */
+export const ListColumnContext = createContext<ViewStyle>({});
 
 interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -30,7 +33,7 @@ interface ListProps<Item> extends Omit<
   emptyState?: ReactElement | null;
 }
 
-/** A virtualized list that fills a Screen with `isScrollable={false}`, with the page's padding. */
+/** A virtualized list that fills a Screen that does not scroll itself, with the page's padding. */
 export function List<Item>({
   variant = 'rows',
   renderItem,
@@ -41,7 +44,8 @@ export function List<Item>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const itemProps = useListTabOrder();
-  const padding = {
+  const contentStyle = {
+    ...use(ListColumnContext),
     paddingHorizontal: usePagePadding(),
     paddingTop: SPACING.md,
     paddingBottom: FAB_CLEARANCE + insets.bottom,
@@ -53,7 +57,7 @@ export function List<Item>({
     return (
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.emptyContent, padding]}
+        contentContainerStyle={[styles.emptyContent, contentStyle]}
       >
         {headerView}
         {emptyState}
@@ -69,7 +73,7 @@ export function List<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         // A list without an enabled control could not otherwise be scrolled from the keyboard.
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        contentContainerStyle={padding}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={headerView}
         {...listProps}
         renderItem={(info) => (

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, use, useRef } from 'react';
+import { type ReactElement, type ReactNode, use, useLayoutEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -9,6 +9,11 @@ import {
 import Modal from 'react-native-modal';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import {
+  MODAL_DISMISSAL_MS,
+  recordModalDismissal,
+  runAfterModalDismissal,
+} from '../../platform/modal-dismissal';
 import { WindowContext } from '../../providers/WindowProvider';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -39,7 +44,7 @@ export function Overlay({
   onDismiss,
   onHidden,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayProps): ReactElement | null {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const { insets, isMotionReduced } = use(WindowContext);
@@ -47,7 +52,15 @@ export function Overlay({
   // The second tap of a double tap on the opening control lands on the backdrop.
   const hasEntered = useRef(false);
   const isSliding = placement === 'bottom';
+  const [isPresented, setIsPresented] = useState(MODAL_DISMISSAL_MS === 0);
 
+  // It runs after the cleanup of an overlay that the same commit removes.
+  useLayoutEffect(() => {
+    runAfterModalDismissal(() => setIsPresented(true));
+    return recordModalDismissal;
+  }, []);
+
+  if (!isPresented) return null;
   return (
     <Modal
       aria-label={label}

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, type Ref, use, useEffect } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
@@ -9,12 +9,19 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { BRAND_COLORS } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
+import { BottomBar } from './BottomBar';
 import { Button } from './Button';
 import { Fab, type FabProps } from './Fab';
+import { ListColumnContext } from './List';
 import { ScreenHeader } from './ScreenHeader';
 import { DetailPaneContext } from './SplitView';
 
-const MAX_WIDTHS = { form: SIZES.formMaxWidth, wide: SIZES.wideMaxWidth, full: undefined };
+const FULL_COLUMN = { width: '100%', alignSelf: 'center' } as const;
+const COLUMN_STYLES = StyleSheet.create({
+  form: { ...FULL_COLUMN, maxWidth: SIZES.formMaxWidth },
+  wide: { ...FULL_COLUMN, maxWidth: SIZES.wideMaxWidth },
+  full: FULL_COLUMN,
+});
 
 export interface ScreenProps {
   /** Also the title of the browser tab. */
@@ -30,9 +37,11 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** A floating "+" button on phones, and a labeled button in the title bar on desktop. */
   addAction?: FabProps;
-  width?: keyof typeof MAX_WIDTHS;
+  width?: keyof typeof COLUMN_STYLES;
   /** When false, the children fill the screen without padding and scroll themselves. */
   isScrollable?: boolean;
+  /** For a List child, which then spans the window, so that it scrolls from the page margins too. */
+  hasList?: boolean;
   scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -47,7 +56,8 @@ export function Screen({
   footer,
   addAction,
   width = 'form',
-  isScrollable = true,
+  hasList = false,
+  isScrollable = !hasList,
   scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
@@ -55,9 +65,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isDetailPane = use(DetailPaneContext);
-  const isAddActionInHeader = useIsDesktop() && !header;
+  const isDesktop = useIsDesktop();
+  const isAddActionInHeader = isDesktop && !header;
+  // On desktop the footer follows short content, and stays at the bottom while long content scrolls.
+  const isFooterInline = isDesktop && isScrollable && !!footer;
   const padding: ViewStyle = { paddingHorizontal: usePagePadding() };
-  const column: ViewStyle = { width: '100%', maxWidth: MAX_WIDTHS[width], alignSelf: 'center' };
+  const column = COLUMN_STYLES[width];
 
   useEffect(() => {
     if (!isDetailPane) navigation.setOptions({ title });
@@ -68,7 +81,7 @@ export function Screen({
       <View style={[header ? styles.brandInset : styles.surfaceInset, { height: insets.top }]}>
         {header && insets.top > 0 && <LightStatusBar />}
       </View>
-      <View style={!header && !isAddActionInHeader ? undefined : column}>
+      <View style={(isDesktop || !!header) && column}>
         {header ?? (
           <ScreenHeader title={title} subtitle={subtitle}>
             {actions}
@@ -79,32 +92,38 @@ export function Screen({
         )}
       </View>
       {toolbar && <View style={[styles.toolbar, column, padding]}>{toolbar}</View>}
-      <View style={styles.body}>
+      <View style={isFooterInline ? styles.fittedBody : styles.body}>
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
+            // Content without a control could not otherwise be scrolled from the keyboard.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             contentContainerStyle={[
               styles.scrollContent,
               column,
               padding,
               {
                 paddingBottom:
-                  SPACING.xxl + (footer ? 0 : insets.bottom) + (addAction ? SIZES.fab : 0),
+                  (isFooterInline ? SPACING.sm : SPACING.xxl) +
+                  (footer ? 0 : insets.bottom) +
+                  (addAction ? SIZES.fab : 0),
               },
             ]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.body, column]}>{children}</View>
+          <View style={[styles.body, !hasList && column]}>
+            <ListColumnContext value={column}>{children}</ListColumnContext>
+          </View>
         )}
         {addAction && !isAddActionInHeader && <Fab {...addAction} />}
       </View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <BottomBar style={[!isDesktop && styles.phoneFooter, { paddingBottom: insets.bottom }]}>
           <View style={[styles.footerContent, column, padding]}>{footer}</View>
-        </View>
+        </BottomBar>
       )}
     </View>
   );
@@ -120,7 +139,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   brandInset: { backgroundColor: BRAND_COLORS.color },
   toolbar: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
   body: { flex: 1 },
+  fittedBody: { flexShrink: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg },
-  footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  phoneFooter: {
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
 }));

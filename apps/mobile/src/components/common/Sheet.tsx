@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';
+import { SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { BottomBar } from './BottomBar';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -46,11 +47,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const isDesktop = useIsDesktop();
   const isInsideRoute = !!use(NavigationRouteContext);
-  const confirmDiscard = useConfirmDiscard();
   const [isVisible, setIsVisible] = useState(true);
-  const { run: dismiss } = useAsyncAction(async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) setIsVisible(false);
-  });
+  const dismiss = useGuardedClose(hasUnsavedChanges, () => setIsVisible(false));
   useUnloadWarning(hasUnsavedChanges);
 
   return (
@@ -61,8 +59,9 @@ export function Sheet({
       onDismiss={dismiss}
       onHidden={onClose}
     >
-      <SheetPanel {...panelProps} onClose={dismiss} />
-      <FeedbackHost />
+      <FeedbackHost>
+        <SheetPanel {...panelProps} onClose={dismiss} />
+      </FeedbackHost>
       {isInsideRoute && hasUnsavedChanges && <RouteRemovalGuard />}
     </Overlay>
   );
@@ -89,6 +88,7 @@ function SheetPanel({
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
+  const bottomInset = isDesktop ? 0 : insets.bottom;
   // Relative to the window, so that the sheet may use all the room that a keyboard leaves.
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const closeButton = (
@@ -107,7 +107,9 @@ function SheetPanel({
       id={id}
       style={[
         styles.panel,
-        isDesktop ? styles.dialog : { marginTop: insets.top, paddingBottom: insets.bottom },
+        isDesktop
+          ? styles.dialog
+          : { marginTop: insets.top, paddingBottom: footer ? 0 : bottomInset },
         isScrollable ? { maxHeight } : { height: maxHeight },
       ]}
     >
@@ -144,7 +146,11 @@ function SheetPanel({
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <BottomBar style={[styles.footer, { paddingBottom: SPACING.lg + bottomInset }]}>
+          {footer}
+        </BottomBar>
+      )}
       {isDesktop && closeButton}
     </View>
   );

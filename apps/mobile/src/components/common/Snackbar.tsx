@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
@@ -8,12 +9,24 @@ import { createStyles } from '../../theme/create-styles';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
-/** Clears the primary action and, on phones, a tab bar below it. */
-const BOTTOM_OFFSETS = { phone: 132, desktop: 80 };
+/** Clears a primary action at the bottom of any pane. */
+const DESKTOP_OFFSET = 80;
 
-export function Snackbar({ message, action, isError, dismiss }: SnackbarRequest): ReactElement {
+interface SnackbarProps extends SnackbarRequest {
+  /** The height of the bars at the bottom of a phone's screen. */
+  offset: number;
+}
+
+export function Snackbar({
+  message,
+  action,
+  isError,
+  dismiss,
+  offset,
+}: SnackbarProps): ReactElement {
   const styles = useStyles();
-  const bottom = BOTTOM_OFFSETS[useIsDesktop() ? 'desktop' : 'phone'];
+  const insets = useSafeAreaInsets();
+  const bottom = useIsDesktop() ? DESKTOP_OFFSET + insets.bottom : Math.max(offset, insets.bottom);
   const { run: runAction } = useAsyncAction(() => action?.onPress());
   return (
     <PaperSnackbar
@@ -33,7 +46,7 @@ export function Snackbar({ message, action, isError, dismiss }: SnackbarRequest)
 }
 
 const useStyles = createStyles(({ spacing, radii, sizes, shadows }) => ({
-  wrapper: { alignSelf: 'center', maxWidth: sizes.dialogMaxWidth },
+  wrapper: { alignSelf: 'center', maxWidth: sizes.dialogMaxWidth, paddingBottom: 0 },
   passiveWrapper: { pointerEvents: 'none' },
   snackbar: {
     marginHorizontal: spacing.lg,

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
 import { SIZES } from '../../theme/metrics';
 import { type ContentColor, useTheme } from '../../theme/theme';

@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Activity, memo, type ReactElement, useEffect, useState } from 'react';
+import { Activity, memo, type ReactElement, use, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+
+import { IsCoveredContext } from '../../providers/CoverageProvider';
 
 const Freeze = memo(
   ({ children }: { isFrozen: boolean; children: ReactElement }) => children,
@@ -13,7 +14,7 @@ const Freeze = memo(
  * reads past the end of shorter data, so it gets new props only after its effects have run again.
  */
 export function SuspendWhileCovered({ children }: { children: ReactElement }): ReactElement {
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const isCovered = use(IsCoveredContext) && Platform.OS === 'web';
   const [wasCovered, setWasCovered] = useState(isCovered);
   useEffect(() => setWasCovered(isCovered), [isCovered]);
 

@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { CoverageProvider } from '../../providers/CoverageProvider';
+
 /** Wraps a tab's screen. In a browser an inactive tab is only covered, so it must be made inert. */
 export function TabPanel({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsFocused();
@@ -11,7 +13,7 @@ export function TabPanel({ children }: PropsWithChildren): ReactElement {
       {...(Platform.OS === 'web' && { inert: !isFocused })}
       style={styles.panel}
     >
-      {children}
+      <CoverageProvider>{children}</CoverageProvider>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { createStyles } from '../../theme/create-styles';
+import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
@@ -71,12 +72,13 @@ function StepList({ setIsHidden }: StepListProps): ReactElement | null {
           style={styles.hideButton}
         />
       </View>
-      {pendingSteps.map(({ name, icon, openScreen }) => (
+      {pendingSteps.map(({ name, icon, openScreen, skipStep }) => (
         <ListRow
           key={name}
           icon={icon}
           title={t(`setup.steps.${name}.title`)}
           description={t(`setup.steps.${name}.description`)}
+          actions={skipStep && <Button variant="text" label={t('setup.skip')} onPress={skipStep} />}
           onPress={openScreen}
         />
       ))}

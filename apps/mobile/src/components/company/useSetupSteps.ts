@@ -19,25 +19,27 @@ interface SetupStep {
   icon: IconName;
   isDone: boolean;
   openScreen: () => void;
+  /** Marks an optional step as done. */
+  skipStep?: () => Promise<void>;
 }
 
-/** True once a second member exists or this device has seen an open invite. */
-function useHasInvited(): boolean {
+/** Done once a second member exists, this device has seen an open invite, or the user skips it. */
+function useInviteStep(): Pick<SetupStep, 'isDone' | 'skipStep'> {
   const api = useSessionApi();
-  const [hasSeenInvite, setHasSeenInvite] = useStoredValue<boolean>('setupChecklist.hasSeenInvite');
-  const hasInvited = useRows('members').length > 1 || !!hasSeenInvite;
+  const [isStoredAsDone, storeIsDone] = useStoredValue<boolean>('setupChecklist.isInviteDone');
+  const isDone = useRows('members').length > 1 || !!isStoredAsDone;
 
   useFocusEffect(
     useCallback(() => {
-      if (hasInvited) return;
+      if (isDone) return;
       api.invites
         .listOpenInvites()
-        .then(({ invites }) => (invites.length > 0 ? setHasSeenInvite(true) : undefined))
+        .then(({ invites }) => (invites.length > 0 ? storeIsDone(true) : undefined))
         // Invites are not synced, so while offline the step stays open until the next focus.
         .catch(() => undefined);
-    }, [api, hasInvited, setHasSeenInvite]),
+    }, [api, isDone, storeIsDone]),
   );
-  return hasInvited;
+  return { isDone, skipStep: () => storeIsDone(true) };
 }
 
 /** The first-run steps of a company; null while the orders load. */
@@ -45,7 +47,7 @@ export function useSetupSteps(): SetupStep[] | null {
   const { navigate } = useAppNavigation();
   const company = useCompany();
   const products = useRows('products');
-  const hasInvited = useHasInvited();
+  const inviteStep = useInviteStep();
   const { summaries, isLoading } = useOrderSummaries({ limit: 1, newestFirst: true });
   if (isLoading) return null;
 
@@ -73,7 +75,7 @@ export function useSetupSteps(): SetupStep[] | null {
     {
       name: 'invite',
       icon: 'account-plus-outline',
-      isDone: hasInvited,
+      ...inviteStep,
       openScreen: () => navigate('Team'),
     },
     {

@@ -7,8 +7,8 @@ import type { Member } from '@suindara/shared/schemas/member';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMemberWorkload } from '../../hooks/useMemberWorkload';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRows } from '../../hooks/useRows';
 import { useSessionApi } from '../../hooks/useSessionApi';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -30,7 +30,7 @@ export function RemoveMemberSheet({ member, onClose }: RemoveMemberSheetProps): 
   const dispatch = useAppDispatch();
   const api = useSessionApi();
   const showSnackbar = useSnackbar();
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const { orderCount, planCount, isLoading, reassignWorkload } = useMemberWorkload(member.id);
   const successorOptions = useRows('members')
     .filter(({ id }) => id !== member.id)
@@ -82,8 +82,8 @@ export function RemoveMemberSheet({ member, onClose }: RemoveMemberSheetProps): 
             name="successorId"
             label={t('removal.successor')}
             options={[...successorOptions, { value: null, label: t('removal.noSuccessor') }]}
-            disabled={isReadOnly}
-            hint={isReadOnly ? t('common:readOnlyReason') : undefined}
+            disabled={!!readOnlyReason}
+            hint={readOnlyReason ?? undefined}
           />
         </>
       )}

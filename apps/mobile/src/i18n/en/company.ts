@@ -68,6 +68,7 @@ export default {
     progress: '{{doneCount}} of {{stepCount}} done',
     hide: 'Hide checklist',
     hidden: 'Checklist hidden',
+    skip: 'Skip',
     steps: {
       companyData: {
         title: 'Complete the company data',

@@ -43,6 +43,10 @@ export default {
     title: 'Page not found',
     hint: 'The link may be incomplete or out of date.',
   },
+  insecureAddress: {
+    title: 'This address is not secure',
+    hint: 'The browser lets Suindara work offline only at an address that starts with https://. Ask whoever runs the server for it.',
+  },
   crash: {
     title: 'This screen could not be shown',
     hint: 'Everything you saved is still on this device.',

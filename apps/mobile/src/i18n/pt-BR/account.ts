@@ -36,15 +36,15 @@ export default {
     unsentWork_other:
       '{{count, number}} alterações deste aparelho não foram enviadas e seriam perdidas.',
     lastAdminTitle: 'Só você administra a empresa',
-    lastAdmin: 'Passe a empresa para alguém ou exclua-a junto com a sua conta.',
-    handOver: 'Passar a empresa adiante',
+    lastAdmin: 'Transfira a administração a alguém ou exclua a empresa junto com a sua conta.',
+    handOver: 'Transferir a administração',
     handOverHint: 'Dê a função de administrador a outra pessoa',
     export: 'Baixar a exportação completa',
     exportHint: 'Um arquivo ZIP com todos os registros, fotos e assinaturas',
     acknowledge: 'Excluir também {{name}}',
     acknowledgeHint:
       'Clientes, ordens e documentos são apagados para toda a equipe, e os certificados impressos não poderão mais ser verificados. Se houver assinatura, cancele-a na loja.',
-    acknowledgeFirst: 'Passe a empresa adiante ou marque a exclusão dela.',
+    acknowledgeFirst: 'Transfira a administração ou marque a exclusão da empresa.',
     submit: 'Excluir minha conta',
     submitWithCompany: 'Excluir conta e empresa',
     confirmTitle: 'Excluir sua conta?',

@@ -36,7 +36,7 @@ export default {
   all: 'Todos',
   saved: 'Salvo',
   loading: 'Carregando',
-  readOnlyReason: 'Somente leitura até a assinatura ser renovada.',
+  readOnlyReason: 'Somente leitura: a empresa está sem assinatura ativa.',
   offlineReason: 'É preciso estar conectado à internet.',
   fields: {
     hasErrors: 'Confira os campos marcados em vermelho.',

@@ -76,6 +76,7 @@ export default {
     progress: '{{doneCount}} de {{stepCount}} passos',
     hide: 'Ocultar primeiros passos',
     hidden: 'Primeiros passos ocultados',
+    skip: 'Pular',
     steps: {
       companyData: {
         title: 'Complete os dados da empresa',

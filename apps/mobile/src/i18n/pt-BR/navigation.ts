@@ -33,7 +33,7 @@ export default {
     CompanySettings: 'Licenças, responsável técnico, assinaturas',
     Team: 'Pessoas, funções e convites',
     Export: 'Arquivos CSV de um período',
-    Account: 'Nome, idioma, tema e saída',
+    Account: 'Nome, idioma, tema e sair da conta',
     Privacy: 'O que guardamos e quem pode ver',
   },
   groups: {
@@ -44,6 +44,10 @@ export default {
   notFound: {
     title: 'Página não encontrada',
     hint: 'O link pode estar incompleto ou desatualizado.',
+  },
+  insecureAddress: {
+    title: 'Este endereço não é seguro',
+    hint: 'O navegador só deixa o Suindara trabalhar sem internet em um endereço que comece com https://. Peça esse endereço a quem cuida do servidor.',
   },
   crash: {
     title: 'Não foi possível exibir esta tela',

@@ -11,7 +11,7 @@ import { Section } from '../../components/common/Section';
 import { CompanyField } from '../../components/company/CompanyField';
 import { useCompanyForm } from '../../components/company/useCompanyForm';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/routes';
 
@@ -37,9 +37,9 @@ const SECTIONS = [
 ] as const satisfies { name: string; rows: (keyof CompanyFields)[][] }[];
 
 export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>): ReactElement {
-  const { t } = useTranslation(['company', 'common']);
+  const { t } = useTranslation('company');
   const companyForm = useCompanyForm();
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const isDesktop = useIsDesktop();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
@@ -66,7 +66,7 @@ export function CompanySettingsScreen({ route }: ScreenProps<'CompanySettings'>)
     <FormScreen
       form={companyForm.form}
       title={t('title')}
-      disabledReason={isReadOnly ? t('common:readOnlyReason') : null}
+      disabledReason={readOnlyReason}
       scrollViewRef={scrollViewRef}
     >
       {SECTIONS.map(({ name, rows }) => (

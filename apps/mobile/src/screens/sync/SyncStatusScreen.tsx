@@ -28,7 +28,7 @@ export function SyncStatusScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      isScrollable={false}
+      hasList={items.length > 0}
       footer={
         <PrimaryAction
           icon="sync"
@@ -38,14 +38,18 @@ export function SyncStatusScreen(): ReactElement {
         />
       }
     >
-      <List
-        variant="cards"
-        header={<SyncSummary />}
-        data={sortedItems}
-        keyExtractor={({ id }) => id}
-        getItemType={({ state }) => state}
-        renderItem={({ item }) => <SyncItemCard item={item} />}
-      />
+      {items.length === 0 ? (
+        <SyncSummary />
+      ) : (
+        <List
+          variant="cards"
+          header={<SyncSummary />}
+          data={sortedItems}
+          keyExtractor={({ id }) => id}
+          getItemType={({ state }) => state}
+          renderItem={({ item }) => <SyncItemCard item={item} />}
+        />
+      )}
     </Screen>
   );
 }

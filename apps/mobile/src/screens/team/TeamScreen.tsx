@@ -17,8 +17,8 @@ import { InviteSheet } from '../../components/team/InviteSheet';
 import { MemberRow } from '../../components/team/MemberRow';
 import { RemoveMemberSheet } from '../../components/team/RemoveMemberSheet';
 import { RoleSheet } from '../../components/team/RoleSheet';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRows } from '../../hooks/useRows';
 import { useServerData } from '../../hooks/useServerData';
 import { useSessionApi } from '../../hooks/useSessionApi';
@@ -29,9 +29,9 @@ type OpenSheet =
   | { name: 'changeRole' | 'removal'; member: Member };
 
 export function TeamScreen(): ReactElement {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation('team');
   const api = useSessionApi();
-  const isReadOnly = useIsReadOnly();
+  const readOnlyReason = useReadOnlyReason();
   const offlineReason = useOfflineReason();
   const members = useRows('members');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -59,7 +59,7 @@ export function TeamScreen(): ReactElement {
         <PrimaryAction
           icon="account-plus-outline"
           label={t('invite.action')}
-          disabledReason={isReadOnly ? t('common:readOnlyReason') : offlineReason}
+          disabledReason={readOnlyReason ?? offlineReason}
           onPress={() => setSheet({ name: 'newInvite' })}
         />
       }

@@ -26,11 +26,13 @@ async function renderFilledForm({ text = ' Ana ', onSubmit = jest.fn(), onClose 
       </FeedbackProvider>
     </SafeAreaProvider>,
   );
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), text));
+  const nameField = await screen.findByLabelText('Name');
+  await act(async () => fireEvent.changeText(nameField, text));
 }
 
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 beforeEach(() => jest.useFakeTimers());

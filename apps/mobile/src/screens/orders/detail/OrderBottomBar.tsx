@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '../../../components/common/BottomBar';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { createStyles } from '../../../theme/create-styles';
 import { OrderPrimaryAction } from './OrderPrimaryAction';
@@ -14,12 +15,12 @@ export function OrderBottomBar({ children }: PropsWithChildren): ReactElement | 
   const isLandscape = width > height;
   if (useIsKeyboardVisible()) return null;
   return (
-    <View
+    <BottomBar
       style={[styles.bar, isLandscape && styles.landscapeBar, { paddingBottom: insets.bottom }]}
     >
       <OrderPrimaryAction style={styles.action} />
       <View style={isLandscape && styles.landscapeTabs}>{children}</View>
-    </View>
+    </BottomBar>
   );
 }
 
