@@ -15,21 +15,19 @@ describe('formatCsvRow', () => {
     expect(formatCsvRow(values, 'en')).toBe('João,1234.5,2026-03-10,0,\r\n');
   });
 
-  it.each([
-    '=1+1',
-    '+55 11 3456 7890',
-    '-2+3',
-    '@SUM(A1)',
-    '  =1',
-    '＝1',
-    '00451',
-    '24E05',
-    '1:100',
-    '12/24',
-    '3222300120011',
-  ])('marks %j as text', (text) => {
-    expect(formatCsvRow([text], 'pt-BR')).toBe(`'${text}\r\n`);
-  });
+  it.each(['=1+1', '+55 11 3456 7890', '-2+3', '@SUM(A1)', '  =1', '＝1'])(
+    'marks %j as text',
+    (text) => {
+      expect(formatCsvRow([text], 'pt-BR')).toBe(`'${text}\r\n`);
+    },
+  );
+
+  it.each(['00451', '24E05', '1:100', '12/24', '3222300120011'])(
+    'marks the code %j as text with no visible character',
+    (text) => {
+      expect(formatCsvRow([text], 'pt-BR')).toBe(`"${text}\t"\r\n`);
+    },
+  );
 
   it.each(['0', '128', 'T-3', '08/2027', '012.345.678-90', 'L2405-A'])(
     'keeps %j as it is',

@@ -18,9 +18,17 @@ const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 /** Batches and dilutions that Excel would rewrite as a number, a time (1:100) or a date (12/24). */
 const NUMERIC_CODE_PATTERN = /^(0\d+|\d{12,}|\d+[e:]\d+|\d\d?[/-]\d\d?)$/i;
 
-/** A leading apostrophe makes a spreadsheet keep the cell as text. */
+/**
+ * Makes a spreadsheet keep the cell as text. An apostrophe stays visible in a CSV file, so a code
+ * gets a trailing tab instead, which a reader that trims its fields removes.
+ */
+function markAsText(text: string): string {
+  if (FORMULA_PATTERN.test(text)) return `'${text}`;
+  return NUMERIC_CODE_PATTERN.test(text) ? `${text}\t` : text;
+}
+
 function escapeText(text: string): string {
-  const cell = FORMULA_PATTERN.test(text) || NUMERIC_CODE_PATTERN.test(text) ? `'${text}` : text;
+  const cell = markAsText(text);
   // Every delimiter is quoted, because the file may be opened under other regional settings.
   return /[",;\t\r\n]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
 }
