@@ -34,6 +34,7 @@ function exportBundle(): void {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_URL: '/',
+      BUILD_TARGET: 'web',
     },
   });
 }

@@ -17,12 +17,16 @@ describe('a release build', () => {
     return validateConfig({ config: { name: 'Suindara' } });
   }
 
-  it.each([undefined, '', 'suindara.example.com', 'http://suindara.example.com'])(
+  it.each([undefined, '', '/', 'suindara.example.com', 'http://suindara.example.com'])(
     'fails when the API address is %j',
     (apiUrl) => expect(() => loadReleaseConfig(apiUrl)).toThrow(/EXPO_PUBLIC_API_URL.*HTTPS/),
   );
 
-  it.each(['https://suindara.example.com', '/'])('accepts the API address %j', (apiUrl) => {
+  it.each([
+    ['https://suindara.example.com', undefined],
+    ['/', 'web'],
+  ])('accepts the API address %j when BUILD_TARGET is %j', (apiUrl, buildTarget) => {
+    vi.stubEnv('BUILD_TARGET', buildTarget);
     expect(loadReleaseConfig(apiUrl)).toEqual({ name: 'Suindara' });
   });
 });

@@ -86,8 +86,10 @@ describe('files', () => {
 
 describe('connectivity', () => {
   it("probes the server's health route and rejects a captive portal's response", async () => {
-    const [{ reachabilityUrl, reachabilityTest }] = NetInfo.configure.mock.lastCall;
+    const [{ reachabilityUrl, reachabilityTest, useNativeReachability }] =
+      NetInfo.configure.mock.lastCall;
 
+    expect(useNativeReachability).toBe(false);
     expect(reachabilityUrl).toBe('https://suindara.example/health');
     expect(await reachabilityTest({ headers: new Map([[PROTOCOL_HEADER, '1']]) })).toBe(true);
     expect(await reachabilityTest({ status: 200, headers: new Map() })).toBe(false);
@@ -115,6 +117,21 @@ describe('links', () => {
     const prefix = { ios: 'https://maps.apple.com/?daddr=', android: 'geo:0,0?q=' }[Platform.OS];
     expect(openURL).toHaveBeenCalledWith(`${prefix}Av.%20S%C3%A3o%20Jo%C3%A3o%2C%2010%20%232`);
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a link that cannot be opened, except a call that the user cancels on iOS', async () => {
+    const openFailingUrl = (url) => {
+      openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+      return services.links.openUrl(url).then(
+        () => 'resolved',
+        () => 'rejected',
+      );
+    };
+
+    expect(await openFailingUrl('https://wa.me/')).toBe('rejected');
+    expect(await openFailingUrl('tel:+551134567890')).toBe(
+      { ios: 'resolved', android: 'rejected' }[Platform.OS],
+    );
   });
 
   it('ends a visit when the app is active again', async () => {

@@ -1,15 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { PROTOCOL_HEADER } from '@suindara/shared/schemas/protocol';
 
 import type { ConnectivityMonitor } from '../device';
 
 export function createConnectivityMonitor(apiUrl: string): ConnectivityMonitor {
-  // `configure` drops existing listeners, so it precedes every subscription. It replaces the
-  // third-party host that NetInfo probes on iOS; Android reports reachability itself.
+  // `configure` drops existing listeners, so it precedes every subscription.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: (response) => Promise.resolve(response.headers.has(PROTOCOL_HEADER)),
+    // Android's own verdict is about Google's hosts, and is false on a network that has only ours.
+    useNativeReachability: false,
+  });
+  // A suspended app receives no network events.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
   return {
     subscribe(listener) {

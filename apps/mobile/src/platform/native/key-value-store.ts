@@ -3,6 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStore } from '../storage';
 import { KeyIndex } from './key-index';
 
+/** `multiGet` removes duplicate keys with `indexOf`, in quadratic time. */
+const MAX_KEYS_PER_READ = 250;
+
 export function createKeyValueStore(): KeyValueStore {
   // AsyncStorage has no prefix query, and `getAllKeys` returns a key for every stored order.
   let keyIndex: Promise<KeyIndex> | undefined;
@@ -32,9 +35,12 @@ export function createKeyValueStore(): KeyValueStore {
   return {
     getItem: (key) => AsyncStorage.getItem(key),
     async getItems(keys) {
-      if (keys.length === 0) return [];
-      const entries = await AsyncStorage.multiGet(keys);
-      return entries.map(([, value]) => value ?? null);
+      const values: (string | null)[] = [];
+      for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_READ) {
+        const entries = await AsyncStorage.multiGet(keys.slice(offset, offset + MAX_KEYS_PER_READ));
+        values.push(...entries.map(([, value]) => value ?? null));
+      }
+      return values;
     },
     setItem: (key, value) => setItems([[key, value]]),
     setItems,

@@ -7,7 +7,12 @@ import type { LinkOpener } from '../device';
 const MAPS_URL_PREFIX = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
 
 async function openUrl(url: string): Promise<void> {
-  await openURL(url);
+  try {
+    await openURL(url);
+  } catch (error) {
+    // iOS asks before it dials, and rejects when the user cancels.
+    if (Platform.OS !== 'ios' || !url.startsWith('tel:')) throw error;
+  }
 }
 
 export const linkOpener: LinkOpener = {

@@ -66,6 +66,14 @@ it('reports the denied storage permission of Android 9 as a denied camera', asyn
   expect(await photoPicker.pickPhotos('camera', 10)).toBe('permissionDenied');
 });
 
+it("deletes the picker's copy of an encoded photo", async () => {
+  const { uri } = writeTemporaryFile(Uint8Array.of(0xff), '4000x3000.jpg');
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri }] });
+
+  expect((await photoPicker.pickPhotos('gallery', 10)).photos).toHaveLength(1);
+  expect(new File(uri).exists).toBe(false);
+});
+
 it('converts a camera photo to a 1600 px JPEG and deletes the intermediate file', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('3024x4032.heic'));

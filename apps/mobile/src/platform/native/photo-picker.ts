@@ -1,16 +1,24 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { MAX_PHOTOS_PER_ORDER } from '@suindara/shared/schemas/limits';
 
-import { encodePhotos, LOGO_ENCODING } from '../image-encoding';
+import { encodePhotos, type ImageEncoding, LOGO_ENCODING } from '../image-encoding';
 import type { PhotoPicker, PickedPhotos } from '../images';
 import { encodeImage } from './image-resizer';
+
+/** The picker leaves a full-size copy, with its location tags, in the cache directory. */
+async function consumePickedImage(uri: string, encoding: ImageEncoding): Promise<Uint8Array> {
+  const bytes = await encodeImage(uri, encoding);
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  return bytes;
+}
 
 function encodeAssets(
   { assets }: ImagePicker.ImagePickerResult,
   maxCount: number,
 ): Promise<PickedPhotos> {
-  return encodePhotos(assets?.map(({ uri }) => uri) ?? [], maxCount, encodeImage);
+  return encodePhotos(assets?.map(({ uri }) => uri) ?? [], maxCount, consumePickedImage);
 }
 
 /** The gallery is the system's photo picker, which needs no permission. */
@@ -45,6 +53,6 @@ export const photoPicker: PhotoPicker = {
   async pickLogo() {
     const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' });
     const asset = assets?.[0];
-    return asset ? encodeImage(asset.uri, LOGO_ENCODING) : null;
+    return asset ? consumePickedImage(asset.uri, LOGO_ENCODING) : null;
   },
 };

@@ -1,5 +1,9 @@
 import type { ConnectivityMonitor } from '../device';
 
+/**
+ * NetInfo is not used here: where `navigator.connection` exists it ignores these two events, and it
+ * would poll the server from every open tab.
+ */
 export const connectivityMonitor: ConnectivityMonitor = {
   subscribe(listener) {
     const reportState = (): void => listener(navigator.onLine);
