@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { translateError } from '../i18n/translate-error';
 import { translateIssue } from '../i18n/translate-issue';
-import { useAsyncAction } from './useAsyncAction';
+import { useActionHandler } from './useActionHandler';
 
 interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -40,7 +40,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     }
   }
 
-  const { run: submit } = useAsyncAction(() => form.handleSubmit(submitValues)());
+  const submit = useActionHandler(() => form.handleSubmit(submitValues)());
 
   // Extending the object in place keeps its identity stable for dependency arrays.
   return Object.assign(form, { submit });

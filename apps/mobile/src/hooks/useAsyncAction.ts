@@ -1,44 +1,22 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { translateError } from '../i18n/translate-error';
-import { useSnackbar } from './useSnackbar';
+import { useActionHandler } from './useActionHandler';
 
 interface AsyncAction<Parameters extends unknown[]> {
-  /** Stable across renders. A call made while an earlier one is pending is ignored. */
   run: (...parameters: Parameters) => void;
   isRunning: boolean;
 }
 
-/** Wraps an event handler that may return a promise, and shows a rejection in a snackbar. */
+/** `useActionHandler` for a component that displays the pending state, and so renders with it. */
 export function useAsyncAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => unknown,
 ): AsyncAction<Parameters> {
-  const showSnackbar = useSnackbar();
   const [isRunning, setIsRunning] = useState(false);
-  // Both taps of a double tap can arrive before the render that sets isRunning.
-  const isLocked = useRef(false);
-  const latestAction = useRef(action);
-  useLayoutEffect(() => {
-    latestAction.current = action;
+  const run = useActionHandler((...parameters: Parameters) => {
+    const result = action(...parameters);
+    if (!(result instanceof Promise)) return;
+    setIsRunning(true);
+    return result.finally(() => setIsRunning(false));
   });
-
-  const run = useCallback(
-    (...parameters: Parameters) => {
-      if (isLocked.current) return;
-      const result = latestAction.current(...parameters);
-      if (!(result instanceof Promise)) return;
-
-      isLocked.current = true;
-      setIsRunning(true);
-      void result
-        .catch((error: unknown) => showSnackbar(translateError(error), { isError: true }))
-        .finally(() => {
-          isLocked.current = false;
-          setIsRunning(false);
-        });
-    },
-    [showSnackbar],
-  );
-
   return { run, isRunning };
 }

@@ -1,10 +1,10 @@
-import { useAsyncAction } from './useAsyncAction';
+import { useActionHandler } from './useActionHandler';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 /** Returns a function that calls `close`, after a confirmation while `hasUnsavedChanges` is true. */
 export function useGuardedClose(hasUnsavedChanges: boolean, close: () => void): () => void {
   const confirmDiscard = useConfirmDiscard();
-  return useAsyncAction(async () => {
+  return useActionHandler(async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) close();
-  }).run;
+  });
 }

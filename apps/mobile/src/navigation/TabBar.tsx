@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { useMember } from '../hooks/useMember';
 import { createStyles } from '../theme/create-styles';
 import { DESTINATION_ICONS } from '../theme/destination-icons';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
-import { isOverflowTab, TAB_ROUTE_NAMES } from '../types/routes';
+import { isOverflowTab, TAB_ROUTE_NAMES, type TabRouteName } from '../types/routes';
 import { canOpenRoute } from './routes';
 
 export function TabBar({
@@ -37,36 +37,56 @@ export function TabBar({
       ]}
     >
       {TAB_ROUTE_NAMES.filter((name) => !isOverflowTab(name) && canOpenRoute(role, name)).map(
-        (name) => {
-          const isActive = name === activeName;
-          const color = isActive ? 'primary' : 'secondary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isActive}
-              // Returning to a tab keeps its parameters; pressing the active tab resets them.
-              onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
-              style={styles.tab}
-            >
-              <View style={[styles.indicator, isActive && styles.activeIndicator]}>
-                <Icon name={DESTINATION_ICONS[name]} color={color} />
-              </View>
-              <Text
-                variant="captionStrong"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {t(`titles.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        },
+        (name) => (
+          <TabButton
+            key={name}
+            name={name}
+            label={t(`titles.${name}`)}
+            isActive={name === activeName}
+            navigation={navigation}
+          />
+        ),
       )}
     </BottomBar>
   );
 }
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabRouteName;
+  label: string;
+  isActive: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  name,
+  label,
+  isActive,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isActive ? 'primary' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      // Returning to a tab keeps its parameters; pressing the active tab resets them.
+      onPress={() => navigation.navigate(name, undefined, { merge: !isActive })}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+        <Icon name={DESTINATION_ICONS[name]} color={color} />
+      </View>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createStyles(({ colors, tones, spacing, radii }) => ({
   bar: {

@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, ScrollView, View, type ViewStyle } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useActionHandler } from '../../hooks/useActionHandler';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { createStyles } from '../../theme/create-styles';
 import type { ContentColor } from '../../theme/theme';
@@ -68,7 +68,7 @@ export function ActionMenu({
     );
   }
   const closeMenu = (): void => setPresentation(null);
-  const { run: selectItem } = useAsyncAction((item: MenuItem) => {
+  const selectItem = useActionHandler((item: MenuItem) => {
     closeMenu();
     return item.onPress();
   });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
 
@@ -18,7 +18,10 @@ function getInitials(name: string): string {
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
-export function Avatar({ name, size = DEFAULT_SIZE }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  size = DEFAULT_SIZE,
+}: AvatarProps): ReactElement {
   const { tones, typography } = useTheme();
   const { fontSize: minFontSize, fontWeight } = typography.captionStrong;
   return (
@@ -37,4 +40,4 @@ export function Avatar({ name, size = DEFAULT_SIZE }: AvatarProps): ReactElement
       />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useActionHandler } from '../../hooks/useActionHandler';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import type { SnackbarRequest } from '../../providers/FeedbackProvider';
 import { createStyles } from '../../theme/create-styles';
@@ -27,7 +27,7 @@ export function Snackbar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = useIsDesktop() ? DESKTOP_OFFSET + insets.bottom : Math.max(offset, insets.bottom);
-  const { run: runAction } = useAsyncAction(() => action?.onPress());
+  const runAction = useActionHandler(() => action?.onPress());
   return (
     <PaperSnackbar
       visible

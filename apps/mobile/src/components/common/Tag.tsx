@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
@@ -15,7 +15,7 @@ interface TagProps {
 }
 
 /** A passive label on a tint. */
-export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const styles = useStyles();
   const { tones, sizes } = useTheme();
   return (
@@ -26,7 +26,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing, radii }) => ({
   tag: {

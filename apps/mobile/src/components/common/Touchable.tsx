@@ -10,7 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useActionHandler } from '../../hooks/useActionHandler';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
 import { acceptPress } from './double-tap';
@@ -42,7 +42,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { run } = useAsyncAction(onPress);
+  const handlePress = useActionHandler(onPress);
 
   // react-native-web activates on Space only when the role is button.
   const keyboardProps = Platform.OS === 'web' &&
@@ -50,7 +50,7 @@ export function Touchable({
       onKeyDown(event: KeyboardEvent): void {
         if (event.key !== ' ' || event.target !== event.currentTarget) return;
         event.preventDefault();
-        if (!pressableProps.disabled) run();
+        if (!pressableProps.disabled) handlePress();
       },
     };
 
@@ -60,7 +60,7 @@ export function Touchable({
       {...keyboardProps}
       role={role}
       android_ripple={{ color: colors.pressOverlay, foreground: true }}
-      onPress={(event) => acceptPress(event, run, isRepeatable) && run()}
+      onPress={(event) => acceptPress(event, handlePress, isRepeatable) && handlePress()}
       style={[styles.target, style]}
     >
       {({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => (

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useActionHandler } from '../../hooks/useActionHandler';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { usePermission } from '../../hooks/usePermission';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -36,7 +36,7 @@ function StepList({ setIsHidden }: StepListProps): ReactElement | null {
   const showSnackbar = useSnackbar();
   const steps = useSetupSteps();
   const isComplete = !!steps?.every(({ isDone }) => isDone);
-  const { run: storeCompletion } = useAsyncAction(() => setIsHidden(true));
+  const storeCompletion = useActionHandler(() => setIsHidden(true));
 
   useEffect(() => {
     if (isComplete) storeCompletion();

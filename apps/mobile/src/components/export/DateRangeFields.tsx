@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -26,7 +26,11 @@ export const dateRangeSchema = z
     error: () => i18n.t('export:invertedRange'),
   });
 
-export function DateRangeFields({ form }: { form: AppForm<DateRange> }): ReactElement {
+export const DateRangeFields = memo(function DateRangeFields({
+  form,
+}: {
+  form: AppForm<DateRange>;
+}): ReactElement {
   const { t } = useTranslation('export');
   const today = useToday();
   const { control } = form;
@@ -48,4 +52,4 @@ export function DateRangeFields({ form }: { form: AppForm<DateRange> }): ReactEl
       </FieldRow>
     </Form>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EXPORT_TABLES, type ExportTable } from '@suindara/shared/documents/csv/order-export';
@@ -18,7 +18,11 @@ const TABLE_ICONS: Record<ExportTable, IconName> = {
 };
 
 /** Describes the files until they are generated, and then offers each one. */
-export function ExportFileList({ files }: { files?: readonly CsvFile[] }): ReactElement {
+export const ExportFileList = memo(function ExportFileList({
+  files,
+}: {
+  files?: readonly CsvFile[];
+}): ReactElement {
   const { t } = useTranslation('export');
   return (
     <Section title={t('files')} description={t('filesHint')}>
@@ -36,7 +40,7 @@ export function ExportFileList({ files }: { files?: readonly CsvFile[] }): React
       </RowGroup>
     </Section>
   );
-}
+});
 
 function GeneratedFileRow({ file }: { file: CsvFile }): ReactElement {
   const { t } = useTranslation('export');

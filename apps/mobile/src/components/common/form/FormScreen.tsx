@@ -13,21 +13,30 @@ import { SubmitAction, type SubmitActionProps } from './SubmitAction';
 export function FormScreen<Input extends FieldValues, Output>(
   props: ScreenProps & SubmitActionProps<Input, Output>,
 ): ReactElement {
-  const { form, disabledReason, footer } = props;
+  return (
+    <Form form={props.form} isDisabled={!!props.disabledReason}>
+      <GuardedScreen {...props} />
+    </Form>
+  );
+}
+
+/** Subscribes below the form's context, so that a change of form state renders no field. */
+function GuardedScreen<Input extends FieldValues, Output>(
+  props: ScreenProps & SubmitActionProps<Input, Output>,
+): ReactElement {
+  const { form, footer } = props;
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useUnsavedChangesGuard(isDirty && !isSubmitting);
 
   return (
-    <Form form={form} isDisabled={!!disabledReason}>
-      <Screen
-        {...props}
-        footer={
-          <>
-            <SubmitAction {...props} />
-            {footer}
-          </>
-        }
-      />
-    </Form>
+    <Screen
+      {...props}
+      footer={
+        <>
+          <SubmitAction {...props} />
+          {footer}
+        </>
+      }
+    />
   );
 }

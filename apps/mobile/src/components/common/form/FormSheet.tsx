@@ -9,20 +9,29 @@ import { SubmitAction, type SubmitActionProps } from './SubmitAction';
 export function FormSheet<Input extends FieldValues, Output>(
   props: SheetProps & SubmitActionProps<Input, Output>,
 ): ReactElement {
-  const { form, disabledReason, footer } = props;
+  return (
+    <Form form={props.form} isDisabled={!!props.disabledReason}>
+      <GuardedSheet {...props} />
+    </Form>
+  );
+}
+
+/** Subscribes below the form's context, so that a change of form state renders no field. */
+function GuardedSheet<Input extends FieldValues, Output>(
+  props: SheetProps & SubmitActionProps<Input, Output>,
+): ReactElement {
+  const { form, footer } = props;
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return (
-    <Form form={form} isDisabled={!!disabledReason}>
-      <Sheet
-        hasUnsavedChanges={isDirty && !isSubmitting}
-        {...props}
-        footer={
-          <>
-            <SubmitAction {...props} />
-            {footer}
-          </>
-        }
-      />
-    </Form>
+    <Sheet
+      hasUnsavedChanges={isDirty && !isSubmitting}
+      {...props}
+      footer={
+        <>
+          <SubmitAction {...props} />
+          {footer}
+        </>
+      }
+    />
   );
 }
