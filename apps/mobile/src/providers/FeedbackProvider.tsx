@@ -3,11 +3,15 @@ import {
   type PropsWithChildren,
   type ReactElement,
   use,
+  useEffect,
   useMemo,
   useState,
 } from 'react';
 
 import { recordModalDismissal, runAfterModalDismissal } from '../platform/modal-dismissal';
+
+const SHORT_SNACKBAR_MS = 3000;
+const LONG_SNACKBAR_MS = 8000;
 
 export interface SnackbarOptions {
   action?: { label: string; onPress: () => unknown };
@@ -81,6 +85,14 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
       },
     };
   });
+
+  // Not in the Snackbar component, which remounts whenever a modal opens or closes.
+  useEffect(() => {
+    if (!snackbar) return;
+    const { action, isError, dismiss } = snackbar;
+    const timer = setTimeout(dismiss, action || isError ? LONG_SNACKBAR_MS : SHORT_SNACKBAR_MS);
+    return () => clearTimeout(timer);
+  }, [snackbar]);
 
   const state = useMemo(
     () => ({ snackbar, confirmation: confirmations[0], activeHostId: hostIds.at(-1) }),

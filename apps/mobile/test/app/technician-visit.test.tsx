@@ -186,6 +186,7 @@ test('stations are added, counted, marked in bulk and retired', async () => {
   await submitSheet('No activity');
   await pressControl('Undo');
   await pressControl('Mark the rest as…');
+  await screen.findByRole('heading', { name: 'Mark the rest as…' });
   const [noAccessInSheet] = screen.getAllByText('No access');
   fireEvent.press(noAccessInSheet);
   await screen.findByText('Stations 3/3');

@@ -7,8 +7,6 @@ import { useIsDesktop } from '../../hooks/useIsDesktop';
 import type { SnackbarRequest } from '../../providers/FeedbackProvider';
 import { createStyles } from '../../theme/create-styles';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 8000;
 /** Clears a primary action at the bottom of any pane. */
 const DESKTOP_OFFSET = 80;
 
@@ -33,7 +31,7 @@ export function Snackbar({
       visible
       role={isError ? 'alert' : 'status'}
       elevation={0}
-      duration={action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      duration={Infinity}
       action={action && { label: action.label, contentStyle: styles.action, onPress: runAction }}
       onDismiss={dismiss}
       pointerEvents={action ? 'auto' : 'none'}

@@ -33,7 +33,7 @@ export default {
     CompanySettings: 'Licenças, responsável técnico, assinaturas',
     Team: 'Pessoas, funções e convites',
     Export: 'Arquivos CSV de um período',
-    Account: 'Nome, idioma, tema e sair da conta',
+    Account: 'Nome, idioma, tema e sessão',
     Privacy: 'O que guardamos e quem pode ver',
   },
   groups: {
