@@ -10,7 +10,7 @@ import { createApp } from './app';
 import { CommandError } from './errors/command-error';
 import { startHttpServer } from './http-server';
 import { createLogger } from './logger';
-import { assertSchemaIsCurrent } from './migrations/migrator';
+import { assertSchemaIsCurrent } from './migrations/schema-version';
 import { openDatabase } from './models/database';
 import { runCommand, waitForStopSignal } from './run-command';
 import type { ServerDependencies } from './services/dependencies';

@@ -1,4 +1,5 @@
-import { assertSchemaIsCurrent, runMigrations } from './migrations/migrator';
+import { runMigrations } from './migrations/migrator';
+import { assertSchemaIsCurrent } from './migrations/schema-version';
 import { openDatabase } from './models/database';
 import { runCommand } from './run-command';
 import { databaseSettingsSchema, readSettings } from './settings';

@@ -3,7 +3,7 @@ import { getSubscriptionStatus } from '@suindara/shared/rules/subscription';
 import { dateSchema, idSchema } from '@suindara/shared/schemas/fields';
 
 import { CommandError } from './errors/command-error';
-import { assertSchemaIsCurrent } from './migrations/migrator';
+import { assertSchemaIsCurrent } from './migrations/schema-version';
 import { type Database, openDatabase } from './models/database';
 import { runCommand } from './run-command';
 import { revokeUserSessions } from './services/accounts/sessions';

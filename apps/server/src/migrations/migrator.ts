@@ -1,20 +1,8 @@
-import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import type { Sequelize, Transaction } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 
-import { CommandError } from '../errors/command-error';
 import { MIGRATIONS } from './migration-list';
-
-async function listAppliedMigrations(
-  sequelize: Sequelize,
-  transaction?: Transaction,
-): Promise<string[]> {
-  if (!(await sequelize.getQueryInterface().tableExists('migrations', { transaction }))) return [];
-  const rows = await sequelize.query<{ name: string }>('SELECT name FROM migrations', {
-    type: QueryTypes.SELECT,
-    transaction,
-  });
-  return rows.map(({ name }) => name);
-}
+import { listAppliedMigrations } from './schema-version';
 
 /** Unlike SequelizeStorage, records a migration in the transaction that applies it. */
 function createStorage(sequelize: Sequelize, transaction: Transaction): UmzugStorage {
@@ -46,21 +34,4 @@ export function runMigrations(sequelize: Sequelize): Promise<string[]> {
     });
     return (await umzug.up()).map(({ name }) => name);
   });
-}
-
-export async function assertSchemaIsCurrent(sequelize: Sequelize): Promise<void> {
-  const appliedNames = await listAppliedMigrations(sequelize);
-  const knownNames = MIGRATIONS.map(({ name }) => name);
-  const unknownNames = appliedNames.filter((name) => !knownNames.includes(name));
-  if (unknownNames.length > 0) {
-    throw new CommandError(
-      `The database has migrations of a newer release (${unknownNames.join(', ')}). Deploy that release.`,
-    );
-  }
-  const pendingNames = knownNames.filter((name) => !appliedNames.includes(name));
-  if (pendingNames.length > 0) {
-    throw new CommandError(
-      `The database has pending migrations (${pendingNames.join(', ')}). Run "npm run migrate".`,
-    );
-  }
 }

@@ -1,5 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { startHttpServer } from '../../src/http-server';
+import { assertSchemaIsCurrent } from '../../src/migrations/schema-version';
 import { getOutcome } from '../request-outcomes';
 import { createTestAdmin } from '../test-company';
 import { createOrderUpsert, pullAllRows, saveOperations, saveReferenceRows } from '../test-orders';
@@ -37,10 +39,10 @@ describe('before the first migration', () => {
   });
 });
 
-describe('after two concurrent migrations', () => {
+describe('after the migration', () => {
   let server, admin, rows;
   beforeAll(async () => {
-    await Promise.all([runEntryPoint('migrate'), runEntryPoint('migrate')]);
+    await runEntryPoint('migrate');
     server = await deployment.startServer();
     admin = await createTestAdmin(deployment);
     rows = await saveReferenceRows(admin.api, admin.member.id);
@@ -58,8 +60,10 @@ describe('after two concurrent migrations', () => {
 
   test('the server names PORT when it is in use', async () => {
     const { port } = new URL(server.baseUrl);
-    const lines = await getFailureLines(runEntryPoint('main', [], { PORT: port }));
-    expect(lines).toContain(`Port ${port} is in use. Set PORT to a free port.`);
+    await expect(startHttpServer('127.0.0.1', Number(port))).rejects.toMatchObject({
+      name: 'CommandError',
+      message: `Port ${port} is in use. Set PORT to a free port.`,
+    });
   });
 
   test("set-subscription lasts through the day in the company's time zone", async () => {
@@ -103,8 +107,9 @@ describe('after two concurrent migrations', () => {
 
   test('the server refuses a database of a newer release', async () => {
     await database.sequelize.query("INSERT INTO migrations VALUES ('999-future')");
-    expect(await getFailureLines(runEntryPoint('main'))).toContainEqual(
-      expect.stringContaining('999-future'),
-    );
+    await expect(assertSchemaIsCurrent(database.sequelize)).rejects.toMatchObject({
+      name: 'CommandError',
+      message: expect.stringContaining('999-future'),
+    });
   });
 });

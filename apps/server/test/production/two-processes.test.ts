@@ -3,6 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { getLocalDate } from '@suindara/shared/formats/time-zone';
 
 import { buildUpsert } from '../../../../packages/shared/test/operations';
+import { MIGRATIONS } from '../../src/migrations/migration-list';
 import { runMigrations } from '../../src/migrations/migrator';
 import { addDuration, DAY_MS } from '../../src/services/durations';
 import { countOutcomes, repeatInParallel } from '../request-outcomes';
@@ -22,7 +23,7 @@ import { createDeployment } from './deployment';
 const deployment = await createDeployment();
 const { sequelize } = deployment.database;
 afterAll(deployment.close);
-await runMigrations(sequelize);
+const migrationRuns = await Promise.all(repeatInParallel(2, () => runMigrations(sequelize)));
 const startServers = () => Promise.all([deployment.startServer(), deployment.startServer()]);
 let servers = await startServers();
 
@@ -39,6 +40,10 @@ function listSortedNumbers(orders) {
 function createSequence(length: number) {
   return Array.from({ length }, (_, index) => index + 1);
 }
+
+test('two concurrent migration runs apply each migration once', () => {
+  expect(migrationRuns.flat()).toEqual(MIGRATIONS.map(({ name }) => name));
+});
 
 test('one process verifies the code that the other sent, and both honor a sign-out', async () => {
   const { api } = await deployment.signInAsUser('Alice');
