@@ -144,6 +144,17 @@ export function defineDerivedRowTests(server: ContractServer) {
     expect(admin.listRows('servicePlans')).toMatchObject([{ address: 'Rua C' }]);
   });
 
+  it('ends a visit with its plan after a move of the visit was undone', async () => {
+    const { admin, buildPlan, today } = await createSyncCompany(server);
+    const [planId] = await admin.applyOperations(buildPlan({ endDate: today }));
+    const [{ id, scheduledTime }] = await admin.pullRows('serviceOrders');
+    await admin.applyOperations(buildOrderUpdate(id, { scheduledTime: '15:00' }));
+    await admin.applyOperations(buildOrderUpdate(id, { scheduledTime }));
+    await admin.applyOperations(buildDelete('servicePlans', planId));
+
+    expect((await admin.pullOrder(id)).deletedAt).not.toBeNull();
+  });
+
   it('creates the next visit as soon as the only upcoming one is closed', async () => {
     const { admin, buildPlan, today } = await createSyncCompany(server);
     await admin.applyOperations(buildPlan({ intervalUnit: 'month', intervalCount: 6 }));

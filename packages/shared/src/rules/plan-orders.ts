@@ -1,6 +1,10 @@
 import { addDays, addMonths, countDaysBetween } from '../formats/calendar-date';
 import { CHILD_TABLES } from '../schemas/order-children';
-import { type ServiceOrder, visitDetailsSchema } from '../schemas/service-order';
+import {
+  type ScheduleFields,
+  type ServiceOrder,
+  visitDetailsSchema,
+} from '../schemas/service-order';
 import type { ServicePlan } from '../schemas/service-plan';
 import { rescheduleOrder } from './assign-order';
 import { createOrder, SCHEDULE_DEFAULTS } from './create-order';
@@ -31,6 +35,18 @@ export function* iterateVisitDates(
     if (endDate !== null && date > endDate) return;
     if (date >= fromDate) yield date;
   }
+}
+
+function buildVisitSchedule(plan: ServicePlan, scheduledDate: string): ScheduleFields {
+  return { ...SCHEDULE_DEFAULTS, ...visitDetailsSchema.parse(plan), scheduledDate };
+}
+
+/** True when `order` has the schedule that `plan` would give it, as after an undone move. */
+export function matchesPlan(order: ServiceOrder, plan: ServicePlan | undefined): boolean {
+  const date = order.planOccurrenceDate;
+  if (!plan || !date || plan.deletedAt || order.deletedAt) return false;
+  const [nextVisitDate] = iterateVisitDates(plan, date);
+  return nextVisitDate === date && !hasChangedFields(order, buildVisitSchedule(plan, date));
 }
 
 /** True until someone starts, attempts, edits, cancels or deletes the generated order. */
@@ -88,7 +104,7 @@ export function listPlanOrderChanges(
     if (!order) {
       const newOrder = createOrder(
         { id: createId(), companyId, documentCode: createDocumentCode(), temporaryNumber: null },
-        { ...SCHEDULE_DEFAULTS, ...visitDetails, scheduledDate: date },
+        buildVisitSchedule(plan, date),
         stamp,
       );
       changedOrders.push({ ...newOrder, servicePlanId, planOccurrenceDate: date });

@@ -87,7 +87,7 @@ export interface ServiceOrder
   orderCorrections: OrderCorrection[];
   servicePlanId: string | null;
   planOccurrenceDate: string | null;
-  /** True once someone has edited the schedule of a generated order; plan edits then skip it. */
+  /** True while an edit makes a generated order differ from its plan; plan edits then skip it. */
   isDetachedFromPlan: boolean;
 }
 

@@ -8,6 +8,7 @@ import type { Payload, SyncOperation } from '../../schemas/sync';
 import { rescheduleOrder } from '../assign-order';
 import { createOrder, SCHEDULE_DEFAULTS } from '../create-order';
 import { hasPermission } from '../permissions';
+import { matchesPlan } from '../plan-orders';
 import {
   createAppliedEffect,
   type OperationContext,
@@ -100,11 +101,10 @@ function updateSchedule(
   assertCanSchedule(context);
   assertReferences(fields, order, stamp, context);
   if (isStale) return null;
-  return {
-    ...rescheduleOrder(order, fields),
-    scheduleUpdatedAt: stamp,
-    isDetachedFromPlan: order.isDetachedFromPlan || (isChanged && order.servicePlanId !== null),
-  };
+  const changedOrder = { ...rescheduleOrder(order, fields), scheduleUpdatedAt: stamp };
+  if (!isChanged || order.servicePlanId === null) return changedOrder;
+  const plan = context.rows.getRow('servicePlans', order.servicePlanId);
+  return { ...changedOrder, isDetachedFromPlan: !matchesPlan(changedOrder, plan) };
 }
 
 /** Returns null when a newer edit of the execution fields exists. */

@@ -2,9 +2,11 @@ import { isUuid } from '../../schemas/fields';
 import { MAX_CHILD_ROWS_PER_TABLE, MAX_LIST_LENGTH } from '../../schemas/limits';
 import { buildMediaKey } from '../../schemas/media';
 import { CHILD_TABLES } from '../../schemas/order-children';
+import { scheduleFieldsSchema } from '../../schemas/service-order';
 import type { Payload, SyncOperation } from '../../schemas/sync';
 import { ROOT_TABLES, type RootTable, type SyncTable } from '../../schemas/tables';
 import type { RowReader } from '../row-set';
+import { hasAnyField } from './payload';
 import { listStrings, REFERENCE_FIELDS } from './references';
 import { isFinishPayload } from './target-order';
 
@@ -78,8 +80,8 @@ export function collectReadSet(operations: readonly SyncOperation[]): ReadSet {
 }
 
 /**
- * Adds what `operation` reads through its stored row: the site, which must match the client, and
- * for a Finish the client, services and team of the snapshot.
+ * Adds what `operation` reads through its stored row: the site, which must match the client, the
+ * plan of a rescheduled visit, and for a Finish the client, services and team of the snapshot.
  */
 export function addStoredReferences(
   readSet: ReadSet,
@@ -90,6 +92,8 @@ export function addStoredReferences(
   const storedRow: Payload = { ...(rootTable && rows.getRow(rootTable, rowId)) };
   const { clientId, clientSiteId, technicianId, assistantIds, serviceTypeIds } = storedRow;
   addRowId(readSet, 'clientSites', clientSiteId);
+  if (hasAnyField(payload, scheduleFieldsSchema))
+    addRowId(readSet, 'servicePlans', storedRow.servicePlanId);
   if (table === 'serviceOrders' && isFinishPayload(payload)) {
     addRowReferences(readSet, { clientId, technicianId, assistantIds, serviceTypeIds });
     const order = rows.getRow(table, rowId);
