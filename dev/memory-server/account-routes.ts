@@ -12,6 +12,7 @@ import {
   updateAccountSchema,
   verifyCodeSchema,
 } from '@suindara/shared/schemas/account';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@suindara/shared/schemas/limits';
 
 import type { MemoryDatabase } from './memory-database';
 import {
@@ -21,8 +22,6 @@ import {
   type MemoryRoutes,
   saveMember,
 } from './memory-request';
-
-const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 export function signInUser(database: MemoryDatabase, email: string): SignInResponse {
   const user = database.usersByEmail.get(email) ?? { id: randomUUID(), email };
@@ -38,7 +37,7 @@ export const ACCOUNT_ROUTES: MemoryRoutes = {
   'POST /auth/request-code': ({ database, body, now }) => {
     database.signInCodesByEmail.set(parseInput(requestCodeSchema, body).email, {
       code: createRandomCode('0123456789', SIGN_IN_CODE_LENGTH),
-      expiresAt: addDuration(now, SIGN_IN_CODE_LIFETIME_MS),
+      expiresAt: addDuration(now, SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
       isUsed: false,
     });
   },

@@ -8,12 +8,14 @@ import { copyCatalogTemplates, createCompanyRow } from '@suindara/shared/rules/c
 import {
   createCompanySchema,
   type Invite,
+  INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   type Membership,
   redeemInviteSchema,
   roleRequestSchema,
   type Subscription,
 } from '@suindara/shared/schemas/account';
+import { INVITE_LIFETIME_DAYS } from '@suindara/shared/schemas/limits';
 import type { Member } from '@suindara/shared/schemas/member';
 
 import { toCompany } from './memory-database';
@@ -27,7 +29,6 @@ import {
   saveMember,
 } from './memory-request';
 
-const INVITE_LIFETIME_MS = 7 * DAY_MS;
 const TEAM_POLICY = { permission: 'manageTeam' } as const;
 
 function getMembership({ database, now }: MemoryRequest, member: Member): Membership {
@@ -103,9 +104,9 @@ export const COMPANY_ROUTES: MemoryRoutes = {
   'POST /invites': (request): Invite => {
     const { companyId } = getActor(request, { ...TEAM_POLICY, requireSubscription: true }).member;
     const invite = {
-      code: createRandomCode('ACDEFGHJKMNPQRTUVWXY', INVITE_CODE_LENGTH),
+      code: createRandomCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH),
       role: parseInput(roleRequestSchema, request.body).role,
-      expiresAt: addDuration(request.now, INVITE_LIFETIME_MS),
+      expiresAt: addDuration(request.now, INVITE_LIFETIME_DAYS * DAY_MS),
     };
     request.database.invitesByCode.set(invite.code, {
       ...invite,
@@ -127,8 +128,9 @@ export const COMPANY_ROUTES: MemoryRoutes = {
   'DELETE /invites/:id': (request) => {
     const { companyId } = getActor(request, TEAM_POLICY).member;
     const invite = request.database.invitesByCode.get(request.id);
-    if (invite?.companyId !== companyId)
+    if (invite?.companyId !== companyId) {
       throw new AppError('invite_not_found', 'code matches no invite');
+    }
     invite.isRevoked = true;
   },
 
@@ -140,8 +142,9 @@ export const COMPANY_ROUTES: MemoryRoutes = {
     if (activeMember?.id === invite.usedBy) return getMembership(request, activeMember);
     if (invite.usedBy) throw new AppError('invite_used', 'the invite was already used');
     if (invite.isRevoked) throw new AppError('invite_revoked', 'the invite was revoked');
-    if (invite.expiresAt <= request.now)
+    if (invite.expiresAt <= request.now) {
       throw new AppError('invite_expired', 'the invite has expired');
+    }
     if (activeMember) throw new AppError('already_member', 'the user is a member of a company');
     const member = addMember(request, invite, memberName);
     invite.usedBy = member.id;

@@ -35,8 +35,6 @@ export interface MemoryServer {
   /** The code that the last request for `email` would have mailed. */
   getSignInCode(email: string): string | undefined;
   updateSubscription(companyId: string, dates: Partial<SubscriptionDates>): void;
-  /** Voids every cursor, as the restore step does. */
-  replaceSyncEpochs(): void;
 }
 
 function dispatchRequest(
@@ -107,9 +105,6 @@ export function createMemoryServer({ clock = systemClock }: { clock?: Clock } = 
     updateSubscription(companyId, dates) {
       const company = database.getCompany(companyId);
       company.row = { ...company.row, ...dates };
-    },
-    replaceSyncEpochs() {
-      for (const company of database.companies.values()) company.syncEpoch = randomUUID();
     },
   };
 }

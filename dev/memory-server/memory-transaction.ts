@@ -52,8 +52,9 @@ function createMemoryStore(database: MemoryDatabase, company: StoredCompany): Sy
       for (const table of ROOT_TABLES) database.saveRows(table, changeSet.rows[table] ?? []);
       for (const { key, orderId } of changeSet.orderKeys) rows.setOrderKey(key, orderId);
       for (const owner of changeSet.mediaOwners) {
-        if (!company.mediaOwners.has(owner.mediaKey))
+        if (!company.mediaOwners.has(owner.mediaKey)) {
           company.mediaOwners.set(owner.mediaKey, owner);
+        }
       }
       for (const { technicianId, clientId } of changeSet.clientAssignments) {
         database.assignmentVersions.set(`${technicianId}:${clientId}`, company.syncVersion);

@@ -44,8 +44,9 @@ async function uploadMedia(
     throw new AppError('payload_too_large', `request body exceeds ${MAX_MEDIA_BYTES} bytes`);
   }
   const owner = getAccessibleOwner(request, actor, kind, canUploadMedia);
-  if (!hasMagicBytes(kind, bytes))
+  if (!hasMagicBytes(kind, bytes)) {
     throw new AppError('invalid_media', 'the body has another format');
+  }
   const { mediaFiles } = actor.company;
   if (!bytes.equals(mediaFiles.get(owner.mediaKey) ?? bytes)) {
     throw new AppError('media_conflict', `${owner.mediaKey} already has other content`);

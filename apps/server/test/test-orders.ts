@@ -10,16 +10,9 @@ import { ROOT_TABLES, type RowsByTable } from '@suindara/shared/schemas/tables';
 import {
   APPLICATION_FIELDS,
   buildUpsert,
+  CLIENT_FIELDS,
   PRODUCT_FIELDS,
 } from '../../../packages/shared/test/operations';
-
-/** A client with personal data, which the log tests search for. */
-export const CLIENT_FIELDS = {
-  name: 'Padaria Central',
-  document: '529.982.247-25',
-  email: 'contato@padaria.example.com',
-  address: 'Rua das Flores, 100',
-};
 
 /** Pushes the operations, and throws unless all are applied. */
 export async function saveOperations(api: SessionApi, ...operations: SyncOperation[]) {

@@ -5,7 +5,7 @@ import type { SyncTable } from '../src/schemas/tables';
 
 // These builders use only the required fields, so every test also exercises the defaults.
 
-export const CLIENT_FIELDS = { name: 'Padaria Central', address: 'Rua das Flores, 10' };
+export const CLIENT_FIELDS = { name: 'Padaria Central', address: 'Rua das Flores, 100' };
 
 export const PRODUCT_FIELDS = {
   name: 'Deltamax 25 CE',

@@ -8,7 +8,7 @@ import { createCompanySchema } from '../src/schemas/account';
 import type { Member, Role } from '../src/schemas/member';
 import type { Payload, SyncOperation } from '../src/schemas/sync';
 import type { SyncTable } from '../src/schemas/tables';
-import { WorkingSet } from '../src/sync/working-set';
+import { UnitOfWork } from '../src/sync/unit-of-work';
 import { buildUpsert, CLIENT_FIELDS, PRODUCT_FIELDS } from './operations';
 
 /** An instant of the fixture's day. Its rows date from 08:00 and operations run at 18:00. */
@@ -32,7 +32,7 @@ export function createRuleFixture() {
     license: '2',
     phone: '3',
   });
-  const rows = new WorkingSet(createCompanyRow(request, randomUUID(), CREATED_AT), null);
+  const rows = new UnitOfWork(createCompanyRow(request, randomUUID(), CREATED_AT), null);
 
   function addMember(role: Role, name: string) {
     const member: Member = {

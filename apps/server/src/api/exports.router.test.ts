@@ -3,10 +3,9 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { ROOT_TABLES } from '@suindara/shared/schemas/tables';
 
-import { buildUpsert } from '../../../../packages/shared/test/operations';
+import { buildUpsert, CLIENT_FIELDS } from '../../../../packages/shared/test/operations';
 import { addTestMember, createTestAdmin } from '../../test/test-company';
 import {
-  CLIENT_FIELDS,
   createImage,
   pullAllRows,
   saveCompletedOrder,
@@ -55,8 +54,9 @@ test('archives every row and file of the company, and nothing of another', async
   for (const [table, rows] of Object.entries(await pullAllRows(admin.api))) {
     expect(indexById(readJson(table))).toEqual(indexById(rows));
   }
-  for (const key of admin.mediaKeys)
+  for (const key of admin.mediaKeys) {
     expect(Buffer.from(files[key])).toEqual(await createImage(key));
+  }
 });
 
 test('breaks the download when a file cannot be read', async () => {

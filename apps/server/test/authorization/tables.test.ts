@@ -8,9 +8,10 @@ import { ROOT_TABLES, SYNC_TABLES } from '@suindara/shared/schemas/tables';
 import {
   APPLICATION_FIELDS,
   buildUpsert,
+  CLIENT_FIELDS,
   PRODUCT_FIELDS,
 } from '../../../../packages/shared/test/operations';
-import { CLIENT_FIELDS, createOrderUpsert, pullAllRows, saveOperations } from '../test-orders';
+import { createOrderUpsert, pullAllRows, saveOperations } from '../test-orders';
 import { startTestServer } from '../test-server';
 import { createScenario } from './callers';
 

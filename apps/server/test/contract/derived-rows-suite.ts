@@ -138,8 +138,9 @@ export function defineDerivedRowTests(server: ContractServer) {
       schedule.address,
       schedule.address,
     ]);
-    for (const { rowId, payload } of keptOrders)
+    for (const { rowId, payload } of keptOrders) {
       expect((await admin.pullOrder(rowId)).address).toBe(payload.address);
+    }
     expect(orders.filter(({ isDetachedFromPlan }) => isDetachedFromPlan)).toEqual([]);
     expect(admin.listRows('servicePlans')).toMatchObject([{ address: 'Rua C' }]);
   });

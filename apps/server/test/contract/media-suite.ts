@@ -11,14 +11,13 @@ import {
 } from '../../../../packages/shared/test/operations';
 import { DAY_MS } from '../../src/services/durations';
 import type { SyncClient } from '../sync/sync-client';
-import { buildList, createImage, createSyncCompany } from '../sync/sync-company';
+import { buildList, createSyncCompany } from '../sync/sync-company';
+import { createImage } from '../test-orders';
 import type { ContractServer } from './contract-server';
 
-const [JPEG, OTHER_JPEG, PNG] = await Promise.all([
-  createImage('jpeg'),
-  createImage('jpeg', 32),
-  createImage('png'),
-]);
+const JPEG = new Uint8Array(await createImage('image.jpg'));
+const OTHER_JPEG = new Uint8Array(await createImage('image.jpg', 32));
+const PNG = new Uint8Array(await createImage('image.png'));
 
 function getImage(mediaKey: string) {
   return mediaKey.endsWith('.jpg') ? JPEG : PNG;
@@ -85,14 +84,16 @@ export function defineMediaTests(server: ContractServer) {
       await createCompanyWithPhoto();
     const otherAdmin = (await createSyncCompany(server)).admin;
     await technicianA.applyOperations(photo);
-    for (const client of [technicianB, otherAdmin])
+    for (const client of [technicianB, otherAdmin]) {
       expect(await uploadImage(client, photoKey)).toBe('not_found');
+    }
     await admin.applyOperations(buildOrderUpdate(orderId, { technicianId: technicianB.member.id }));
 
     expect(await uploadImage(technicianA, photoKey)).toBe(photoKey);
     expect(await downloadImage(technicianB, photoKey)).toEqual(JPEG);
-    for (const client of [technicianA, otherAdmin])
+    for (const client of [technicianA, otherAdmin]) {
       expect(await downloadImage(client, photoKey)).toBe('not_found');
+    }
   });
 
   it("does not reveal a client's signature to a member who names it in their own rows", async () => {
@@ -113,8 +114,9 @@ export function defineMediaTests(server: ContractServer) {
       buildUpsert('companies', { repSignaturePath }, other.company.id),
     );
 
-    for (const client of [technicianB, other.admin])
+    for (const client of [technicianB, other.admin]) {
       expect(await downloadImage(client, repSignaturePath)).toBe('not_found');
+    }
   });
 
   it('keeps replaced company images uploadable by admins and readable by all members', async () => {
@@ -126,8 +128,9 @@ export function defineMediaTests(server: ContractServer) {
     );
 
     for (const mediaKey of Object.values(images)) {
-      for (const client of [attendant, technicianA])
+      for (const client of [attendant, technicianA]) {
         expect(await uploadImage(client, mediaKey)).toBe('not_found');
+      }
       expect(await uploadImage(admin, mediaKey)).toBe(mediaKey);
       expect(await downloadImage(technicianA, mediaKey)).toEqual(PNG);
     }

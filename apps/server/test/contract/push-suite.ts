@@ -208,8 +208,9 @@ export function definePushTests(server: ContractServer) {
         { outcome: 'rejected' },
       ]);
     }
-    for (const { admin } of [own, other])
+    for (const { admin } of [own, other]) {
       expect(Object.values((await admin.pullPage()).changes).flat()).toEqual([]);
+    }
   });
 
   it('defers the edits of an expired company until payment, except for started work', async () => {

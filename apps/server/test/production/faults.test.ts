@@ -5,12 +5,11 @@ import { afterAll, expect, test } from 'vitest';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 
 import { runMaintenanceStatement } from '../../../../dev/server/local-database';
-import { buildUpsert } from '../../../../packages/shared/test/operations';
+import { buildUpsert, CLIENT_FIELDS } from '../../../../packages/shared/test/operations';
 import { runMigrations } from '../../src/migrations/migrator';
 import { countOutcomes, getOutcome, repeatInParallel } from '../request-outcomes';
 import { createTestAdmin } from '../test-company';
 import {
-  CLIENT_FIELDS,
   createImage,
   createOrderUpsert,
   pullAllRows,
@@ -195,7 +194,12 @@ test('the log identifies a failed request without codes, tokens or client data',
   await database.sequelize.query(
     'ALTER TABLE clients ADD CONSTRAINT fault CHECK (false) NOT VALID',
   );
-  const outcome = await getOutcome(saveOperations(api, buildUpsert('clients', CLIENT_FIELDS)));
+  const client = {
+    ...CLIENT_FIELDS,
+    document: '529.982.247-25',
+    email: 'contato@padaria.example.com',
+  };
+  const outcome = await getOutcome(saveOperations(api, buildUpsert('clients', client)));
   await database.sequelize.query('ALTER TABLE clients DROP CONSTRAINT fault');
 
   const [logLine] = await server.waitForLog(/^.*"status":500.*\n/m);
@@ -214,7 +218,7 @@ test('the log identifies a failed request without codes, tokens or client data',
     settings.APP_SECRET,
     settings.SMTP_URL,
   ];
-  for (const value of [...secrets, ...Object.values(CLIENT_FIELDS)]) {
+  for (const value of [...secrets, ...Object.values(client)]) {
     expect(server.getOutput()).not.toContain(value);
   }
   expect(server.getOutput()).not.toMatch(

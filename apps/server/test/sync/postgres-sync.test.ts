@@ -21,8 +21,9 @@ import {
   RESTORE_ORDER_NUMBER_GAP,
 } from '../../src/services/sync/mark-restored';
 import { createSyncTransaction } from '../../src/services/sync/sync-transaction';
+import { createImage } from '../test-orders';
 import { startTestServer } from '../test-server';
-import { buildList, createImage, createSyncCompany } from './sync-company';
+import { buildList, createSyncCompany } from './sync-company';
 
 const server = await startTestServer();
 const { dependencies } = server;
@@ -173,26 +174,22 @@ describe('a restored database', () => {
 });
 
 describe('image verification', () => {
+  const createTruncatedImage = async (mediaKey: string) =>
+    (await createImage(mediaKey, 800)).subarray(0, -1000);
+
   it.each([
-    [
-      'a truncated JPEG',
-      'photos',
-      async () => (await createImage('jpeg', 800, 800)).slice(0, -1000),
-    ],
-    [
-      'a truncated PNG',
-      'signatures',
-      async () => (await createImage('png', 800, 800)).slice(0, -1000),
-    ],
-    ['more than MAX_MEDIA_PIXELS', 'photos', () => createImage('jpeg', 5001, 5000)],
+    ['a truncated JPEG', 'photos', createTruncatedImage],
+    ['a truncated PNG', 'signatures', createTruncatedImage],
+    ['more than MAX_MEDIA_PIXELS', 'photos', (mediaKey: string) => createImage(mediaKey, 5001)],
     ['an empty body', 'photos', async () => new Uint8Array()],
   ] as const)('refuses %s', async (_name, table, createBytes) => {
     const { admin, buildOrder } = await createSyncCompany(server);
     const [orderId] = await admin.applyOperations(buildOrder());
     const [rowId] = await admin.applyOperations(buildUpsert(table, { orderId, signerName: 'Ana' }));
+    const mediaKey = buildMediaKey(table, rowId);
 
     await expect(
-      admin.api.media.uploadMedia(buildMediaKey(table, rowId), await createBytes()),
+      admin.api.media.uploadMedia(mediaKey, await createBytes(mediaKey)),
     ).rejects.toMatchObject({ code: 'invalid_media' });
   });
 });

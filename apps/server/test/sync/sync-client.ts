@@ -75,7 +75,8 @@ export class SyncClient {
   async expectSameRowsAsNewDevice() {
     const newClient = new SyncClient(this);
     await newClient.pullAllPages();
-    for (const table of ROOT_TABLES)
+    for (const table of ROOT_TABLES) {
       expect(this.listRows(table)).toEqual(newClient.listRows(table));
+    }
   }
 }

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { getLocalDate } from '@suindara/shared/formats/time-zone';
 import type { Payload } from '@suindara/shared/schemas/sync';
 
@@ -54,11 +52,6 @@ export async function createSyncCompany(server: Pick<TestServer, 'signInAsUser' 
         ...fields,
       }),
   };
-}
-
-export async function createImage(format: 'jpeg' | 'png', width = 16, height = 16) {
-  const image = sharp({ create: { width, height, channels: 3, background: 'white' } });
-  return new Uint8Array(await image.toFormat(format).toBuffer());
 }
 
 export function buildList<Item>(length: number, buildItem: (index: number) => Item) {

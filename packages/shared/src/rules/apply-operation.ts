@@ -42,8 +42,9 @@ function dispatchOperation(operation: SyncOperation, context: OperationContext):
       return appendOrderCorrection(operation, context);
     default:
       if (operation.op === 'delete') return deleteRootRow(table, operation, context);
-      if (table === 'heldWork')
+      if (table === 'heldWork') {
         throw new OperationRejection('forbidden', 'heldWork accepts only delete');
+      }
       return upsertRootRow(table, operation, context);
   }
 }

@@ -3,9 +3,7 @@ import { longTextSchema } from '../schemas/fields';
 import { MAX_LONG_TEXT_LENGTH } from '../schemas/limits';
 import type { CompletionSnapshot } from '../schemas/order-snapshots';
 import type { ScheduleFields } from '../schemas/service-order';
-import type { RowReader } from './row-set';
-
-type RowLookup = Pick<RowReader, 'getRow'>;
+import type { RowLookup } from './row-set';
 
 export function listOrderServices(
   order: Pick<ScheduleFields, 'serviceTypeIds'>,

@@ -8,7 +8,7 @@ import {
   listOrderServices,
 } from './completion-snapshot';
 import { buildIssuerSnapshot } from './issuer-snapshot';
-import type { RowReader } from './row-set';
+import type { RowLookup } from './row-set';
 
 /**
  * The payload of the single operation that finishes `order`. It carries every printed value, so
@@ -17,7 +17,7 @@ import type { RowReader } from './row-set';
 export function buildFinishPayload(
   order: ServiceOrder,
   company: Company,
-  rows: Pick<RowReader, 'getRow'>,
+  rows: RowLookup,
   finishedAt: string,
 ): Payload {
   const { scheduleUpdatedAt, clientId, clientSiteId, address } = order;

@@ -9,6 +9,8 @@ export interface RowReader {
   findOrderByKey(key: string): ServiceOrder | undefined;
 }
 
+export type RowLookup = Pick<RowReader, 'getRow'>;
+
 /** Rows held in memory, such as those that one push affects. */
 export class RowSet implements RowReader {
   private readonly rowsByTable = new Map<RootTable, Map<string, RootRow>>();

@@ -6,6 +6,8 @@ import { type Member, type Role, ROLES, type User } from './member';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
+/** Omits the look-alike groups 0/O, 1/I/L, 2/Z, 5/S and 8/B. */
+export const INVITE_CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 
 function createCodeSchema(format: string, pattern: RegExp): z.ZodType<string, string> {
   return requiredTextSchema

@@ -19,6 +19,8 @@ export const MAX_PULL_PAGE_BYTES = 2 * 1024 * 1024;
 export const MAX_PULL_PAGE_ORDERS = 250;
 export const MAX_PULL_PAGE_ROWS = 2500;
 
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const INVITE_LIFETIME_DAYS = 7;
 export const TRIAL_DAYS = 7;
 /** Days for which field work is still taken after a subscription expires or a member is removed. */
 export const GRACE_PERIOD_DAYS = 7;

@@ -1,21 +1,21 @@
 import { ROOT_TABLES } from '../schemas/tables';
 import type { ClientAssignment, OperationReceipt, SyncTransaction } from './sync-store';
-import type { WorkingSet } from './working-set';
+import type { UnitOfWork } from './unit-of-work';
 
 /** Numbers the new orders in the order of their creation, and returns the last number. */
-function assignOrderNumbers(workingSet: WorkingSet, lastOrderNumber: number): number {
+function assignOrderNumbers(unitOfWork: UnitOfWork, lastOrderNumber: number): number {
   let number = lastOrderNumber;
-  for (const { row } of workingSet.listChangedRows('serviceOrders')) {
+  for (const { row } of unitOfWork.listChangedRows('serviceOrders')) {
     if (row.number !== null) continue;
     number += 1;
-    workingSet.applyChange({ table: 'serviceOrders', row: { ...row, number } });
+    unitOfWork.applyChange({ table: 'serviceOrders', row: { ...row, number } });
   }
   return number;
 }
 
-function listChangedAssignments(workingSet: WorkingSet): ClientAssignment[] {
+function listChangedAssignments(unitOfWork: UnitOfWork): ClientAssignment[] {
   const assignments = new Map<string, ClientAssignment>();
-  for (const { row, storedRow } of workingSet.listChangedRows('serviceOrders')) {
+  for (const { row, storedRow } of unitOfWork.listChangedRows('serviceOrders')) {
     if (row.technicianId === storedRow?.technicianId && row.clientId === storedRow.clientId) {
       continue;
     }
@@ -28,20 +28,20 @@ function listChangedAssignments(workingSet: WorkingSet): ClientAssignment[] {
 
 /** The last step of every transaction on synced rows. */
 export function commitChanges(
-  workingSet: WorkingSet,
+  unitOfWork: UnitOfWork,
   transaction: SyncTransaction,
   operationReceipts: OperationReceipt[] = [],
 ): Promise<void> {
-  const lastOrderNumber = assignOrderNumbers(workingSet, transaction.lastOrderNumber);
+  const lastOrderNumber = assignOrderNumbers(unitOfWork, transaction.lastOrderNumber);
   return transaction.store.writeChanges({
-    company: workingSet.company === transaction.company ? null : workingSet.company,
+    company: unitOfWork.company === transaction.company ? null : unitOfWork.company,
     lastOrderNumber,
     rows: Object.fromEntries(
-      ROOT_TABLES.map((table) => [table, workingSet.listChangedRows(table).map(({ row }) => row)]),
+      ROOT_TABLES.map((table) => [table, unitOfWork.listChangedRows(table).map(({ row }) => row)]),
     ),
-    orderKeys: workingSet.newOrderKeys,
-    mediaOwners: [...workingSet.newMediaOwners.values()],
-    clientAssignments: listChangedAssignments(workingSet),
+    orderKeys: unitOfWork.newOrderKeys,
+    mediaOwners: [...unitOfWork.newMediaOwners.values()],
+    clientAssignments: listChangedAssignments(unitOfWork),
     operationReceipts,
   });
 }

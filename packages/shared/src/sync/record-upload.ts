@@ -5,7 +5,7 @@ import { buildMediaKey } from '../schemas/media';
 import type { OrderChildren } from '../schemas/order-children';
 import { commitChanges } from './commit-changes';
 import type { SyncTransaction } from './sync-store';
-import { WorkingSet } from './working-set';
+import { UnitOfWork } from './unit-of-work';
 
 function setRemoteKey<Parent extends OrderChildren>(parent: Parent, mediaKey: string): Parent {
   const photos = parent.photos.map((photo) =>
@@ -22,15 +22,15 @@ export async function recordUpload(
   if (orderId === null) return;
   const readSet = createReadSet();
   readSet.rowIds.serviceOrders.add(orderId);
-  const workingSet = new WorkingSet(transaction.company, null);
-  workingSet.addStoredRows((await transaction.store.loadReadSet(readSet)).rows);
+  const unitOfWork = new UnitOfWork(transaction.company, null);
+  unitOfWork.addStoredRows((await transaction.store.loadReadSet(readSet)).rows);
 
   const hasReference = (row: OrderChildren): boolean => listMediaKeys(row).includes(mediaKey);
-  for (const row of workingSet.listOwnRows('serviceOrders').filter(hasReference)) {
-    workingSet.applyChange({ table: 'serviceOrders', row: setRemoteKey(row, mediaKey) });
+  for (const row of unitOfWork.listOwnRows('serviceOrders').filter(hasReference)) {
+    unitOfWork.applyChange({ table: 'serviceOrders', row: setRemoteKey(row, mediaKey) });
   }
-  for (const row of workingSet.listOwnRows('heldWork').filter(hasReference)) {
-    workingSet.applyChange({ table: 'heldWork', row: setRemoteKey(row, mediaKey) });
+  for (const row of unitOfWork.listOwnRows('heldWork').filter(hasReference)) {
+    unitOfWork.applyChange({ table: 'heldWork', row: setRemoteKey(row, mediaKey) });
   }
-  await commitChanges(workingSet, transaction);
+  await commitChanges(unitOfWork, transaction);
 }

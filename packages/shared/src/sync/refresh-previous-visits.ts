@@ -5,7 +5,7 @@ import { buildPreviousVisit } from '../rules/previous-visit';
 import type { ServiceLocation } from '../schemas/client';
 import type { CompletedOrder, ServiceOrder } from '../schemas/service-order';
 import type { SyncStore } from './sync-store';
-import type { ChangedRow, WorkingSet } from './working-set';
+import type { ChangedRow, UnitOfWork } from './unit-of-work';
 
 function getLocationKey({ clientId, clientSiteId }: ServiceLocation): string {
   return `${clientId}:${clientSiteId}`;
@@ -44,34 +44,34 @@ function findLastOrdersByLocation(orders: readonly CompletedOrder[]): Map<string
 
 /** Keeps `previousVisit` of each open order equal to the last completed order at its location. */
 export async function refreshPreviousVisits(
-  workingSet: WorkingSet,
+  unitOfWork: UnitOfWork,
   store: SyncStore,
 ): Promise<void> {
-  const changes = workingSet.listChangedRows('serviceOrders');
+  const changes = unitOfWork.listChangedRows('serviceOrders');
   const visitedLocations = changes.filter(hasNewRecord).map(({ row }) => row);
   if (visitedLocations.length > 0) {
-    workingSet.addStoredRows(
+    unitOfWork.addStoredRows(
       await store.loadRows({ kind: 'openOrders', locations: visitedLocations }),
     );
   }
 
   const outdatedOrders = changes.filter(hasOutdatedPreviousVisit).map(({ row }) => row);
   const locationKeys = new Set([...visitedLocations, ...outdatedOrders].map(getLocationKey));
-  const openOrders = workingSet
+  const openOrders = unitOfWork
     .listOwnRows('serviceOrders')
     .filter((order) => isAwaitingVisit(order) && locationKeys.has(getLocationKey(order)));
   if (openOrders.length === 0) return;
-  workingSet.addStoredRows(
+  unitOfWork.addStoredRows(
     await store.loadRows({ kind: 'lastCompletedOrders', locations: openOrders }),
   );
 
   const lastOrders = findLastOrdersByLocation(
-    workingSet.listOwnRows('serviceOrders').filter(isCompletedOrder),
+    unitOfWork.listOwnRows('serviceOrders').filter(isCompletedOrder),
   );
   for (const order of openOrders) {
     const lastOrder = lastOrders.get(getLocationKey(order));
     const previousVisit = lastOrder ? buildPreviousVisit(lastOrder) : null;
     if (isDeepEqual(previousVisit, order.previousVisit)) continue;
-    workingSet.applyChange({ table: 'serviceOrders', row: { ...order, previousVisit } });
+    unitOfWork.applyChange({ table: 'serviceOrders', row: { ...order, previousVisit } });
   }
 }

@@ -2,6 +2,7 @@ import { Op, type Transaction } from 'sequelize';
 
 import { SIGN_IN_CODE_LENGTH } from '@suindara/shared/schemas/account';
 import type { Locale } from '@suindara/shared/schemas/company';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@suindara/shared/schemas/limits';
 
 import { AppError } from '../../errors/app-error';
 import type { ServerDependencies } from '../dependencies';
@@ -9,7 +10,7 @@ import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { computeHmac } from '../hmac';
 import { createRandomCode } from '../random-code';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../rate-limits';
-import { buildSignInMail, SIGN_IN_CODE_LIFETIME_MINUTES } from './sign-in-mail';
+import { buildSignInMail } from './sign-in-mail';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const CODE_SEND_LIMIT: RateLimit = { name: 'codeSends', maxCount: 5, windowMs: HOUR_MS };

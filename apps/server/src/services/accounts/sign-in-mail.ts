@@ -1,9 +1,8 @@
 import { html } from '@suindara/shared/formats/html';
 import type { Locale } from '@suindara/shared/schemas/company';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@suindara/shared/schemas/limits';
 
 import type { MailMessage } from '../mailer';
-
-export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 const TEXTS_BY_LOCALE = {
   'pt-BR': {

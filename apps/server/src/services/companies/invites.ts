@@ -1,6 +1,11 @@
 import { Op } from 'sequelize';
 
-import { type Invite, INVITE_CODE_LENGTH } from '@suindara/shared/schemas/account';
+import {
+  type Invite,
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+} from '@suindara/shared/schemas/account';
+import { INVITE_LIFETIME_DAYS } from '@suindara/shared/schemas/limits';
 import type { Role } from '@suindara/shared/schemas/member';
 
 import { AppError } from '../../errors/app-error';
@@ -10,9 +15,6 @@ import { addDuration, DAY_MS } from '../durations';
 import { createRandomCode } from '../random-code';
 import { TEAM_POLICY, withActorLock } from './members';
 
-/** Omits the look-alike groups 0/O, 1/I/L, 2/Z, 5/S and 8/B. */
-const INVITE_CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
-const INVITE_LIFETIME_MS = 7 * DAY_MS;
 /** An expired invite is kept this long, so that a late attempt is told that it expired. */
 const EXPIRED_INVITE_RETENTION_MS = 90 * DAY_MS;
 
@@ -28,7 +30,7 @@ export function createInvite(
     do code = createRandomCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
     while (await invites.findByPk(code, { transaction }));
 
-    const invite = { code, role, expiresAt: addDuration(now, INVITE_LIFETIME_MS) };
+    const invite = { code, role, expiresAt: addDuration(now, INVITE_LIFETIME_DAYS * DAY_MS) };
     const record = { ...invite, companyId: company.id, createdBy: actor.member.id };
     await invites.create(record, { transaction });
     return invite;

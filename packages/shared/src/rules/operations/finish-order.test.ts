@@ -142,8 +142,9 @@ describe('Finish', () => {
       buildDelete('signatures', order.signatures[0]!.id),
     ];
 
-    for (const operation of operations)
+    for (const operation of operations) {
       expect(runOperation(admin, operation)).toBe('order_completed');
+    }
     expect(getOrder()).toBe(order);
     expect(rows.listRows('heldWork')).toEqual([]);
   });

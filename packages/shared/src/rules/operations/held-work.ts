@@ -153,8 +153,9 @@ function isHoldable(
   reason: HoldReason,
   { actor, now }: OperationContext,
 ): boolean {
-  if (reason === 'member_removed')
+  if (reason === 'member_removed') {
     return actor.removedAt !== null && isWithinGracePeriod(actor.removedAt, now);
+  }
   // An office member who finished an order offline may have been made a technician since.
   return reason !== 'order_not_assigned' || isFinishPayload(payload);
 }

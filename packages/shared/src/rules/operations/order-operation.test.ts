@@ -120,8 +120,9 @@ describe('order permissions', () => {
       buildDelete('serviceOrders', orderId),
     ];
 
-    for (const operation of operations)
+    for (const operation of operations) {
       expect(runOperation(technicianA, operation)).toBe('forbidden');
+    }
     expect(runOperation(technicianB, buildOrderUpdate(orderId, { startedAt: AT_9 }))).toBe(
       'order_not_assigned',
     );
@@ -190,8 +191,9 @@ describe('a read-only company', () => {
         buildFinish(orderId, productId),
       ];
 
-      for (const operation of operations)
+      for (const operation of operations) {
         expect(runOperation(technicianA, operation, expired)).toBe('applied');
+      }
     },
   );
 
@@ -217,8 +219,9 @@ describe('a read-only company', () => {
       buildFinish(randomUUID(), productId, { startedAt: AT_9 }),
     ];
 
-    for (const operation of operations)
+    for (const operation of operations) {
       expect(runOperation(admin, operation, expired)).toBe('subscription_expired');
+    }
     expect(runOperation(technicianA, operations[0]!, expired)).toBe('forbidden');
     expect(getOrder()).toBe(order);
   });

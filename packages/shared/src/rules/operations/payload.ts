@@ -5,14 +5,17 @@ import { isUuid } from '../../schemas/fields';
 import type { Payload, SyncOperation } from '../../schemas/sync';
 import { OperationRejection } from './effects';
 
+export function describeFirstIssue({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+}
+
 export function parseFields<Schema extends z.ZodType>(
   schema: Schema,
   fields: unknown,
 ): z.infer<Schema> {
   const result = schema.safeParse(fields);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new OperationRejection('invalid_payload', `${issue?.path.join('.')}: ${issue?.message}`);
+  throw new OperationRejection('invalid_payload', describeFirstIssue(result.error));
 }
 
 /** Equals `{ ...fields, ...overrides }`, which is several times slower on Node 20. */

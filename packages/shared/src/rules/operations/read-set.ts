@@ -31,8 +31,9 @@ function addRowId(readSet: ReadSet, table: RootTable, id: unknown): void {
 function addRowReferences(readSet: ReadSet, row: Payload): void {
   for (const [field, table] of REFERENCE_FIELDS) {
     if (!row[field]) continue;
-    for (const id of listStrings(row[field]).slice(0, MAX_LIST_LENGTH))
+    for (const id of listStrings(row[field]).slice(0, MAX_LIST_LENGTH)) {
       addRowId(readSet, table, id);
+    }
   }
   for (const key of listStrings([row.id, row.imagePath, row.documentCode])) {
     if (ORDER_KEY_PATTERN.test(key)) readSet.orderKeys.add(key).add(key.toLowerCase());
@@ -92,8 +93,9 @@ export function addStoredReferences(
   const storedRow: Payload = { ...(rootTable && rows.getRow(rootTable, rowId)) };
   const { clientId, clientSiteId, technicianId, assistantIds, serviceTypeIds } = storedRow;
   addRowId(readSet, 'clientSites', clientSiteId);
-  if (hasAnyField(payload, scheduleFieldsSchema))
+  if (hasAnyField(payload, scheduleFieldsSchema)) {
     addRowId(readSet, 'servicePlans', storedRow.servicePlanId);
+  }
   if (table === 'serviceOrders' && isFinishPayload(payload)) {
     addRowReferences(readSet, { clientId, technicianId, assistantIds, serviceTypeIds });
     const order = rows.getRow(table, rowId);

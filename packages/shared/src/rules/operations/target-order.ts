@@ -44,8 +44,9 @@ export function getExecutableOrder(
 }
 
 export function assertNotCompleted(order: ServiceOrder): void {
-  if (order.finishedAt)
+  if (order.finishedAt) {
     throw new OperationRejection('order_completed', `order ${order.id} is completed`);
+  }
 }
 
 /** Brings the order's derived fields up to date with an edit made at `stamp`. */

@@ -1,16 +1,16 @@
 import { buildIssuerSnapshot, isIssuerComplete } from '../../rules/issuer-snapshot';
 import type { SyncStore } from '../sync-store';
-import type { WorkingSet } from '../working-set';
+import type { UnitOfWork } from '../unit-of-work';
 
 /** Gives the company block to the orders that were finished while it blocked the certificate. */
 export async function backfillIssuerSnapshots(
-  workingSet: WorkingSet,
+  unitOfWork: UnitOfWork,
   store: SyncStore,
 ): Promise<void> {
-  const issuerSnapshot = buildIssuerSnapshot(workingSet.company);
+  const issuerSnapshot = buildIssuerSnapshot(unitOfWork.company);
   await store.replaceIncompleteIssuers(issuerSnapshot);
-  for (const order of workingSet.listOwnRows('serviceOrders')) {
+  for (const order of unitOfWork.listOwnRows('serviceOrders')) {
     if (!order.issuerSnapshot || isIssuerComplete(order.issuerSnapshot)) continue;
-    workingSet.applyChange({ table: 'serviceOrders', row: { ...order, issuerSnapshot } });
+    unitOfWork.applyChange({ table: 'serviceOrders', row: { ...order, issuerSnapshot } });
   }
 }

@@ -6,25 +6,25 @@ import {
 import type { SyncOperation } from '../../schemas/sync';
 import { ROOT_TABLES } from '../../schemas/tables';
 import type { SyncStore } from '../sync-store';
-import type { WorkingSet } from '../working-set';
+import type { UnitOfWork } from '../unit-of-work';
 
 /** Loads every row that `applyOperation` reads for `operations`, in two rounds. */
 export async function loadAffectedRows(
   operations: readonly SyncOperation[],
-  workingSet: WorkingSet,
+  unitOfWork: UnitOfWork,
   store: SyncStore,
 ): Promise<void> {
   const { rows, orderKeys } = await store.loadReadSet(collectReadSet(operations));
-  workingSet.addStoredRows(rows);
+  unitOfWork.addStoredRows(rows);
 
   const indirectReadSet = createReadSet();
   for (const { key, orderId } of orderKeys) {
-    workingSet.setOrderKey(key, orderId);
+    unitOfWork.setOrderKey(key, orderId);
     indirectReadSet.rowIds.serviceOrders.add(orderId);
   }
-  for (const operation of operations) addStoredReferences(indirectReadSet, operation, workingSet);
+  for (const operation of operations) addStoredReferences(indirectReadSet, operation, unitOfWork);
   for (const table of ROOT_TABLES) {
     for (const { id } of rows[table] ?? []) indirectReadSet.rowIds[table].delete(id);
   }
-  workingSet.addStoredRows((await store.loadReadSet(indirectReadSet)).rows);
+  unitOfWork.addStoredRows((await store.loadReadSet(indirectReadSet)).rows);
 }

@@ -1,3 +1,4 @@
+import { describeFirstIssue } from '../../rules/operations/payload';
 import { MAX_CHILD_ROWS_PER_TABLE } from '../../schemas/limits';
 import { type OperationResult, type SyncOperation, syncOperationSchema } from '../../schemas/sync';
 
@@ -13,12 +14,11 @@ export function parseOperation(input: unknown): SyncOperation | OperationResult 
   const { data: operation, error } = syncOperationSchema.safeParse(input);
   if (!operation) {
     const { id } = { ...(input as { id?: unknown }) };
-    const [issue] = error.issues;
     return {
       id: typeof id === 'string' ? id : '',
       outcome: 'rejected',
       code: 'invalid_payload',
-      message: `${issue?.path.join('.')}: ${issue?.message}`,
+      message: describeFirstIssue(error),
     };
   }
   if (!hasOversizedList(operation.payload)) return operation;

@@ -2,7 +2,7 @@ import type { RowChange } from '../../rules/operations/effects';
 import type { RowReader } from '../../rules/row-set';
 import { isSameLocation, type ServiceLocation } from '../../schemas/client';
 import type { SyncStore } from '../sync-store';
-import type { WorkingSet } from '../working-set';
+import type { UnitOfWork } from '../unit-of-work';
 
 export interface AddressChange extends ServiceLocation {
   oldAddress: string;
@@ -38,20 +38,21 @@ function resolveAddress(
  */
 export async function propagateAddresses(
   changes: readonly AddressChange[],
-  workingSet: WorkingSet,
+  unitOfWork: UnitOfWork,
   store: SyncStore,
 ): Promise<void> {
   if (changes.length === 0) return;
   const clientIds = changes.map(({ clientId }) => clientId);
-  workingSet.addStoredRows(await store.loadRows({ kind: 'clientPlans', clientIds }));
-  workingSet.addStoredRows(await store.loadRows({ kind: 'openOrders', locations: changes }));
+  unitOfWork.addStoredRows(await store.loadRows({ kind: 'clientPlans', clientIds }));
+  unitOfWork.addStoredRows(await store.loadRows({ kind: 'openOrders', locations: changes }));
 
   for (const table of ['servicePlans', 'serviceOrders'] as const) {
-    for (const row of workingSet.listOwnRows(table)) {
+    for (const row of unitOfWork.listOwnRows(table)) {
       if (row.deletedAt || ('status' in row && row.status !== 'scheduled')) continue;
       const address = resolveAddress(row, changes);
-      if (address !== row.address)
-        workingSet.applyChange({ table, row: { ...row, address } } as RowChange);
+      if (address !== row.address) {
+        unitOfWork.applyChange({ table, row: { ...row, address } } as RowChange);
+      }
     }
   }
 }

@@ -7,7 +7,7 @@ import { commitChanges } from '../commit-changes';
 import { reconcileAffectedPlans } from '../reconcile-plans';
 import { refreshPreviousVisits } from '../refresh-previous-visits';
 import type { OperationReceipt, SyncTransaction } from '../sync-store';
-import { WorkingSet } from '../working-set';
+import { UnitOfWork } from '../unit-of-work';
 import { backfillIssuerSnapshots } from './backfill-issuer-snapshots';
 import { loadAffectedRows } from './load-affected-rows';
 import { parseOperation } from './parse-operation';
@@ -32,10 +32,10 @@ export async function pushOperations(
     operations.map(({ id }) => id),
   );
   const receipts = new Map(storedReceipts.map((receipt) => [receipt.operationId, receipt]));
-  const workingSet = new WorkingSet(transaction.company, actor.id);
+  const unitOfWork = new UnitOfWork(transaction.company, actor.id);
   await loadAffectedRows(
     operations.filter(({ id }) => !receipts.has(id)),
-    workingSet,
+    unitOfWork,
     store,
   );
 
@@ -50,13 +50,13 @@ export async function pushOperations(
     } else if (receipt) {
       results.push(buildReplayResult(receipt));
     } else {
-      const { company } = workingSet;
-      const context = { rows: workingSet, company, actor, now, readOnlySince, createDocumentCode };
+      const { company } = unitOfWork;
+      const context = { rows: unitOfWork, company, actor, now, readOnlySince, createDocumentCode };
       const { changes, outcome, ...details } = applyOperation(entry, context);
       results.push({ id: entry.id, outcome, ...details });
       for (const change of changes) {
-        addressChanges.push(...listAddressChanges(change, workingSet));
-        workingSet.applyChange(change);
+        addressChanges.push(...listAddressChanges(change, unitOfWork));
+        unitOfWork.applyChange(change);
       }
       if (outcome === 'applied' || outcome === 'superseded') {
         const newReceipt = { memberId: actor.id, operationId: entry.id, outcome };
@@ -64,16 +64,16 @@ export async function pushOperations(
         newReceipts.push(newReceipt);
       }
       // Inside the loop, because the orders take the first complete block and not a later edit.
-      if (!isIssuerComplete(company) && isIssuerComplete(workingSet.company)) {
-        await backfillIssuerSnapshots(workingSet, store);
+      if (!isIssuerComplete(company) && isIssuerComplete(unitOfWork.company)) {
+        await backfillIssuerSnapshots(unitOfWork, store);
       }
     }
   }
 
-  releaseHeldRows(workingSet, actor.id, now);
-  await propagateAddresses(addressChanges, workingSet, store);
-  await reconcileAffectedPlans(workingSet, transaction);
-  await refreshPreviousVisits(workingSet, store);
-  await commitChanges(workingSet, transaction, newReceipts);
+  releaseHeldRows(unitOfWork, actor.id, now);
+  await propagateAddresses(addressChanges, unitOfWork, store);
+  await reconcileAffectedPlans(unitOfWork, transaction);
+  await refreshPreviousVisits(unitOfWork, store);
+  await commitChanges(unitOfWork, transaction, newReceipts);
   return { results, serverTime: now };
 }

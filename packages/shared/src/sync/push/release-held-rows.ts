@@ -1,7 +1,7 @@
 import { findChildRow } from '../../rules/operations/child-rows';
 import { buildHeldWorkId, type HeldWork } from '../../schemas/held-work';
 import { CHILD_TABLES } from '../../schemas/order-children';
-import type { WorkingSet } from '../working-set';
+import type { UnitOfWork } from '../unit-of-work';
 
 function countChildRows(heldWork: HeldWork): number {
   return CHILD_TABLES.reduce((rowCount, table) => rowCount + heldWork[table].length, 0);
@@ -11,9 +11,9 @@ function countChildRows(heldWork: HeldWork): number {
  * Removes from a member's HeldWork the rows that a retry or a Finish has now put on the order. A
  * photo takes its `remoteKey` along, because its bytes are not uploaded a second time.
  */
-export function releaseHeldRows(workingSet: WorkingSet, memberId: string, now: string): void {
-  for (const { row: order, storedRow } of workingSet.listChangedRows('serviceOrders')) {
-    const heldWork = workingSet.getRow('heldWork', buildHeldWorkId(order.id, memberId));
+export function releaseHeldRows(unitOfWork: UnitOfWork, memberId: string, now: string): void {
+  for (const { row: order, storedRow } of unitOfWork.listChangedRows('serviceOrders')) {
+    const heldWork = unitOfWork.getRow('heldWork', buildHeldWorkId(order.id, memberId));
     if (!heldWork || heldWork.finishedAt) continue;
 
     const remainingEntries = CHILD_TABLES.map((table) => {
@@ -30,13 +30,13 @@ export function releaseHeldRows(workingSet: WorkingSet, memberId: string, now: s
       !heldWork.technicianNotes &&
       !heldWork.clientInstructions;
     const deletedAt = heldWork.deletedAt ?? (isEmpty ? now : null);
-    workingSet.applyChange({ table: 'heldWork', row: { ...remainingWork, deletedAt } });
+    unitOfWork.applyChange({ table: 'heldWork', row: { ...remainingWork, deletedAt } });
 
     const remoteKeysById = new Map(heldWork.photos.map(({ id, remoteKey }) => [id, remoteKey]));
     const photos = order.photos.map((photo) => ({
       ...photo,
       remoteKey: photo.remoteKey ?? remoteKeysById.get(photo.id) ?? null,
     }));
-    workingSet.applyChange({ table: 'serviceOrders', row: { ...order, photos } });
+    unitOfWork.applyChange({ table: 'serviceOrders', row: { ...order, photos } });
   }
 }

@@ -19,7 +19,7 @@ export interface ChangedRow<Row> {
 }
 
 /** The rows that a transaction has loaded, with its unwritten changes applied. */
-export class WorkingSet extends RowSet {
+export class UnitOfWork extends RowSet {
   company: Company;
   readonly newOrderKeys: OrderKey[] = [];
   readonly newMediaOwners = new Map<string, MediaOwner>();
