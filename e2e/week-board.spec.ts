@@ -28,9 +28,13 @@ test('an attendant rearranges the week board', async ({ signInAs }) => {
     await expect(originalCard).toBeVisible();
   });
 
-  await test.step('schedules from the free space of a cell', async () => {
+  await test.step('schedules from the free space of a cell, copying the last visit', async () => {
     await targetCell.getByRole('button', { name: /^Schedule for/ }).click();
-    await form.saveOrder({ client: 'Cervejaria', time: '14:00', services: ['Desratização'] });
+    await form.fillOrder({ client: 'Cervejaria' });
+    await page.getByRole('button', { name: 'Use these details' }).click();
+    await expect(page.getByRole('checkbox', { name: 'Desratização' })).toBeChecked();
+    await expect(form.getField('Start time')).toHaveValue('09:00');
+    await form.saveOrder({ time: '14:00' });
     await expect(board.getCard(RAFAEL, today, 'Cervejaria Capivara')).toBeVisible();
   });
 

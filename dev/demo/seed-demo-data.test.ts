@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
-import { addDays } from '@suindara/shared/formats/calendar-date';
 import { isValidPhone } from '@suindara/shared/formats/phone';
 import { isValidTaxId } from '@suindara/shared/formats/tax-id';
+import { getLocalDate } from '@suindara/shared/formats/time-zone';
 import { listWeekDates } from '@suindara/shared/formats/week';
 import { findDoubleBooking } from '@suindara/shared/rules/double-booking';
-import { FOLLOW_UP_KINDS, listFollowUps } from '@suindara/shared/rules/follow-up';
+import { FOLLOW_UP_KINDS, listFollowUps, proposeVisitDate } from '@suindara/shared/rules/follow-up';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
 import { RowSet } from '@suindara/shared/rules/row-set';
 import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
@@ -31,9 +31,22 @@ async function seedAndPull(now: Date) {
   return { rows, getOrder: (key) => rows.getRow('serviceOrders', demo.orderIds[key]) };
 }
 
+/** Monday to Sunday, at the ends of months and years, and on both sides of midnight. */
+const LOCAL_TIMES = [
+  '2027-05-31T22:30',
+  '2028-02-29T00:00',
+  '2027-03-31T23:59',
+  '2027-07-01T00:01',
+  '2027-12-31T23:59',
+  '2028-01-01T08:00',
+  '2027-01-31T12:00',
+];
+
 describe('seedDemoData', () => {
-  test.each(listWeekDates('2027-03-31'))('shows every status and feature on %s', async (today) => {
-    const { rows, getOrder } = await seedAndPull(new Date(`${addDays(today, 1)}T01:30:00Z`));
+  test.each(LOCAL_TIMES)('shows every status and feature at %s', async (localTime) => {
+    const now = new Date(`${localTime}-03:00`);
+    const today = getLocalDate(now, DEMO_TIME_ZONE);
+    const { rows, getOrder } = await seedAndPull(now);
     const orders = rows.listRows('serviceOrders');
     const todayStatuses = orders.flatMap((order) =>
       order.scheduledDate === today ? order.status : [],
@@ -44,7 +57,14 @@ describe('seedDemoData', () => {
     );
 
     expect(new Set(todayStatuses)).toEqual(new Set(ORDER_STATUSES));
-    expect(new Set(followUps.map(({ kind }) => kind))).toEqual(new Set(FOLLOW_UP_KINDS));
+    expect(
+      FOLLOW_UP_KINDS.map((kind) => followUps.filter((followUp) => followUp.kind === kind).length),
+    ).toEqual([1, 1, 2, 2]);
+    expect(
+      followUps.filter(({ order, dueDate }) =>
+        findDoubleBooking({ ...order, scheduledDate: proposeVisitDate(dueDate, today) }, orders),
+      ),
+    ).toEqual([]);
     expect(orders.map(({ scheduledDate }) => scheduledDate)).toEqual(
       expect.arrayContaining(listWeekDates(today).slice(0, 6)),
     );

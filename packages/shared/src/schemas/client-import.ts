@@ -33,7 +33,13 @@ export interface ImportColumn {
 
 export interface ImportProblem {
   field: keyof ClientFields;
-  code: 'required' | 'too_long' | 'invalid_email' | 'invalid_check_digits' | 'digits_lost';
+  code:
+    | 'required'
+    | 'too_long'
+    | 'missing_street'
+    | 'invalid_email'
+    | 'invalid_check_digits'
+    | 'digits_lost';
   message: string;
 }
 

@@ -54,7 +54,7 @@ export function ClientDetailsCard({ client, onEdit }: ClientDetailsCardProps): R
         />
       </View>
       {otherDetails}
-      <ChipRow isScrollable>
+      <ChipRow>
         {actions.map(({ label, icon, onPress }) => (
           <Chip key={label} label={label} icon={icon} onPress={onPress} />
         ))}

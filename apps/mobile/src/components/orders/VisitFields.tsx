@@ -11,6 +11,7 @@ import { MultiSelectField } from '../common/form/MultiSelectField';
 import { TextField } from '../common/form/TextField';
 import { TimeField } from '../common/form/TimeField';
 import { ClientField } from './ClientField';
+import { LastVisitSuggestion } from './LastVisitSuggestion';
 import { SiteField } from './SiteField';
 import { TechnicianField } from './TechnicianField';
 import { useMemberOptions } from './useMemberOptions';
@@ -32,12 +33,16 @@ export function VisitFields({
   children,
 }: VisitFieldsProps): ReactElement {
   const { t } = useTranslation('orders');
-  const { control } = useFormContext<VisitFormValues>();
+  const {
+    control,
+    formState: { defaultValues },
+  } = useFormContext<VisitFormValues>();
   return (
     <>
       {!isClientFixed && <ClientField />}
       <SiteField />
       <TextField control={control} name="address" label={t('fields.address')} />
+      {!defaultValues?.serviceTypeIds?.length && <LastVisitSuggestion />}
       <TechnicianField />
       <FieldRow>
         {dateField}

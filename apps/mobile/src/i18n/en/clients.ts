@@ -134,6 +134,7 @@ export default {
     problems: {
       required: '{{field}} is missing.',
       too_long: '{{field}} is too long.',
+      missing_street: 'The address has no street.',
       invalid_email: 'The e-mail is not valid and goes to the notes.',
       invalid_check_digits: 'Check the CPF or CNPJ. It is imported as it is.',
       digits_lost:

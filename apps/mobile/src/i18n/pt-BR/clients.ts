@@ -129,7 +129,7 @@ export default {
     noRows: 'Nenhuma linha para mostrar',
     noName: 'Sem nome',
     filters: {
-      all: 'Todas ({{count, number}})',
+      all: 'Todos ({{count, number}})',
       ready: 'Novos ({{count, number}})',
       duplicate: 'Repetidos ({{count, number}})',
       error: 'Erros ({{count, number}})',
@@ -138,6 +138,7 @@ export default {
     problems: {
       required: 'Falta preencher: {{field}}.',
       too_long: 'Texto longo demais: {{field}}.',
+      missing_street: 'O endereço está sem a rua.',
       invalid_email: 'O e-mail não é válido e vai para as observações.',
       invalid_check_digits: 'Confira o CPF ou CNPJ. Ele é importado como está.',
       digits_lost:

@@ -63,8 +63,10 @@ export default {
     view: 'Ver',
     pastDate: 'Esta data já passou.',
     completedReason: 'Uma OS concluída não pode ser editada.',
-    planNotice: 'A alteração vale só para esta visita. Mudanças futuras no plano não a afetarão.',
+    planNotice:
+      'A alteração vale só para esta visita. Mudanças futuras na recorrência não a afetarão.',
   },
+  lastVisit: { title: 'Última visita: {{date}}', copy: 'Usar estes dados' },
   booking: {
     busyTimes: 'Outros horários de {{name}} nesse dia: {{times}}.',
     title: '{{name}} já tem visita às {{time}}',
@@ -75,7 +77,7 @@ export default {
     menu: 'Ações da OS {{number}}',
     repeat: 'Agendar de novo',
     move: 'Reagendar ou trocar técnico',
-    moved: 'Movida para {{name}}, {{date}} às {{time}}',
+    moved: 'OS movida para {{date}} às {{time}}, com {{name}}',
     cancel: 'Cancelar OS',
     cancelTitle: 'Cancelar a OS {{number}}?',
     cancelReason: 'Motivo',

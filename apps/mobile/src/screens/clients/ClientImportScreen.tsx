@@ -11,16 +11,19 @@ import { getRowState } from '../../components/clients/import/row-state';
 import { useClientImport } from '../../components/clients/import/useClientImport';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
 import { PrimaryAction } from '../../components/common/PrimaryAction';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 
 export function ClientImportScreen(): ReactElement {
   const { t } = useTranslation('clients');
   const { navigate } = useAppNavigation();
+  const HeaderButton = useIsDesktop() ? Button : IconButton;
   const offlineReason = useOfflineReason();
   const readOnlyReason = useReadOnlyReason();
   const { file, isReading, readError, importedCount, pickFile, changeMapping, importRows } =
@@ -86,7 +89,11 @@ export function ClientImportScreen(): ReactElement {
       isScrollable={false}
       actions={
         importedCount === null && (
-          <Button variant="text" label={t('import.changeFile')} onPress={pickFile} />
+          <HeaderButton
+            icon="file-replace-outline"
+            label={t('import.changeFile')}
+            onPress={pickFile}
+          />
         )
       }
       footer={

@@ -126,6 +126,9 @@ export function parseClientRow(
       message: 'document is not a valid CPF or CNPJ',
     });
   }
+  if (client.address && !values.address) {
+    warnings.push({ field: 'address', code: 'missing_street', message: 'address has no street' });
+  }
   if (emailText && !email) {
     warnings.push({
       field: 'email',

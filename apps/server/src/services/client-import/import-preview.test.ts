@@ -243,12 +243,21 @@ describe('values', () => {
     expect((await previewRow(values)).errors).toMatchObject([{ field, code }]);
   });
 
-  test('warns of wrong check digits and an invalid e-mail without refusing the row', async () => {
-    const row = await previewRow({ CPF: '529.982.247-26', Email: 'não tem' });
+  test('accepts wrong check digits, a missing street and an invalid e-mail with warnings', async () => {
+    const row = await previewRow({
+      CPF: '529.982.247-26',
+      Email: 'não tem',
+      Endereço: '',
+      Cidade: 'Itu',
+    });
     expect(row).toMatchObject({
       client: { email: null, notes: 'não tem' },
       errors: [],
-      warnings: [{ code: 'invalid_check_digits' }, { code: 'invalid_email' }],
+      warnings: [
+        { code: 'invalid_check_digits' },
+        { code: 'missing_street' },
+        { code: 'invalid_email' },
+      ],
     });
   });
 });

@@ -72,15 +72,11 @@ export function ColumnMapping({ columns, onChange }: ColumnMappingProps): ReactE
             key={column.index}
             title={getColumnName(column)}
             description={column.sampleValue || null}
-            trailing={
-              <Tag
-                tone={column.field ? 'primary' : 'neutral'}
-                icon={column.field ? 'arrow-right' : 'close'}
-                label={t(`fields.${column.field ?? 'ignored'}`)}
-              />
-            }
+            trailing={isDesktop ? <FieldTag field={column.field} /> : undefined}
             onPress={() => setEditedColumn(column)}
-          />
+          >
+            {!isDesktop && <FieldTag field={column.field} />}
+          </ListRow>
         ))}
       </RowGroup>
       {editedColumn && (
@@ -93,5 +89,14 @@ export function ColumnMapping({ columns, onChange }: ColumnMappingProps): ReactE
         />
       )}
     </Section>
+  );
+}
+
+function FieldTag({ field }: Pick<ImportColumn, 'field'>): ReactElement {
+  const { t } = useTranslation('clients');
+  return field ? (
+    <Tag tone="primary" icon="arrow-right" label={t(`fields.${field}`)} />
+  ) : (
+    <Tag icon="close" label={t('fields.ignored')} />
   );
 }
