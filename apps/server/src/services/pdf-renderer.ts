@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'puppeteer-core';
 
 import { findChromium } from './find-chromium';
 
@@ -20,12 +20,19 @@ interface PdfRendererOptions {
 }
 
 async function launchBrowser(chromiumPath: string | undefined): Promise<Browser> {
-  // Imported on first use: loading playwright-core slows the start and adds resident memory.
-  const { chromium } = await import('playwright-core');
-  return chromium.launch({
+  // Imported on first use: loading puppeteer-core slows the start and adds resident memory.
+  const { launch } = await import('puppeteer-core');
+  return launch({
     executablePath: findChromium(chromiumPath),
-    // Hinting snaps glyphs to the screen's pixel grid, which makes letter spacing uneven in print.
-    args: ['--font-render-hinting=none'],
+    // Unlike a debugging port, a pipe admits no other process and ends Chromium with the server.
+    pipe: true,
+    args: [
+      // The sandbox fails to start in most containers. Pages have neither scripts nor network.
+      '--no-sandbox',
+      '--disable-component-update',
+      // Hinting snaps glyphs to the pixel grid, which makes letter spacing uneven in print.
+      '--font-render-hinting=none',
+    ],
     // The server's graceful shutdown closes the renderer after the last request.
     handleSIGINT: false,
     handleSIGTERM: false,
@@ -33,15 +40,25 @@ async function launchBrowser(chromiumPath: string | undefined): Promise<Browser>
   });
 }
 
+async function printPage(page: Page, html: string): Promise<Uint8Array> {
+  page.setDefaultTimeout(RENDER_TIMEOUT_MS);
+  await Promise.all([page.setJavaScriptEnabled(false), page.setOfflineMode(true)]);
+  await page.setContent(html);
+  return page.pdf({
+    preferCSSPageSize: true,
+    printBackground: true,
+    tagged: true,
+    waitForFonts: false,
+  });
+}
+
 async function printHtml(browser: Browser, html: string): Promise<Uint8Array> {
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-  // page.pdf() has no timeout option; closing a hung browser rejects the call.
-  const timeout = setTimeout(() => void browser.close(), RENDER_TIMEOUT_MS);
+  // Killing a hung browser rejects its pending calls, and the retry launches another.
+  const timeout = setTimeout(() => browser.process()?.kill('SIGKILL'), RENDER_TIMEOUT_MS);
   try {
-    await page.setContent(html);
-    return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
+    const page = await browser.newPage();
+    return await printPage(page, html).finally(() => page.close());
   } finally {
-    await page.close();
     clearTimeout(timeout);
   }
 }
@@ -55,7 +72,7 @@ export function createPdfRenderer({ chromiumPath, logger }: PdfRendererOptions):
 
   function getBrowser(): Promise<Browser> {
     return lockBrowser(async () => {
-      if (!browser?.isConnected()) browser = await launchBrowser(chromiumPath);
+      if (!browser?.connected) browser = await launchBrowser(chromiumPath);
       return browser;
     });
   }
