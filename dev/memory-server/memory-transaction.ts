@@ -10,12 +10,7 @@ import { type MemoryDatabase, type StoredCompany, toCompany } from './memory-dat
 function createMemoryStore(database: MemoryDatabase, company: StoredCompany): SyncStore {
   const { rows, operationReceipts } = database;
   return {
-    loadReceipts: (memberId, operationIds) =>
-      Promise.resolve(
-        operationIds.flatMap((id) => operationReceipts.get(`${memberId}:${id}`) ?? []),
-      ),
-
-    loadReadSet({ rowIds, orderKeys }) {
+    loadReadSet({ rowIds, orderKeys }, receiptQuery) {
       const entries = ROOT_TABLES.map(
         (table) =>
           [table, [...rowIds[table]].flatMap((id) => rows.getRow(table, id) ?? [])] as const,
@@ -29,6 +24,10 @@ function createMemoryStore(database: MemoryDatabase, company: StoredCompany): Sy
           const order = rows.findOrderByKey(key);
           return order ? { key, orderId: order.id } : [];
         }),
+        operationReceipts:
+          receiptQuery?.operationIds.flatMap(
+            (id) => operationReceipts.get(`${receiptQuery.memberId}:${id}`) ?? [],
+          ) ?? [],
       });
     },
 

@@ -70,7 +70,7 @@ export const SYNC_ROUTES: MemoryRoutes = {
     const { ops } = parseInput(pushRequestSchema, request.body);
     return pushOperations(
       ops,
-      member,
+      member.id,
       createMemoryTransaction(request.database, company, request.now),
     );
   },

@@ -106,7 +106,7 @@ describe('concurrent pushes', () => {
         (lock) =>
           pushOperations(
             buildOperations(first),
-            first.admin.member,
+            first.admin.member.id,
             createSyncTransaction(database, lock),
           ),
         () => second.admin.pushOperations(...buildOperations(second)),

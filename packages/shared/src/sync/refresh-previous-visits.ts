@@ -12,10 +12,7 @@ function getLocationKey({ clientId, clientSiteId }: ServiceLocation): string {
 }
 
 function hasNewRecord({ row, storedRow }: ChangedRow<ServiceOrder>): boolean {
-  return (
-    isCompletedOrder(row) &&
-    (!storedRow?.finishedAt || row.orderCorrections.length > storedRow.orderCorrections.length)
-  );
+  return !storedRow?.finishedAt || row.orderCorrections.length > storedRow.orderCorrections.length;
 }
 
 function isAwaitingVisit(order: ServiceOrder): boolean {
@@ -48,23 +45,30 @@ export async function refreshPreviousVisits(
   store: SyncStore,
 ): Promise<void> {
   const changes = unitOfWork.listChangedRows('serviceOrders');
-  const visitedLocations = changes.filter(hasNewRecord).map(({ row }) => row);
-  if (visitedLocations.length > 0) {
+  const recordedOrders = changes
+    .filter(hasNewRecord)
+    .map(({ row }) => row)
+    .filter(isCompletedOrder);
+  if (recordedOrders.length > 0) {
     unitOfWork.addStoredRows(
-      await store.loadRows({ kind: 'openOrders', locations: visitedLocations }),
+      await store.loadRows({ kind: 'subsequentOrders', orders: recordedOrders }),
     );
   }
 
-  const outdatedOrders = changes.filter(hasOutdatedPreviousVisit).map(({ row }) => row);
-  const locationKeys = new Set([...visitedLocations, ...outdatedOrders].map(getLocationKey));
+  const outdatedOrders = changes
+    .filter(hasOutdatedPreviousVisit)
+    .map(({ row }) => row)
+    .filter(isAwaitingVisit);
+  if (outdatedOrders.length > 0) {
+    unitOfWork.addStoredRows(
+      await store.loadRows({ kind: 'lastCompletedOrders', locations: outdatedOrders }),
+    );
+  }
+
+  const locationKeys = new Set([...recordedOrders, ...outdatedOrders].map(getLocationKey));
   const openOrders = unitOfWork
     .listOwnRows('serviceOrders')
     .filter((order) => isAwaitingVisit(order) && locationKeys.has(getLocationKey(order)));
-  if (openOrders.length === 0) return;
-  unitOfWork.addStoredRows(
-    await store.loadRows({ kind: 'lastCompletedOrders', locations: openOrders }),
-  );
-
   const lastOrders = findLastOrdersByLocation(
     unitOfWork.listOwnRows('serviceOrders').filter(isCompletedOrder),
   );

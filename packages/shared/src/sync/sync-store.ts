@@ -3,6 +3,7 @@ import type { ReadSet } from '../rules/operations/read-set';
 import type { ServiceLocation } from '../schemas/client';
 import type { Company } from '../schemas/company';
 import type { IssuerSnapshot } from '../schemas/order-snapshots';
+import type { CompletedOrder } from '../schemas/service-order';
 import type { OperationResult } from '../schemas/sync';
 import type { RowsByTable } from '../schemas/tables';
 
@@ -17,6 +18,17 @@ export interface OperationReceipt {
   memberId: string;
   operationId: string;
   outcome: Extract<OperationResult['outcome'], 'applied' | 'superseded'>;
+}
+
+export interface ReceiptQuery {
+  memberId: string;
+  operationIds: string[];
+}
+
+export interface LoadedReadSet {
+  rows: Partial<RowsByTable>;
+  orderKeys: OrderKey[];
+  operationReceipts: OperationReceipt[];
 }
 
 /** Stamped whenever an order of the client is assigned to the technician or leaves them. */
@@ -44,6 +56,11 @@ export type RowQuery =
   | { kind: 'openOrders'; locations: readonly ServiceLocation[] }
   /** The order finished last at each location. */
   | { kind: 'lastCompletedOrders'; locations: readonly ServiceLocation[] }
+  /**
+   * Other orders at the locations of `orders`: the open ones, and the one finished last unless it
+   * is older than all of `orders`.
+   */
+  | { kind: 'subsequentOrders'; orders: readonly CompletedOrder[] }
   | { kind: 'clientPlans'; clientIds: string[] }
   | { kind: 'activePlans'; fromDate: string }
   /** Deleted orders too. */
@@ -51,12 +68,11 @@ export type RowQuery =
 
 /** A server's storage, inside a transaction that holds the lock of one company. */
 export interface SyncStore {
-  loadReceipts(memberId: string, operationIds: string[]): Promise<OperationReceipt[]>;
   /**
    * Finds rows and keys in every company, so that the rules can reject a foreign id. With each
    * order id it also loads that order's HeldWork.
    */
-  loadReadSet(readSet: ReadSet): Promise<{ rows: Partial<RowsByTable>; orderKeys: OrderKey[] }>;
+  loadReadSet(readSet: ReadSet, receiptQuery?: ReceiptQuery): Promise<LoadedReadSet>;
   loadRows(query: RowQuery): Promise<Partial<RowsByTable>>;
   /** Writes and stamps in place, because years of orders may lack a REQUIRED_ISSUER_FIELDS item. */
   replaceIncompleteIssuers(issuerSnapshot: IssuerSnapshot): Promise<void>;

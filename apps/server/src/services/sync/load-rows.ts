@@ -1,7 +1,13 @@
 import type { ReadSet } from '@suindara/shared/rules/operations/read-set';
 import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import { ROOT_TABLES, type RowsByTable } from '@suindara/shared/schemas/tables';
-import type { OperationReceipt, OrderKey, RowQuery } from '@suindara/shared/sync/sync-store';
+import type {
+  LoadedReadSet,
+  OperationReceipt,
+  OrderKey,
+  ReceiptQuery,
+  RowQuery,
+} from '@suindara/shared/sync/sync-store';
 
 import { type BindValue, getRowJson, OPEN_ORDER_CONDITION, runSql, type SqlContext } from './sql';
 
@@ -35,31 +41,30 @@ function filterByValues(table: TableFilter[0], column: string, values: Set<strin
   return [[table, (bindValue) => `"${column}" = ANY(${bindValue([...values])})`]];
 }
 
+function filterReceipts({ memberId, operationIds }: ReceiptQuery): TableFilter {
+  return [
+    'operationReceipts',
+    (bindValue) =>
+      `"operationId" = ANY(${bindValue(operationIds)}) AND "memberId" = ${bindValue(memberId)}`,
+  ];
+}
+
 export async function loadReadSet(
   context: SqlContext,
   { rowIds, orderKeys: keys }: ReadSet,
-): Promise<{ rows: Partial<RowsByTable>; orderKeys: OrderKey[] }> {
-  const { orderKeys = [], ...rows } = await loadTables(context, [
+  receiptQuery?: ReceiptQuery,
+): Promise<LoadedReadSet> {
+  const {
+    orderKeys = [],
+    operationReceipts = [],
+    ...rows
+  } = await loadTables(context, [
     ...ROOT_TABLES.flatMap((table) => filterByValues(table, 'id', rowIds[table])),
     ...filterByValues('heldWork', 'orderId', rowIds.serviceOrders),
     ...filterByValues('orderKeys', 'key', keys),
+    ...(receiptQuery ? [filterReceipts(receiptQuery)] : []),
   ]);
-  return { rows, orderKeys };
-}
-
-export async function loadReceipts(
-  context: SqlContext,
-  memberId: string,
-  operationIds: string[],
-): Promise<OperationReceipt[]> {
-  const { operationReceipts = [] } = await loadTables(context, [
-    [
-      'operationReceipts',
-      (bindValue) =>
-        `"operationId" = ANY(${bindValue(operationIds)}) AND "memberId" = ${bindValue(memberId)}`,
-    ],
-  ]);
-  return operationReceipts;
+  return { rows, orderKeys, operationReceipts };
 }
 
 function matchLocations(locations: readonly ServiceLocation[], bindValue: BindValue): string {
@@ -71,16 +76,32 @@ function matchLocations(locations: readonly ServiceLocation[], bindValue: BindVa
     AND coalesce("clientSiteId", "clientId") = ANY(${bindValue([...locationIds])})`;
 }
 
+function selectOpenOrderIds(condition: string, companyId: string, bindValue: BindValue): string {
+  return `ARRAY(
+    SELECT id FROM "serviceOrders" WHERE ${condition}
+      AND "companyId" = ${bindValue(companyId)} AND ${OPEN_ORDER_CONDITION} AND "deletedAt" IS NULL)`;
+}
+
+function selectLastCompletedOrderIds(condition: string): string {
+  return `ARRAY(
+    SELECT DISTINCT ON ("clientId", "clientSiteId") id FROM "serviceOrders"
+    WHERE ${condition} AND status = 'completed'
+    ORDER BY "clientId", "clientSiteId", "finishedAt" DESC, id DESC)`;
+}
+
 function buildQueryCondition(query: RowQuery, companyId: string, bindValue: BindValue): string {
   switch (query.kind) {
     case 'openOrders':
-      return `"companyId" = ${bindValue(companyId)} AND ${OPEN_ORDER_CONDITION}
-        AND ${matchLocations(query.locations, bindValue)} AND "deletedAt" IS NULL`;
+      return `id = ANY(${selectOpenOrderIds(matchLocations(query.locations, bindValue), companyId, bindValue)})`;
     case 'lastCompletedOrders':
-      return `id = ANY(ARRAY(
-        SELECT DISTINCT ON ("clientId", "clientSiteId") id FROM "serviceOrders"
-        WHERE ${matchLocations(query.locations, bindValue)} AND status = 'completed'
-        ORDER BY "clientId", "clientSiteId", "finishedAt" DESC, id DESC))`;
+      return `id = ANY(${selectLastCompletedOrderIds(matchLocations(query.locations, bindValue))})`;
+    case 'subsequentOrders': {
+      const [firstFinishedAt] = query.orders.map(({ finishedAt }) => finishedAt).sort();
+      const condition = `${matchLocations(query.orders, bindValue)}
+        AND id <> ALL(${bindValue(query.orders.map(({ id }) => id))})`;
+      return `id = ANY(${selectOpenOrderIds(condition, companyId, bindValue)}
+        || ${selectLastCompletedOrderIds(`${condition} AND "finishedAt" >= ${bindValue(firstFinishedAt)}`)})`;
+    }
     case 'clientPlans':
       return `"clientId" = ANY(${bindValue(query.clientIds)}) AND "deletedAt" IS NULL`;
     case 'activePlans':

@@ -1,10 +1,8 @@
-import type { Member } from '@suindara/shared/schemas/member';
 import type { PushResponse } from '@suindara/shared/schemas/sync';
 import { pushOperations } from '@suindara/shared/sync/push/push-operations';
 
 import type { Actor } from '../accounts/sessions';
-import { loadMember } from '../companies/members';
-import { type CompanyLock, withCompanyLock } from '../company-lock';
+import { withCompanyLock } from '../company-lock';
 import type { ServerDependencies } from '../dependencies';
 import { createSyncTransaction } from './sync-transaction';
 
@@ -14,19 +12,6 @@ const INSERT_RACE_SQLSTATES: unknown[] = ['23505', '40P01'];
 
 function isInsertRace(error: unknown): boolean {
   return INSERT_RACE_SQLSTATES.includes((error as { parent?: { code?: string } }).parent?.code);
-}
-
-/**
- * A role change or removal may commit while the request waits for the lock. Either takes a
- * version, so the member is unchanged when no version was taken since authentication.
- */
-async function reloadMember(
-  dependencies: ServerDependencies,
-  { member, company }: Actor,
-  lock: CompanyLock,
-): Promise<Member> {
-  const isCurrent = lock.company.syncVersion === company.syncVersion + 1;
-  return isCurrent ? member : loadMember(dependencies, lock, member.id);
 }
 
 /**
@@ -40,10 +25,10 @@ export async function executePush(
 ): Promise<PushResponse> {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await withCompanyLock(dependencies, actor.company.id, async (lock) =>
+      return await withCompanyLock(dependencies, actor.company.id, (lock) =>
         pushOperations(
           operations,
-          await reloadMember(dependencies, actor, lock),
+          actor.member.id,
           createSyncTransaction(dependencies.database, lock),
         ),
       );

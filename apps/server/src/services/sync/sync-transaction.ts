@@ -6,7 +6,7 @@ import type { SyncTransaction } from '@suindara/shared/sync/sync-store';
 import { toCompany } from '../../models/company.model';
 import type { Database } from '../../models/database';
 import type { CompanyLock } from '../company-lock';
-import { loadReadSet, loadReceipts, loadRows } from './load-rows';
+import { loadReadSet, loadRows } from './load-rows';
 import { replaceIncompleteIssuers, writeChanges } from './write-changes';
 
 /** Binds the shared sync steps to PostgreSQL. */
@@ -17,8 +17,7 @@ export function createSyncTransaction(
   const context = { database, transaction };
   return {
     store: {
-      loadReceipts: (memberId, operationIds) => loadReceipts(context, memberId, operationIds),
-      loadReadSet: (readSet) => loadReadSet(context, readSet),
+      loadReadSet: (readSet, receiptQuery) => loadReadSet(context, readSet, receiptQuery),
       loadRows: (query) => loadRows(context, company.id, query),
       replaceIncompleteIssuers: (issuer) => replaceIncompleteIssuers(context, company, issuer),
       writeChanges: (changeSet) => writeChanges(context, company, changeSet),

@@ -5,16 +5,25 @@ import {
 } from '../../rules/operations/read-set';
 import type { SyncOperation } from '../../schemas/sync';
 import { ROOT_TABLES } from '../../schemas/tables';
-import type { SyncStore } from '../sync-store';
+import type { OperationReceipt, SyncStore } from '../sync-store';
 import type { UnitOfWork } from '../unit-of-work';
 
-/** Loads every row that `applyOperation` reads for `operations`, in two rounds. */
+/**
+ * Loads the actor and every row that `applyOperation` reads for `operations`, in two rounds.
+ * Returns the receipts of the operations that are replays.
+ */
 export async function loadAffectedRows(
   operations: readonly SyncOperation[],
+  actorId: string,
   unitOfWork: UnitOfWork,
   store: SyncStore,
-): Promise<void> {
-  const { rows, orderKeys } = await store.loadReadSet(collectReadSet(operations));
+): Promise<OperationReceipt[]> {
+  const readSet = collectReadSet(operations);
+  readSet.rowIds.members.add(actorId);
+  const { rows, orderKeys, operationReceipts } = await store.loadReadSet(readSet, {
+    memberId: actorId,
+    operationIds: operations.map(({ id }) => id),
+  });
   unitOfWork.addStoredRows(rows);
 
   const indirectReadSet = createReadSet();
@@ -27,4 +36,5 @@ export async function loadAffectedRows(
     for (const { id } of rows[table] ?? []) indirectReadSet.rowIds[table].delete(id);
   }
   unitOfWork.addStoredRows((await store.loadReadSet(indirectReadSet)).rows);
+  return operationReceipts;
 }

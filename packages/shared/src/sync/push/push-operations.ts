@@ -1,7 +1,6 @@
 import { applyOperation } from '../../rules/apply-operation';
 import { isIssuerComplete } from '../../rules/issuer-snapshot';
 import { getReadOnlySince } from '../../rules/subscription';
-import type { Member } from '../../schemas/member';
 import type { OperationResult, PushResponse } from '../../schemas/sync';
 import { commitChanges } from '../commit-changes';
 import { reconcileAffectedPlans } from '../reconcile-plans';
@@ -21,23 +20,18 @@ function buildReplayResult({ operationId: id, outcome }: OperationReceipt): Oper
 /** Evaluates the unvalidated `inputs` in order, and returns one result for each. */
 export async function pushOperations(
   inputs: readonly unknown[],
-  actor: Member,
+  actorId: string,
   transaction: SyncTransaction,
 ): Promise<PushResponse> {
   const { store, now, createDocumentCode } = transaction;
   const entries = inputs.map(parseOperation);
   const operations = entries.filter((entry) => 'table' in entry);
-  const storedReceipts = await store.loadReceipts(
-    actor.id,
-    operations.map(({ id }) => id),
-  );
+  const unitOfWork = new UnitOfWork(transaction.company, actorId);
+  const storedReceipts = await loadAffectedRows(operations, actorId, unitOfWork, store);
   const receipts = new Map(storedReceipts.map((receipt) => [receipt.operationId, receipt]));
-  const unitOfWork = new UnitOfWork(transaction.company, actor.id);
-  await loadAffectedRows(
-    operations.filter(({ id }) => !receipts.has(id)),
-    unitOfWork,
-    store,
-  );
+  // Read under the company lock, because a role change or removal may commit while a push waits.
+  const actor = unitOfWork.getRow('members', actorId);
+  if (!actor) throw new TypeError(`actorId ${actorId} matches no member`);
 
   const readOnlySince = getReadOnlySince(transaction.company, now);
   const results: OperationResult[] = [];
@@ -59,7 +53,7 @@ export async function pushOperations(
         unitOfWork.applyChange(change);
       }
       if (outcome === 'applied' || outcome === 'superseded') {
-        const newReceipt = { memberId: actor.id, operationId: entry.id, outcome };
+        const newReceipt = { memberId: actorId, operationId: entry.id, outcome };
         receipts.set(entry.id, newReceipt);
         newReceipts.push(newReceipt);
       }
@@ -70,7 +64,7 @@ export async function pushOperations(
     }
   }
 
-  releaseHeldRows(unitOfWork, actor.id, now);
+  releaseHeldRows(unitOfWork, actorId, now);
   await propagateAddresses(addressChanges, unitOfWork, store);
   await reconcileAffectedPlans(unitOfWork, transaction);
   await refreshPreviousVisits(unitOfWork, store);
