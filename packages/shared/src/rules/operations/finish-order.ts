@@ -26,7 +26,7 @@ import {
 import { resolveFinishConflicts } from './finish-conflicts';
 import { holdDisplacedRows } from './held-work';
 import { parseNestedChildren } from './parse-child-row';
-import { parseFields } from './payload';
+import { mergeFields, parseFields } from './payload';
 import { resolveStamp } from './stamps';
 import { createOrderChange } from './target-order';
 
@@ -43,16 +43,16 @@ export function finishOrder(
   context: OperationContext,
 ): OperationEffect {
   const { actor, company, rows } = context;
-  const { completionSnapshot, issuerSnapshot, ...execution } = parseFields(finishFieldsSchema, {
-    ...order,
-    ...payload,
-  });
+  const { completionSnapshot, issuerSnapshot, ...execution } = parseFields(
+    finishFieldsSchema,
+    mergeFields(order, payload),
+  );
   const { stamp } = resolveStamp(payload, order.updatedAt, context.now);
 
-  const signedOrder = {
-    ...resolveFinishConflicts(order, payload, actor),
-    ...parseNestedChildren(payload, { orderId: order.id, updatedAt: stamp }, order, context),
-  };
+  const signedOrder = mergeFields(
+    resolveFinishConflicts(order, payload, actor),
+    parseNestedChildren(payload, { orderId: order.id, updatedAt: stamp }, order, context),
+  );
   assertPhotoCount(signedOrder);
   const missingRequirements = listMissingFinishRequirements(signedOrder);
   if (missingRequirements.length > 0) {
@@ -77,7 +77,7 @@ export function finishOrder(
       ...completionSnapshot,
     }),
     issuerSnapshot: resolveIssuerSnapshot(
-      parseFields(companyFieldsSchema, { ...company, ...issuerSnapshot }),
+      parseFields(companyFieldsSchema, mergeFields(company, issuerSnapshot ?? {})),
       company,
     ),
     executionUpdatedAt: stamp,

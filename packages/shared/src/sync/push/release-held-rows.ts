@@ -1,3 +1,4 @@
+import { isHeldWorkEmpty } from '../../rules/held-work-content';
 import { findChildRow } from '../../rules/operations/child-rows';
 import { buildHeldWorkId, type HeldWork } from '../../schemas/held-work';
 import { CHILD_TABLES } from '../../schemas/order-children';
@@ -25,11 +26,7 @@ export function releaseHeldRows(unitOfWork: UnitOfWork, memberId: string, now: s
     const remainingWork = { ...heldWork, ...Object.fromEntries(remainingEntries), updatedAt: now };
     if (countChildRows(remainingWork) === countChildRows(heldWork)) continue;
 
-    const isEmpty =
-      countChildRows(remainingWork) + heldWork.visitAttempts.length === 0 &&
-      !heldWork.technicianNotes &&
-      !heldWork.clientInstructions;
-    const deletedAt = heldWork.deletedAt ?? (isEmpty ? now : null);
+    const deletedAt = heldWork.deletedAt ?? (isHeldWorkEmpty(remainingWork) ? now : null);
     unitOfWork.applyChange({ table: 'heldWork', row: { ...remainingWork, deletedAt } });
 
     const remoteKeysById = new Map(heldWork.photos.map(({ id, remoteKey }) => [id, remoteKey]));
