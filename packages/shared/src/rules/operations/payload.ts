@@ -47,6 +47,7 @@ export function omitFields(payload: Payload, schema: z.ZodObject): Payload {
 
 /** Ids are case-insensitive. */
 function isSameValue(value: unknown, otherValue: unknown): boolean {
+  if (value === otherValue) return true;
   return typeof value === 'string' && typeof otherValue === 'string'
     ? value.toLowerCase() === otherValue.toLowerCase()
     : isDeepEqual(value, otherValue);
