@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-import { translateError } from '../i18n/translate-error';
+import { reportError } from '../i18n/translate-error';
 import { useSnackbar } from './useSnackbar';
 
 /**
@@ -24,7 +24,7 @@ export function useActionHandler<Parameters extends unknown[]>(
       if (!(result instanceof Promise)) return;
       isPending.current = true;
       void result
-        .catch((error: unknown) => showSnackbar(translateError(error), { isError: true }))
+        .catch((error: unknown) => showSnackbar(reportError(error), { isError: true }))
         .finally(() => (isPending.current = false));
     },
     [showSnackbar],

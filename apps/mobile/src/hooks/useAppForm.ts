@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { translateError } from '../i18n/translate-error';
+import { reportError } from '../i18n/translate-error';
 import { translateIssue } from '../i18n/translate-issue';
 import { useActionHandler } from './useActionHandler';
 
@@ -36,7 +36,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     try {
       await onSubmit(values);
     } catch (error) {
-      form.setError('root', { message: translateError(error) });
+      form.setError('root', { message: reportError(error) });
     }
   }
 

@@ -7,6 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { recordModalDismissal, runAfterModalDismissal } from '../platform/modal-dismissal';
 
@@ -65,6 +66,8 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
         const id = ++lastSnackbarId;
         const dismiss = (): void =>
           setSnackbar((current) => (current?.id === id ? undefined : current));
+        // iOS has no live regions.
+        if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
         setSnackbar({ ...options, id, message, dismiss });
       },
       confirm: (options) =>

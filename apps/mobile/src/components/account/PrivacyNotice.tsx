@@ -12,8 +12,7 @@ export function PrivacyNotice(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'privacy' });
   const styles = useStyles();
   return (
-    // The text has no control, so it takes focus itself to be scrollable from the keyboard.
-    <View tabIndex={0} style={styles.notice}>
+    <View style={styles.notice}>
       {TOPICS.map((topic) => (
         <Section key={topic} title={t(`${topic}.title`)}>
           <Text color="secondary">{t(`${topic}.text`)}</Text>

@@ -13,7 +13,7 @@ export function BottomBar(viewProps: ViewProps): ReactElement {
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
-    if (isCovered) return;
+    if (isCovered || height === 0) return;
     addOffset?.(height);
     return () => addOffset?.(-height);
   }, [addOffset, isCovered, height]);

@@ -34,9 +34,13 @@ export function Section({ title, description, action, children }: SectionProps):
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ spacing, sizes, typography }) => ({
   section: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   titles: { flex: 1, gap: spacing.xxs },
-  action: { maxWidth: '60%', marginVertical: -spacing.sm },
+  // As high as the title, so that sections side by side line up.
+  action: {
+    maxWidth: '60%',
+    marginVertical: (typography.bodyStrong.lineHeight - sizes.touchTarget) / 2,
+  },
 }));

@@ -1,5 +1,6 @@
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PrivacyNotice } from '../../components/account/PrivacyNotice';
 import { CardScreen } from '../../components/auth/CardScreen';
@@ -36,7 +37,10 @@ export function SignInScreen(): ReactElement {
       <SignInForm />
       {isPrivacyOpen && (
         <Sheet title={privacyTitle} onClose={() => setIsPrivacyOpen(false)}>
-          <PrivacyNotice />
+          {/* The text has no control, so it takes the focus itself to scroll from the keyboard. */}
+          <View tabIndex={0}>
+            <PrivacyNotice />
+          </View>
         </Sheet>
       )}
     </CardScreen>
