@@ -10,6 +10,7 @@ import { DataProvider } from './providers/DataProvider';
 import { FeedbackProvider } from './providers/FeedbackProvider';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
+import { InsecureContextScreen } from './screens/system/InsecureContextScreen';
 
 interface AppProps {
   services: AppServices;
@@ -20,19 +21,25 @@ export function App({ services, slots }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <DataProvider services={services}>
-          <PreferencesProvider store={services.keyValueStore}>
-            <ThemeProvider>
-              <FeedbackProvider>
-                <AppSlotsContext value={slots}>
-                  <AppFrame>
-                    <SessionSwitch />
-                  </AppFrame>
-                </AppSlotsContext>
-              </FeedbackProvider>
-            </ThemeProvider>
-          </PreferencesProvider>
-        </DataProvider>
+        <PreferencesProvider store={services.keyValueStore}>
+          <ThemeProvider>
+            <FeedbackProvider>
+              {globalThis.isSecureContext === false ? (
+                <AppFrame>
+                  <InsecureContextScreen />
+                </AppFrame>
+              ) : (
+                <DataProvider services={services}>
+                  <AppSlotsContext value={slots}>
+                    <AppFrame>
+                      <SessionSwitch />
+                    </AppFrame>
+                  </AppSlotsContext>
+                </DataProvider>
+              )}
+            </FeedbackProvider>
+          </ThemeProvider>
+        </PreferencesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

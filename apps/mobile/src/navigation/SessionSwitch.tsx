@@ -5,7 +5,6 @@ import { useSession } from '../hooks/useSession';
 import { CompanySetupScreen } from '../screens/auth/CompanySetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
-import { InsecureContextScreen } from '../screens/system/InsecureContextScreen';
 import { StorageErrorScreen } from '../screens/system/StorageErrorScreen';
 import { RootNavigator } from './RootNavigator';
 
@@ -14,7 +13,6 @@ export function SessionSwitch(): ReactElement {
   const { status, user } = useSession();
   const [isInitialUrlConsumed, setIsInitialUrlConsumed] = useState(false);
 
-  if (globalThis.isSecureContext === false) return <InsecureContextScreen />;
   switch (status) {
     case 'loading':
       return <LoadingState />;

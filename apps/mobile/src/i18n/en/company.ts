@@ -79,7 +79,7 @@ export default {
         description: 'The certificate needs both',
       },
       product: { title: 'Register your first product', description: 'With the data on its label' },
-      invite: { title: 'Invite your team', description: 'Optional if you work alone' },
+      invite: { title: 'Invite your team', description: 'Technicians and attendants' },
       order: { title: 'Schedule your first order', description: 'Client, date and technician' },
     },
   },

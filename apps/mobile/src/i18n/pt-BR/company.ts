@@ -87,7 +87,7 @@ export default {
         description: 'O certificado precisa das duas',
       },
       product: { title: 'Cadastre o primeiro produto', description: 'Com os dados do rótulo' },
-      invite: { title: 'Convide sua equipe', description: 'Opcional para quem trabalha só' },
+      invite: { title: 'Convide sua equipe', description: 'Técnicos e atendentes' },
       order: { title: 'Agende a primeira OS', description: 'Cliente, data e técnico' },
     },
   },
