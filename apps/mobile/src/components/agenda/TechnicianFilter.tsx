@@ -4,10 +4,22 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../types/option';
 import { ChoiceChips } from '../common/ChoiceChips';
 
+const MAX_FULL_NAMES = 3;
+
 interface TechnicianFilterProps {
   options: Option[];
   value: string | null;
   onChange: (technicianId: string | null) => void;
+}
+
+/** First names, when full ones would take several lines and no two are the same. */
+function shortenLabels(options: Option[]): Option[] {
+  const shortOptions = options.map(({ value, label }) => ({
+    value,
+    label: label.replace(/ .*/, ''),
+  }));
+  const isUnambiguous = new Set(shortOptions.map(({ label }) => label)).size === options.length;
+  return options.length > MAX_FULL_NAMES && isUnambiguous ? shortOptions : options;
 }
 
 /** Renders nothing unless there is a choice. */
@@ -22,7 +34,7 @@ export const TechnicianFilter = memo(function TechnicianFilter({
       {...choiceProps}
       isScrollable
       label={t('filterByTechnician')}
-      options={[{ value: null, label: t('common:all') }, ...options]}
+      options={[{ value: null, label: t('common:all') }, ...shortenLabels(options)]}
     />
   );
 });

@@ -51,5 +51,5 @@ export const BoardCard = memo(function BoardCard({ summary, flag }: BoardEntry):
 const useStyles = createStyles(({ spacing, radii }) => ({
   card: { borderRadius: radii.control },
   dragging: { opacity: 0.4 },
-  menu: { position: 'absolute', top: -spacing.xs, right: -spacing.sm },
+  menu: { position: 'absolute', top: 0, right: -spacing.md },
 }));

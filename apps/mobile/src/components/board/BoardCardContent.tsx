@@ -11,48 +11,50 @@ import { Text } from '../common/Text';
 import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
 import type { BoardEntry } from './board-layout';
 
+/** Two lines, so that a whole team fits the window. Only an exceptional state takes a third. */
 export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'common']);
   const styles = useStyles();
   const { tones, sizes } = useTheme();
-  const client = useRow('clients', summary.clientId);
-  const { tone, icon } = flag
-    ? ORDER_FLAG_APPEARANCE[flag]
-    : ORDER_STATUS_APPEARANCE[summary.status];
+  const { status, clientId, scheduledTime } = summary;
+  const client = useRow('clients', clientId);
+  const { tone, icon } = flag ? ORDER_FLAG_APPEARANCE[flag] : ORDER_STATUS_APPEARANCE[status];
+  const stateIcon = <Icon name={icon} color={tone} size={sizes.smallIcon} />;
+  const isExceptional = !!flag || status === 'in_progress' || status === 'cancelled';
 
   return (
     <View style={[styles.card, { backgroundColor: tones[tone].tint }]}>
       <View style={[styles.statusBar, { backgroundColor: tones[tone].color }]} />
-      <View style={styles.header}>
-        <Text variant="label">{summary.scheduledTime}</Text>
-        <Icon name={icon} color={tone} size={sizes.smallIcon} />
-      </View>
-      <Text
-        variant="small"
-        numberOfLines={2}
-        style={summary.status === 'cancelled' && styles.cancelled}
-      >
-        {client?.name}
+      <Text variant="small" numberOfLines={2} style={status === 'cancelled' && styles.cancelled}>
+        <Text variant="label">{scheduledTime}</Text> {client?.name}
       </Text>
-      {flag && (
-        <Text variant="captionStrong" color={tone}>
-          {t(`flags.${flag}`)}
-        </Text>
+      {status === 'completed' && <View style={styles.corner}>{stateIcon}</View>}
+      {isExceptional && (
+        <View style={styles.state}>
+          {stateIcon}
+          <Text variant="captionStrong" color={tone} style={styles.stateLabel}>
+            {t(flag ? `flags.${flag}` : `common:statuses.${status}`)}
+          </Text>
+        </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing, radii }) => ({
+const useStyles = createStyles(({ spacing, radii, sizes }) => ({
   card: {
-    gap: spacing.xxs,
-    paddingVertical: spacing.sm,
-    paddingRight: spacing.xxs,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    // Clears the menu button or the corner icon.
+    paddingRight: spacing.xxl,
     paddingLeft: spacing.md,
     overflow: 'hidden',
     borderRadius: radii.control,
   },
   statusBar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  corner: { position: 'absolute', top: spacing.lg, right: spacing.xs },
+  state: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -spacing.xl },
+  stateLabel: { flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -19,7 +19,7 @@ import { useCellActions } from './useCellActions';
 
 const NAME_COLUMN_WIDTH = 124;
 /** Later rows are usually below the viewport, so they render after the first paint. */
-const EAGER_ROW_COUNT = 2;
+const EAGER_ROW_COUNT = 3;
 
 /** The desktop board: technicians by days, with every order as a card. */
 export function BoardGrid({ columns, rows, summaries }: BoardLayout): ReactElement {
@@ -128,6 +128,8 @@ const useStyles = createStyles(({ colors, tones, spacing, radii }) => ({
   dayCaption: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   today: { backgroundColor: tones.primary.tint },
   freeSpace: {
+    // Reached only in the fullest cell of a row.
+    minHeight: spacing.xxl,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

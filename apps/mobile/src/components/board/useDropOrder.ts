@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findDoubleBooking } from '@suindara/shared/rules/double-booking';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useActionHandler } from '../../hooks/useActionHandler';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { OrderSummary } from '../../storage/order-summary';
 import { useDescribeDoubleBooking } from '../orders/useDescribeDoubleBooking';
@@ -18,7 +18,7 @@ export function useDropOrder(
   const moveOrder = useMoveOrder();
   const describeDoubleBooking = useDescribeDoubleBooking();
 
-  return useAsyncAction(async (summary: OrderSummary, slot: BoardSlot) => {
+  return useActionHandler(async (summary: OrderSummary, slot: BoardSlot) => {
     const isSameSlot =
       summary.technicianId === slot.technicianId && summary.scheduledDate === slot.scheduledDate;
     if (isSameSlot) return;
@@ -31,5 +31,5 @@ export function useDropOrder(
         confirmLabel: t('booking.moveAnyway'),
       }));
     if (isConfirmed) await moveOrder(summary, target);
-  }).run;
+  });
 }

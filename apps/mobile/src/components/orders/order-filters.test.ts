@@ -38,3 +38,14 @@ test.each([
     statuses: ['scheduled', 'in_progress'],
   });
 });
+
+test.each([
+  ['OS 35', '35'],
+  ['o.s. nº 0035', '35'],
+  ['Order #35', '35'],
+  ['os T-3', 'T-3'],
+  ['Os 3 Irmãos', 'Os 3 Irmãos'],
+  ['01310', '01310'],
+])('searches for %s as %s', (search, expectedSearch) => {
+  expect(buildQuery({ search }).search).toBe(expectedSearch);
+});

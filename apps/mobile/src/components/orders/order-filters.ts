@@ -1,5 +1,6 @@
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { type DateRange, getPresetRange } from '@suindara/shared/formats/date-range';
+import { removeOrderNumberPrefix } from '@suindara/shared/formats/order-number';
 import { getWeekRange } from '@suindara/shared/formats/week';
 import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 import type { OrderStatus } from '@suindara/shared/schemas/service-order';
@@ -56,7 +57,7 @@ export function buildOrderQuery(filters: OrderFilters, today: string): OrderQuer
   const { search, status, technicianId, period } = filters;
   const query = {
     ...getPeriodRange(filters, today),
-    search: search.trim() || undefined,
+    search: removeOrderNumberPrefix(search.trim()) || undefined,
     technicianId: technicianId ?? undefined,
     newestFirst: period === null,
   };

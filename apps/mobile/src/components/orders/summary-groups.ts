@@ -1,4 +1,4 @@
-import type { RowReader } from '@suindara/shared/rules/row-set';
+import type { RowLookup } from '@suindara/shared/rules/row-set';
 
 import type { OrderSummary } from '../../storage/order-summary';
 
@@ -12,7 +12,7 @@ export interface TechnicianGroup {
 export function groupByTechnician(
   summaries: readonly OrderSummary[],
   requiredMembers: readonly { id: string }[],
-  rows: Pick<RowReader, 'getRow'>,
+  rows: RowLookup,
 ): TechnicianGroup[] {
   const technicianIds = new Set([
     ...requiredMembers.map(({ id }) => id),

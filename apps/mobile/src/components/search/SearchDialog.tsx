@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Client } from '@suindara/shared/schemas/client';
+import { removeOrderNumberPrefix } from '@suindara/shared/formats/order-number';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClientSearch } from '../../hooks/useClientSearch';
 import { useKeyboardHighlight } from '../../hooks/useKeyboardHighlight';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
+import { useToday } from '../../hooks/useToday';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
-import type { OrderSummary } from '../../storage/order-summary';
 import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
@@ -19,17 +19,11 @@ import { NoResultsState } from '../common/NoResultsState';
 import { SearchBar } from '../common/SearchBar';
 import { Sheet } from '../common/Sheet';
 import { OrderResultRow } from './OrderResultRow';
+import { isClient, rankResults, type SearchResult } from './search-results';
 
 const MAX_CLIENT_RESULTS = 4;
 const MAX_ORDER_RESULTS = 100;
 
-type SearchResult = Client | OrderSummary;
-
-function isClient(result: SearchResult): result is Client {
-  return 'name' in result;
-}
-
-/** Clients come before orders, except for the order whose number is `query`. */
 function useSearchResults(query: string): { results: SearchResult[]; isLoading: boolean } {
   const clientLimit = usePermission('manageClients') && query ? MAX_CLIENT_RESULTS : 0;
   const clients = useClientSearch(query).slice(0, clientLimit);
@@ -37,15 +31,7 @@ function useSearchResults(query: string): { results: SearchResult[]; isLoading: 
     search: query,
     limit: query ? MAX_ORDER_RESULTS : 0,
   });
-  const exactMatchCount = summaries[0]?.number === Number(query) ? 1 : 0;
-  return {
-    results: [
-      ...summaries.slice(0, exactMatchCount),
-      ...clients,
-      ...summaries.slice(exactMatchCount),
-    ],
-    isLoading,
-  };
+  return { results: rankResults(clients, summaries, { query, today: useToday() }), isLoading };
 }
 
 /** Searches clients and orders. It is open while it is mounted. */
@@ -53,7 +39,8 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation('orders');
   const { navigate } = useAppNavigation();
   const [text, setText] = useState('');
-  const query = useValueAfterPaint(text.trim());
+  const typedQuery = removeOrderNumberPrefix(text.trim());
+  const query = useValueAfterPaint(typedQuery);
   const { results, isLoading } = useSearchResults(query);
   const { listRef, highlightedIndex, moveHighlight, resetHighlight } =
     useKeyboardHighlight(results);
@@ -102,7 +89,7 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
           value={text}
           onChangeText={changeText}
           onKeyPress={moveHighlight}
-          onSubmitEditing={() => query === text.trim() && openResult(results[highlightedIndex])}
+          onSubmitEditing={() => query === typedQuery && openResult(results[highlightedIndex])}
         />
       }
     >

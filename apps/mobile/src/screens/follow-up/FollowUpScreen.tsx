@@ -36,7 +36,7 @@ export function FollowUpScreen(): ReactElement {
     <Screen
       title={t('title')}
       width="wide"
-      isScrollable={false}
+      hasList
       toolbar={
         groups.length > 1 && (
           <ChoiceChips
