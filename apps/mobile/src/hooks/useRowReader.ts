@@ -1,5 +1,6 @@
+import type { RowLookup } from '@suindara/shared/rules/row-set';
+
 import { selectRowReader } from '../store/row-selectors';
-import type { RowLookup } from '../sync/view/row-overlay';
 import { useAppSelector } from './useAppSelector';
 
 /** Looks up any row except an order. The reference changes whenever one of those rows does. */

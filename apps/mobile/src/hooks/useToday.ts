@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,14 +8,32 @@ import { selectCompany } from '../store/session-selectors';
 import { useAppSelector } from './useAppSelector';
 import { useClock } from './useClock';
 
-const DATE_CHECK_INTERVAL_MS = 30_000;
+const MINUTE_MS = 60_000;
 
-function subscribeToTime(listener: () => void): () => void {
-  const timer = setInterval(listener, DATE_CHECK_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
+// Every order card calls the hook, so they share one timer and one formatted date.
+const listeners = new Set<() => void>();
+let stopTimer: (() => void) | undefined;
+
+const getDateOfMinute = lruMemoize((minute: number, timeZone: string) =>
+  getLocalDate(new Date(minute * MINUTE_MS), timeZone),
+);
+
+function startTimer(): () => void {
+  const notifyListeners = (): void => listeners.forEach((listener) => listener());
+  const timer = setInterval(notifyListeners, MINUTE_MS);
+  const subscription = AppState.addEventListener('change', notifyListeners);
   return () => {
     clearInterval(timer);
     subscription.remove();
+  };
+}
+
+function subscribeToTime(listener: () => void): () => void {
+  if (listeners.size === 0) stopTimer = startTimer();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopTimer?.();
   };
 }
 
@@ -22,5 +41,7 @@ function subscribeToTime(listener: () => void): () => void {
 export function useToday(): string {
   const clock = useClock();
   const timeZone = useAppSelector((state) => selectCompany(state).timeZone);
-  return useSyncExternalStore(subscribeToTime, () => getLocalDate(clock.getNow(), timeZone));
+  return useSyncExternalStore(subscribeToTime, () =>
+    getDateOfMinute(Math.floor(clock.getNow().getTime() / MINUTE_MS), timeZone),
+  );
 }

@@ -1,12 +1,10 @@
 import { applyOperation } from '@suindara/shared/rules/apply-operation';
 import type { OperationEffect, RowChange } from '@suindara/shared/rules/operations/effects';
-import { type RowReader, RowSet } from '@suindara/shared/rules/row-set';
+import { type RowLookup, RowSet } from '@suindara/shared/rules/row-set';
 import type { Company } from '@suindara/shared/schemas/company';
 import type { Member } from '@suindara/shared/schemas/member';
 import type { SyncOperation } from '@suindara/shared/schemas/sync';
 import type { RootRow, RootRows, RootTable } from '@suindara/shared/schemas/tables';
-
-export type RowLookup = Pick<RowReader, 'getRow'>;
 
 interface Evaluation {
   effect: OperationEffect;

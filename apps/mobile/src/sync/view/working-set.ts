@@ -1,3 +1,4 @@
+import type { RowLookup } from '@suindara/shared/rules/row-set';
 import type { Company } from '@suindara/shared/schemas/company';
 import type { Member } from '@suindara/shared/schemas/member';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
@@ -12,7 +13,6 @@ import type {
   RetainedOrder,
 } from '../../storage/records';
 import type { Shard } from '../../storage/shards';
-import type { RowLookup } from './row-overlay';
 
 export type Tables = { [Table in ResidentTable]: ReadonlyMap<string, RootRows[Table]> };
 
