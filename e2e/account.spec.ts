@@ -43,6 +43,8 @@ test('an account keeps its unsent work from the first sign-in until it is delete
     await expect(page.getByRole('alert')).toContainText('try again');
     await expect(subscription.status).toHaveText('Free trial: 7 days left');
     await shell.goBack();
+    await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
+    await shell.openTab('Agenda');
   });
 
   await test.step('sign-out asks before it erases unsent work', async () => {
