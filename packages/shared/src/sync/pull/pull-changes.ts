@@ -50,15 +50,18 @@ async function advanceProgress(
   };
 }
 
+/** Unlike `join`, concatenation links strings, so a page's megabytes are copied only when sent. */
+function concatenateWithCommas(texts: string[]): string {
+  return texts.reduce((list, text) => (list ? `${list},${text}` : text), '');
+}
+
 /** A JSON object with one array per table. */
 function serializeSections(sections: Page['sections']): string {
-  let json = '';
-  for (const table of ROOT_TABLES) {
+  const properties = ROOT_TABLES.map((table) => {
     const values = sections.flatMap((section) => (section.table === table ? section.values : []));
-    // Concatenation links strings, whereas a second join would copy the page's megabytes.
-    json += `${json && ','}"${table}":[${values.join(',')}]`;
-  }
-  return `{${json}}`;
+    return `"${table}":[${concatenateWithCommas(values)}]`;
+  });
+  return `{${concatenateWithCommas(properties)}}`;
 }
 
 /** Rows stay text, because parsing and serializing them again would dominate a first pull. */
