@@ -9,6 +9,7 @@ import type {
   RowQuery,
 } from '@suindara/shared/sync/sync-store';
 
+import { markAsPrepared } from '../../models/prepared-statements';
 import { type BindValue, getRowJson, OPEN_ORDER_CONDITION, runSql, type SqlContext } from './sql';
 
 interface LoadedRows extends RowsByTable {
@@ -31,7 +32,7 @@ async function loadTables(
         FROM "${table}" stored WHERE ${buildCondition(bindValue)}
       ) AS "${table}"`,
     );
-    return `SELECT ${subqueries.join(', ')}`;
+    return markAsPrepared(`SELECT ${subqueries.join(', ')}`);
   });
   return rows;
 }

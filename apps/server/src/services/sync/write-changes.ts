@@ -9,6 +9,7 @@ import type { ChangeSet } from '@suindara/shared/sync/sync-store';
 import type { CompanyRecord } from '../../models/company.model';
 import type { Database } from '../../models/database';
 import type { Models } from '../../models/model-registry';
+import { markAsPrepared } from '../../models/prepared-statements';
 import { type BindValue, listColumnNames, runSql, type SqlContext } from './sql';
 
 interface TableWrite {
@@ -85,9 +86,9 @@ export async function writeChanges(
     const inserts = writes.map(
       (write, index) => `write${index} AS (${buildInsert(database, company, write, bindValue)})`,
     );
-    return `WITH ${inserts.join(', ')}
+    return markAsPrepared(`WITH ${inserts.join(', ')}
       UPDATE companies SET "lastOrderNumber" = ${bindValue(changeSet.lastOrderNumber)}
-      WHERE id = ${bindValue(company.id)}`;
+      WHERE id = ${bindValue(company.id)}`);
   });
 }
 
