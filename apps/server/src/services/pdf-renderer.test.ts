@@ -33,3 +33,10 @@ it('recovers from a failed launch and from a killed Chromium, and runs no script
   const pdfs = await Promise.all(['third', 'fourth'].map((text) => renderer.renderPdf(text)));
   expect(await Promise.all(pdfs.map(extractPdfText))).toEqual(['third', 'fourth']);
 });
+
+it('launches no Chromium after close', async () => {
+  const closedRenderer = createPdfRenderer({ logger: createLogger('silent') });
+  await closedRenderer.close();
+
+  await expect(closedRenderer.renderPdf('<p>late</p>')).rejects.toThrow('closed');
+});

@@ -11,6 +11,7 @@ const RENDER_TIMEOUT_MS = 45_000;
 export interface PdfRenderer {
   /** The page size and margins come from the `@page` rule of `html`. */
   renderPdf(html: string): Promise<Uint8Array>;
+  /** Renders in progress and later ones reject. */
   close(): Promise<void>;
 }
 
@@ -69,9 +70,11 @@ export function createPdfRenderer({ chromiumPath, logger }: PdfRendererOptions):
   // Serializes launch and close, so that concurrent renders never start two processes.
   const lockBrowser = pLimit(1);
   let browser: Browser | undefined;
+  let isClosed = false;
 
   function getBrowser(): Promise<Browser> {
     return lockBrowser(async () => {
+      if (isClosed) throw new Error('the PDF renderer is closed');
       if (!browser?.connected) browser = await launchBrowser(chromiumPath);
       return browser;
     });
@@ -94,6 +97,9 @@ export function createPdfRenderer({ chromiumPath, logger }: PdfRendererOptions):
       }
       return limitRenders(printWithRetry, html);
     },
-    close: () => lockBrowser(async () => browser?.close()),
+    close() {
+      isClosed = true;
+      return lockBrowser(async () => browser?.close());
+    },
   };
 }
