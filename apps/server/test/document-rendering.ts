@@ -28,10 +28,10 @@ export function createDocumentRenderer() {
       photosByKey = {},
     }: { revision?: number; photosByKey?: Record<string, Buffer> } = {},
   ) {
-    const readMedia = async (_companyId: string, mediaKey: string) =>
+    const readMedia = async (mediaKey: string) =>
       mediaKey.startsWith('photos/') ? (photosByKey[mediaKey] ?? null) : renderSignature('Helena');
     const document = createOrderDocument({ type, storedOrder, revision, publicUrl: PUBLIC_URL });
-    const file = await renderDocumentPdf({ pdfRenderer, mediaStore: { readMedia } }, '', document);
+    const file = await renderDocumentPdf(pdfRenderer, document, readMedia);
     const pages = await extractPageTexts(file.content);
     return { ...file, pages, text: pages.join(' ') };
   };

@@ -2,8 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, it, vi } from 'vitest';
 
+import { buildFinish } from '../../../../packages/shared/test/operations';
 import { createDocumentScenario } from '../../test/document-scenario';
 import { extractPdfText } from '../../test/pdf-text';
+import { addTestMember, createTestAdmin } from '../../test/test-company';
+import {
+  createOrderUpsert,
+  saveCompletedOrder,
+  saveOperations,
+  saveReferenceRows,
+} from '../../test/test-orders';
 import { startTestServer } from '../../test/test-server';
 import { createLogger } from '../logger';
 
@@ -61,6 +69,25 @@ it('refuses the certificate until every signature exists and its bytes are uploa
   await scenario.uploadClientSignature();
 
   expect(await extractPdfText(await downloadCertificate())).toContain('João Batista');
+});
+
+it("prints no signature of another technician's order that a Finish names", async () => {
+  const admin = await createTestAdmin(server);
+  const { api, member } = await addTestMember(server, admin, 'technician', 'Carlos');
+  const rows = await saveReferenceRows(admin.api, admin.member.id);
+  const { signatureKey } = await saveCompletedOrder(admin.api, admin.api, rows);
+  const order = createOrderUpsert(rows);
+  order.payload.technicianId = member.id;
+  const issuerSnapshot = { techSignaturePath: signatureKey };
+  await saveOperations(admin.api, order);
+  await saveOperations(api, buildFinish(order.rowId, rows.productId, { issuerSnapshot }));
+
+  await expect(
+    api.documents.downloadDocument({ orderId: order.rowId, type: 'certificate' }),
+  ).rejects.toMatchObject({
+    code: 'document_incomplete',
+    message: expect.stringContaining(signatureKey),
+  });
 });
 
 it('answers not_found for a revision that the order lacks', async () => {

@@ -5,12 +5,13 @@ import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import { AppError } from '../../errors/app-error';
 import type { Actor } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
+import { readAccessibleMedia } from '../media/media-transfer';
 import { type PdfFile, renderDocumentPdf } from './document-pdf';
 import { listStationVisits } from './order-queries';
 
 export async function renderActivityReportPdf(
   dependencies: ServerDependencies,
-  { company }: Actor,
+  { company, member }: Actor,
   location: ServiceLocation,
 ): Promise<PdfFile> {
   const trend = buildActivityTrend(
@@ -19,5 +20,9 @@ export async function renderActivityReportPdf(
   if (!trend) {
     throw new AppError('not_found', `client ${location.clientId} has no station readings there`);
   }
-  return renderDocumentPdf(dependencies, company.id, createActivityReport(trend, company));
+  return renderDocumentPdf(
+    dependencies.pdfRenderer,
+    createActivityReport(trend, company),
+    (mediaKey) => readAccessibleMedia(dependencies, member, mediaKey),
+  );
 }

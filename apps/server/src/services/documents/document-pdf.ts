@@ -8,7 +8,8 @@ import {
 import type { PrintableDocument } from '@suindara/shared/documents/printable-document';
 
 import { AppError } from '../../errors/app-error';
-import type { ServerDependencies } from '../dependencies';
+import { runImagePipeline } from '../image-pipeline';
+import type { PdfRenderer } from '../pdf-renderer';
 
 export interface PdfFile {
   fileName: string;
@@ -26,20 +27,22 @@ function embedStoredImage(mediaKey: string, bytes: Buffer): Promise<string> {
   return embedImage(mediaKey, {
     bytes,
     encodeJpeg: ({ maxEdge, quality }) =>
-      sharp(bytes, { autoOrient: true })
-        .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
-        .jpeg({ quality: Math.round(quality * 100) })
-        .toBuffer(),
+      runImagePipeline(
+        sharp(bytes, { autoOrient: true })
+          .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+          .jpeg({ quality: Math.round(quality * 100) }),
+      ),
   });
 }
 
+/** `readMedia` must check access, because the rows of a document can name any media key. */
 export async function renderDocumentPdf(
-  { mediaStore, pdfRenderer }: Pick<ServerDependencies, 'mediaStore' | 'pdfRenderer'>,
-  companyId: string,
+  pdfRenderer: PdfRenderer,
   document: PrintableDocument,
+  readMedia: (mediaKey: string) => Promise<Buffer | null>,
 ): Promise<PdfFile> {
   const images = await loadDocumentImages(document.mediaKeys, async (mediaKey) => {
-    const bytes = await mediaStore.readMedia(companyId, mediaKey);
+    const bytes = await readMedia(mediaKey);
     return bytes && embedStoredImage(mediaKey, bytes);
   });
   // The proof reports an absent photo itself; an absent signature or logo would go unnoticed.

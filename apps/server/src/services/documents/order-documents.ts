@@ -10,6 +10,7 @@ import { AppError } from '../../errors/app-error';
 import type { Actor } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { DAY_MS } from '../durations';
+import { readAccessibleMedia } from '../media/media-transfer';
 import { consumeRateLimit, type RateLimit } from '../rate-limits';
 import { assertNothingMissing, type PdfFile, renderDocumentPdf } from './document-pdf';
 import { findCompanyOrder } from './order-queries';
@@ -48,7 +49,9 @@ export async function renderOrderPdf(
   const { publicUrl } = dependencies.config;
   const storedOrder = await getPrintableOrder(dependencies, actor, reference);
   const document = createOrderDocument({ ...reference, storedOrder, publicUrl });
-  const file = await renderDocumentPdf(dependencies, actor.company.id, document);
+  const file = await renderDocumentPdf(dependencies.pdfRenderer, document, (mediaKey) =>
+    readAccessibleMedia(dependencies, actor.member, mediaKey),
+  );
   return { ...file, order: applyCorrections(storedOrder, reference.revision) };
 }
 
