@@ -34,7 +34,7 @@ function renderPhoto({ id, caption }: Photo, index: number, context: DocumentCon
   const image = renderImage(images, buildMediaKey('photos', id), caption ?? '');
   return html`<figure>
     <div class="frame">${image ?? texts.proof.missingPhoto}</div>
-    <figcaption><b>${index + 1}.</b> ${caption}</figcaption>
+    <figcaption><b>${texts.proof.photo} ${index + 1}</b> ${caption}</figcaption>
   </figure>`;
 }
 

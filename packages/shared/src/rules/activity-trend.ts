@@ -9,7 +9,7 @@ export const HIGH_CAPTURE_COUNT = 5;
 const HIGH_OPTION_LEVEL = 2;
 
 export const ACTIVITY_LEVELS = ['none', 'low', 'high', 'unknown'] as const;
-export type ActivityLevel = (typeof ACTIVITY_LEVELS)[number];
+type ActivityLevel = (typeof ACTIVITY_LEVELS)[number];
 
 export interface TrendReading {
   level: ActivityLevel;

@@ -15,7 +15,7 @@ import { completionSnapshotSchema } from '../schemas/order-snapshots';
 import { type CompletedOrder, executionFieldsSchema } from '../schemas/service-order';
 import { parseReading } from './execution/station-readings';
 import { buildIssuerSnapshot, listMissingIssuerFields } from './issuer-snapshot';
-import type { RowReader } from './row-set';
+import type { RowLookup } from './row-set';
 import { getExecutionDate } from './warranty';
 
 const DAY_MS = 86_400_000;
@@ -61,7 +61,7 @@ function pickRowChanges<Fields extends object>(
 export function diffCorrectionDraft(
   order: CompletedOrder,
   draft: CorrectionDraft,
-  rows: Pick<RowReader, 'getRow'>,
+  rows: RowLookup,
 ): CorrectedValues | undefined {
   const offsetMs = countDaysBetween(getExecutionDate(order), draft.executionDate) * DAY_MS;
   const shiftInstant = (instant: string): string =>

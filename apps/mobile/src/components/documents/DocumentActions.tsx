@@ -1,8 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -20,13 +18,18 @@ import { ShareSheet } from './ShareSheet';
 import { useDocumentOutput } from './useDocumentOutput';
 import type { OrderDocument } from './useOrderDocument';
 
-export function DocumentActions({
+interface DocumentActionsProps extends Omit<OrderDocument, 'images'> {
+  /** The image of a signature has not reached the device. */
+  lacksSignature: boolean;
+}
+
+export const DocumentActions = memo(function DocumentActions({
   order,
   type,
   revision,
   document,
-  images,
-}: OrderDocument): ReactElement {
+  lacksSignature,
+}: DocumentActionsProps) {
   const { t } = useTranslation(['documents', 'common']);
   const styles = useStyles();
   const isDesktop = useIsDesktop();
@@ -57,7 +60,6 @@ export function DocumentActions({
     return file !== null;
   }
 
-  const lacksSignature = listUnavailableMediaKeys(images ?? {}, 'signatures').length > 0;
   const shareAction = (
     <PrimaryAction
       icon="share-variant"
@@ -115,7 +117,7 @@ export function DocumentActions({
       )}
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   column: { gap: spacing.sm },

@@ -26,12 +26,12 @@ interface MarkRestSheetProps {
 export function MarkRestSheet({ entries, onMark, onClose }: MarkRestSheetProps): ReactElement {
   const { t } = useTranslation('stations');
   const { documentLocale } = useCompany();
-  const { run: mark, isRunning } = useAsyncAction(onMark);
+  const { run: markStations, isRunning } = useAsyncAction(onMark);
   const equipmentTypes = [...new Set(entries.map((entry) => entry.equipmentType))];
 
   function markInactive(): void {
     const textReading = { value: t('markRest.noActivity', { lng: documentLocale }), activity: 0 };
-    mark(
+    markStations(
       entries.map((entry) =>
         buildReadingWrite(entry, findInactiveReading(entry.equipmentType) ?? textReading),
       ),
@@ -61,7 +61,7 @@ export function MarkRestSheet({ entries, onMark, onClose }: MarkRestSheetProps):
             <ReadingChoices
               equipmentType={equipmentType}
               onSelect={(reading) =>
-                mark(typeEntries.map((entry) => buildReadingWrite(entry, reading)))
+                markStations(typeEntries.map((entry) => buildReadingWrite(entry, reading)))
               }
             />
           </Section>

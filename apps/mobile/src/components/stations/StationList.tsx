@@ -8,22 +8,22 @@ import { List } from '../common/List';
 import { useExecution } from '../execution/execution-context';
 import { StationCard } from './StationCard';
 import { StationProgress } from './StationProgress';
-import { useReadingTaps } from './useReadingTaps';
+import { useOptimisticReadings } from './useOptimisticReadings';
 
 export function StationList({ footer }: { footer: ReactElement }): ReactElement {
   const styles = useStyles();
   const pagePadding = usePagePadding();
   const isShortWindow = useIsShortWindow();
   const { isEditable, stationEntries } = useExecution();
-  const { unstoredReadings, saveReading } = useReadingTaps();
+  const { pendingReadings, saveReading } = useOptimisticReadings();
   const cards = stationEntries.map(({ station, equipmentType, reading }) => {
-    const latestReading = unstoredReadings.get(station.id) ?? reading;
+    const latestReading = pendingReadings.get(station.id) ?? reading;
     return {
       station,
       equipmentType,
       reading: latestReading && { value: latestReading.value, activity: latestReading.activity },
       // A card that collapsed on its own reading would put the next station under a second tap.
-      isExpanded: isEditable && (!reading || unstoredReadings.has(station.id)),
+      isExpanded: isEditable && (!reading || pendingReadings.has(station.id)),
     };
   });
 

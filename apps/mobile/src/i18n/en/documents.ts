@@ -77,7 +77,7 @@ export default {
     title: 'Revisions',
     hint: 'A completed order is never overwritten. Each correction makes a new revision.',
     original: 'Original',
-    originalHint: 'As the client signed it',
+    originalHint: 'As it was finished',
     revision: 'Revision {{revision}}',
     current: '{{name}} (current)',
     outdated: 'This is an earlier version',

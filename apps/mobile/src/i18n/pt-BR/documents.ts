@@ -80,7 +80,7 @@ export default {
     title: 'Revisões',
     hint: 'Uma OS concluída nunca é sobrescrita. Cada correção gera uma nova revisão.',
     original: 'Original',
-    originalHint: 'Como o cliente assinou',
+    originalHint: 'Como foi finalizada',
     revision: 'Revisão {{revision}}',
     current: '{{name}} (vigente)',
     outdated: 'Esta é uma versão anterior',

@@ -2,24 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
-import { DOCUMENT_TYPES } from '@suindara/shared/schemas/document';
 
 import { Card } from '../../components/common/Card';
-import { ChoiceChips } from '../../components/common/ChoiceChips';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { Sheet } from '../../components/common/Sheet';
 import { DocumentActions } from '../../components/documents/DocumentActions';
 import { DocumentPreview } from '../../components/documents/DocumentPreview';
 import { DocumentRecordPanel } from '../../components/documents/DocumentRecordPanel';
+import { DocumentTypeChips } from '../../components/documents/DocumentTypeChips';
 import { DocumentWarnings } from '../../components/documents/DocumentWarnings';
 import { MissingItemList } from '../../components/documents/MissingItemList';
+import { MissingSignatureState } from '../../components/documents/MissingSignatureState';
 import {
   type DocumentSelection,
   useOrderDocument,
 } from '../../components/documents/useOrderDocument';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { createStyles } from '../../theme/create-styles';
 
@@ -29,7 +29,6 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const styles = useStyles();
   const isDesktop = useIsDesktop();
-  const { setParams } = useAppNavigation<'Documents'>();
   const { missingRequirements, orderDocument } = useOrderDocument(selection);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const openPanel = (): void => setIsPanelOpen(true);
@@ -38,15 +37,7 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
   const screenProps = {
     title: t('title'),
     subtitle: t('common:orderNumber', { number: formatOrderNumber(selection.storedOrder) }),
-    toolbar: (
-      <ChoiceChips
-        isScrollable
-        label={t('typeLabel')}
-        options={DOCUMENT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
-        value={selection.type}
-        onChange={(type) => setParams({ type })}
-      />
-    ),
+    toolbar: <DocumentTypeChips selectedType={selection.type} />,
   };
 
   if (!orderDocument) {
@@ -62,8 +53,14 @@ export function OrderDocuments(selection: DocumentSelection): ReactElement {
     );
   }
 
-  const actions = <DocumentActions {...orderDocument} />;
-  const preview = <DocumentPreview {...orderDocument} />;
+  const { images, ...source } = orderDocument;
+  const lacksSignature = listUnavailableMediaKeys(images ?? {}, 'signatures').length > 0;
+  const actions = <DocumentActions {...source} lacksSignature={lacksSignature} />;
+  const preview = lacksSignature ? (
+    <MissingSignatureState />
+  ) : (
+    <DocumentPreview {...orderDocument} />
+  );
 
   if (isDesktop) {
     return (

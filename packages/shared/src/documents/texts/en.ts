@@ -96,6 +96,7 @@ export const EN_TEXTS: DocumentTexts = {
   proof: {
     title: 'Proof of Service Order',
     subtitle: 'Full record of the visit',
+    photo: 'Photo',
     missingPhoto: 'Photo not received yet',
     formatMissingPhotos: (missingCount, photoCount) =>
       `Photos not received yet: ${missingCount} of ${photoCount}. Generate this proof again after syncing.`,

@@ -97,6 +97,7 @@ export const PT_BR_TEXTS = {
     // "Comprovante" is reserved for the certificate, whose title article 19 prescribes.
     title: 'Relatório de Visita',
     subtitle: 'Registro completo da ordem de serviço',
+    photo: 'Foto',
     missingPhoto: 'Foto ainda não recebida',
     formatMissingPhotos: (missingCount: number, photoCount: number): string =>
       `Fotos ainda não recebidas: ${missingCount} de ${photoCount}. Gere este relatório novamente após a sincronização.`,

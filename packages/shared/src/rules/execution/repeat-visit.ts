@@ -1,7 +1,7 @@
 import type { EquipmentType, Pest, Product } from '../../schemas/catalog';
 import type { ServiceOrder } from '../../schemas/service-order';
 import type { RootRows } from '../../schemas/tables';
-import type { RowReader } from '../row-set';
+import type { RowLookup } from '../row-set';
 import type { ProductUse, UsageDefaults } from './usage-defaults';
 
 export interface RepeatProposal {
@@ -20,7 +20,7 @@ export function buildRepeatProposal(
     ServiceOrder,
     'previousVisit' | 'orderPests' | 'productApplications' | 'equipmentInstalls'
   >,
-  rows: Pick<RowReader, 'getRow'>,
+  rows: RowLookup,
   { lastUseByProductId }: UsageDefaults,
 ): RepeatProposal | null {
   const { previousVisit } = order;

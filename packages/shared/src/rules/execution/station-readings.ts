@@ -3,7 +3,7 @@ import type { EquipmentType } from '../../schemas/catalog';
 import type { MonitoringStation } from '../../schemas/monitoring-station';
 import type { EquipmentInstall } from '../../schemas/order-children';
 import type { ServiceOrder } from '../../schemas/service-order';
-import type { RowReader } from '../row-set';
+import type { RowLookup } from '../row-set';
 
 export type ReadingValue = Pick<EquipmentInstall, 'value' | 'activity'>;
 
@@ -24,7 +24,7 @@ export interface OrderEquipment {
 export function groupOrderEquipment(
   { clientSiteId, equipmentInstalls }: Pick<ServiceOrder, 'clientSiteId' | 'equipmentInstalls'>,
   clientStations: readonly MonitoringStation[],
-  rows: Pick<RowReader, 'getRow'>,
+  rows: RowLookup,
 ): OrderEquipment {
   const readingsByStationId = new Map(equipmentInstalls.map((row) => [row.stationId, row]));
   const stationEntries = clientStations

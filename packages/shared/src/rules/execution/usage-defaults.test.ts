@@ -55,7 +55,7 @@ test("sortPestsByUse lists the previous visit's pests, the frequent ones, then t
     createCompletedOrder({ orderPests: [{ pestId: 'roach' }] }),
   ]);
   const pests = ['ant', 'flea', 'rat', 'roach', 'tick'].map((id) => ({ id }));
-  expect(sortPestsByUse(pests, defaults).map(({ id }) => id)).toEqual([
+  expect(sortPestsByUse(pests, defaults.likelyPestIds).map(({ id }) => id)).toEqual([
     'tick',
     'roach',
     'rat',

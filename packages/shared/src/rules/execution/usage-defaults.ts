@@ -70,7 +70,7 @@ export function buildUsageDefaults(
 /** The likely pests first. The others keep their order. */
 export function sortPestsByUse<Pest extends { id: string }>(
   pests: readonly Pest[],
-  { likelyPestIds }: UsageDefaults,
+  likelyPestIds: readonly string[],
 ): Pest[] {
   const likelyPests = likelyPestIds.flatMap((id) => pests.find((pest) => pest.id === id) ?? []);
   return [...new Set([...likelyPests, ...pests])];

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sortPestsByUse } from '@suindara/shared/rules/execution/usage-defaults';
@@ -44,11 +44,12 @@ function PestSection({
 function PestChecklist(): ReactElement | null {
   const { t } = useTranslation('execution');
   const { order } = useExecution();
-  const usageDefaults = useUsageDefaults();
-  const pests = sortPestsByUse(useRows('pests'), usageDefaults);
+  const { likelyPestIds, isLoading } = useUsageDefaults();
+  const [initiallyMarkedIds] = useState(order.orderPests.map(({ pestId }) => pestId));
+  const pests = sortPestsByUse(useRows('pests'), [...initiallyMarkedIds, ...likelyPestIds]);
   // Rows shown before the usage counts arrive would move under the finger. The deferral mounts
   // them in an interruptible render.
-  if (useDeferredValue(usageDefaults.isLoading, true)) return null;
+  if (useDeferredValue(isLoading, true)) return null;
   return (
     <>
       <RepeatVisitCard />

@@ -5,8 +5,8 @@ import { MAX_PHOTOS_PER_ORDER } from '@suindara/shared/schemas/limits';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 import { photoFieldsSchema } from '@suindara/shared/schemas/order-children';
 
+import { useActionHandler } from '../../../hooks/useActionHandler';
 import { useAppForm } from '../../../hooks/useAppForm';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import type { PhotoSource } from '../../../platform/images';
@@ -61,7 +61,7 @@ export function NewPhotoSheet(): ReactElement {
     if (problems.length > 0) showSnackbar(problems.join(' '), { isError: true });
   }
 
-  const { run: recoverPhotos } = useAsyncAction(async () =>
+  const recoverPhotos = useActionHandler(async () =>
     savePhotos(await photoPicker.recoverPendingPhotos()),
   );
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { TabPanel } from '../../../components/common/TabPanel';
 import { ExecutionContext, useExecution } from '../../../components/execution/execution-context';

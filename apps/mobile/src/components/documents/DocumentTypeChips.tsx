@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DOCUMENT_TYPES, type DocumentType } from '@suindara/shared/schemas/document';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ChoiceChips } from '../common/ChoiceChips';
+
+export const DocumentTypeChips = memo(function DocumentTypeChips({
+  selectedType,
+}: {
+  selectedType: DocumentType;
+}) {
+  const { t } = useTranslation('documents');
+  const { setParams } = useAppNavigation<'Documents'>();
+  return (
+    <ChoiceChips
+      isScrollable
+      label={t('typeLabel')}
+      options={DOCUMENT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
+      value={selectedType}
+      onChange={(type) => setParams({ type })}
+    />
+  );
+});
