@@ -4,7 +4,7 @@ import { DESKTOP } from './support/devices';
 import { captureDownload } from './support/downloads';
 import { expect, test } from './support/fixtures';
 
-test('a browser hands a document over by WhatsApp, by e-mail and offline by printing', async ({
+test('a browser hands a document over by WhatsApp, e-mail, Web Share and, offline, printing', async ({
   demo,
   server,
   signInAs,
@@ -37,6 +37,17 @@ test('a browser hands a document over by WhatsApp, by e-mail and offline by prin
   expect(server.mailer.listMessages(recipient)).toMatchObject([
     { attachments: [{ filename: fileName }] },
   ]);
+
+  await page.evaluate(() => {
+    navigator.canShare = () => true;
+    navigator.share = async (data) => sessionStorage.setItem('sharedFile', data!.files![0]!.name);
+  });
+  await documents.selectDocument('Notice');
+  await documents.getShareButton().click();
+  await expect
+    .poll(() => page.evaluate(() => sessionStorage.getItem('sharedFile')))
+    .toBe(fileName.replace('Certificado', 'Aviso'));
+  await documents.selectDocument('Certificate');
 
   await page.context().setOffline(true);
   await expect(page.getByRole('status', { name: 'Sync status' })).toContainText('Offline');
@@ -78,12 +89,16 @@ test('an admin corrects an order, and each revision stays readable', async ({
 
   await page.goto('/company');
   await page.getByRole('textbox', { name: 'Sanitary license', exact: true }).fill('CEVS 77');
+  await page.getByRole('textbox', { name: 'Sanitary license expiry' }).fill('2020-01-31');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await page.goto(path);
   await page.getByRole('button', { name: 'Update to current company data' }).click();
   expect(await documents.confirmRevision()).toContain('→ CEVS 77');
   await expect(documents.getPreview()).toContainText('Revisão 2');
+  await expect(page.getByRole('group', { name: /^License expired/ })).toContainText(
+    'Sanitary license expiry',
+  );
   await new AppShellPage(page).waitUntilSynced();
 
   const { fileName, text } = await documents.downloadPdf();

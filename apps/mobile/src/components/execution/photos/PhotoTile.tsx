@@ -28,10 +28,11 @@ export function PhotoTile({ mediaKey, name, caption, onPress }: PhotoTileProps):
   const { t } = useTranslation('execution');
   const styles = useStyles();
   const { uri, uploadState } = useMedia(mediaKey);
+  const stateText = t(`media.${uri ? uploadState : 'unavailable'}`);
   return (
     <>
       <Touchable
-        aria-label={`${name}, ${t(`media.${uri ? uploadState : 'unavailable'}`)}`}
+        aria-label={[name, stateText, caption].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.tile}
       >
