@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,7 +27,11 @@ const MIN_TILE_WIDTH = 200;
 const PROGRESS_WIDTH = 160;
 
 /** The desktop pane while no order is selected: totals by status, and where each technician is. */
-export const DayOverview = memo(function DayOverview({ day }: { day: AgendaDay }): ReactElement {
+export function DayOverview({ day }: { day: AgendaDay }): ReactElement {
+  return <OverviewContent day={useDeferredValue(day)} />;
+}
+
+const OverviewContent = memo(function OverviewContent({ day }: { day: AgendaDay }): ReactElement {
   const { t } = useTranslation(['agenda', 'common']);
   const styles = useStyles();
   const company = useCompany();

@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { DAYS_PER_WEEK } from '@suindara/shared/formats/week';
 
+import { useActionHandler } from '../../hooks/useActionHandler';
 import type { ContentColor } from '../../theme/theme';
 import { IconButton } from '../common/IconButton';
+
+const ArrowButton = memo(IconButton);
 
 interface WeekStepperProps {
   date: string;
@@ -22,20 +25,22 @@ export function WeekStepper({
   children,
 }: WeekStepperProps): ReactElement {
   const { t } = useTranslation('agenda');
+  const showPreviousWeek = useActionHandler(() => onChangeDate(addDays(date, -DAYS_PER_WEEK)));
+  const showNextWeek = useActionHandler(() => onChangeDate(addDays(date, DAYS_PER_WEEK)));
   return (
     <>
-      <IconButton
+      <ArrowButton
         icon="chevron-left"
         color={color}
         label={t('previousWeek')}
-        onPress={() => onChangeDate(addDays(date, -DAYS_PER_WEEK))}
+        onPress={showPreviousWeek}
       />
       {children}
-      <IconButton
+      <ArrowButton
         icon="chevron-right"
         color={color}
         label={t('nextWeek')}
-        onPress={() => onChangeDate(addDays(date, DAYS_PER_WEEK))}
+        onPress={showNextWeek}
       />
     </>
   );

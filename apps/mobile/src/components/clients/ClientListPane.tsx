@@ -8,6 +8,7 @@ import { useClientSearch } from '../../hooks/useClientSearch';
 import { useRows } from '../../hooks/useRows';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Avatar } from '../common/Avatar';
+import { SHORT_DRAW_DISTANCE } from '../common/draw-distance';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { List } from '../common/List';
@@ -28,8 +29,7 @@ export function ClientListPane({
   const { t } = useTranslation('clients');
   const { navigate } = useAppNavigation();
   const clientCount = useRows('clients').length;
-  const [text, setText] = useState('');
-  const query = useValueAfterPaint(text);
+  const [query, setQuery] = useState('');
   const screenProps = {
     title: t('title'),
     addAction: { label: t('newClient'), onPress: onCreate },
@@ -58,7 +58,7 @@ export function ClientListPane({
       {...screenProps}
       subtitle={t('clientCount', { count: clientCount })}
       actions={<IconButton {...importAction} />}
-      toolbar={<SearchBar value={text} onChangeText={setText} placeholder={t('search')} />}
+      toolbar={<SearchBar value={query} onChangeText={setQuery} placeholder={t('search')} />}
       isScrollable={false}
     >
       <ClientList {...selectionProps} query={query} />
@@ -66,14 +66,21 @@ export function ClientListPane({
   );
 }
 
-const ClientList = memo(function ClientList({
+type ClientListProps = SelectionProps & { query: string };
+
+function ClientList({ query, ...props }: ClientListProps): ReactElement {
+  return <ClientResults {...props} query={useValueAfterPaint(query)} />;
+}
+
+const ClientResults = memo(function ClientResults({
   query,
   selectedId,
   onSelect,
-}: SelectionProps & { query: string }): ReactElement {
+}: ClientListProps): ReactElement {
   return (
     <List
       data={useClientSearch(query)}
+      drawDistance={SHORT_DRAW_DISTANCE}
       keyExtractor={(client) => client.id}
       renderItem={({ item }) => (
         <ClientRow client={item} isSelected={item.id === selectedId} onSelect={onSelect} />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -83,7 +83,6 @@ export function ClientPane({ clientId, onDeleted }: ClientPaneProps): ReactEleme
 const ClientSections = memo(function ClientSections({ client }: { client: Client }): ReactElement {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
-  const sites = useClientRows('clientSites', client.id);
   const columnStyle = [styles.stack, isDesktop && styles.column];
   return (
     <>
@@ -97,12 +96,19 @@ const ClientSections = memo(function ClientSections({ client }: { client: Client
           <ContactsSection client={client} />
         </View>
       </View>
-      {[null, ...sites.map((site) => site.id)].map((clientSiteId) => (
-        <ActivityTrend key={clientSiteId} clientId={client.id} clientSiteId={clientSiteId} />
-      ))}
+      <ActivityTrends clientId={client.id} />
     </>
   );
 });
+
+/** One per address. They are costly and below the fold, so they mount after the first paint. */
+function ActivityTrends({ clientId }: { clientId: string }): ReactElement[] | null {
+  const sites = useDeferredValue(useClientRows('clientSites', clientId), null);
+  if (!sites) return null;
+  return [null, ...sites.map((site) => site.id)].map((clientSiteId) => (
+    <ActivityTrend key={clientSiteId} clientId={clientId} clientSiteId={clientSiteId} />
+  ));
+}
 
 const useStyles = createStyles(({ spacing }) => ({
   stack: { gap: spacing.lg },

@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingState } from '../common/LoadingState';
@@ -24,7 +25,11 @@ interface FilteredOrderListProps {
   onChangeFilters: (changes: Partial<OrderFilters>) => void;
 }
 
-export const FilteredOrderList = memo(function FilteredOrderList({
+export function FilteredOrderList({ filters, ...props }: FilteredOrderListProps): ReactElement {
+  return <OrderResults {...props} filters={useValueAfterPaint(filters)} />;
+}
+
+const OrderResults = memo(function OrderResults({
   filters,
   selectedOrderId,
   onChangeFilters,

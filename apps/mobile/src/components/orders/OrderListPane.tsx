@@ -2,7 +2,6 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../hooks/usePermission';
-import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Screen } from '../common/Screen';
 import { SearchBar } from '../common/SearchBar';
 import { FilteredOrderList } from './FilteredOrderList';
@@ -38,7 +37,7 @@ export function OrderListPane({ selectedOrderId }: { selectedOrderId?: string })
       addAction={canSchedule ? { label: t('newOrder'), onPress: openOrderForm } : undefined}
     >
       <FilteredOrderList
-        filters={useValueAfterPaint(filters)}
+        filters={filters}
         selectedOrderId={selectedOrderId}
         onChangeFilters={changeFilters}
       />

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaHeader } from '../../components/agenda/AgendaHeader';
@@ -20,7 +20,6 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
   const orderId = route.params?.orderId;
   const [date, setDate] = useDateParam(route.params?.date);
   const day = useAgendaDay(date);
-  const deferredDay = useDeferredValue(day);
   const canSchedule = usePermission('scheduleOrders');
   const openOrderForm = useOpenOrderForm();
 
@@ -46,16 +45,11 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>): ReactElement {
           }
           addAction={canSchedule ? addAction : undefined}
         >
-          <AgendaList
-            day={day}
-            selectedOrderId={orderId}
-
-            onChangeDate={setDate}
-          />
+          <AgendaList day={day} selectedOrderId={orderId} onChangeDate={setDate} />
           <DraftRecovery visibleOrderId={orderId} />
         </Screen>
       }
-      detail={orderId ? <OrderDetailPane orderId={orderId} /> : <DayOverview day={deferredDay} />}
+      detail={orderId ? <OrderDetailPane orderId={orderId} /> : <DayOverview day={day} />}
     />
   );
 }
