@@ -46,6 +46,7 @@ test('an attendant rearranges the week board', async ({ signInAs }) => {
   });
 
   await test.step('moves the card back from its menu', async () => {
+    await expect(board.getMenuButton(movedCard)).toBeVisible();
     await movedCard.focus();
     await page.keyboard.press('Tab');
     await page.keyboard.press('Enter');

@@ -16,6 +16,13 @@ export class WeekBoardPage {
     return this.getCell(technicianName, date).getByRole('button', { name: clientName });
   }
 
+  /** It mounts after its card has been painted. */
+  getMenuButton(card: Locator) {
+    return card
+      .locator('xpath=ancestor::*[parent::*[@role="group"]][1]')
+      .getByRole('button', { name: /^Actions for order/ });
+  }
+
   async dragCard(card: Locator, cell: Locator) {
     await card.dragTo(cell, { steps: 5 });
   }

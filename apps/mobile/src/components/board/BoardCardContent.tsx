@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRow } from '../../hooks/useRow';
 import { createStyles } from '../../theme/create-styles';
@@ -11,7 +11,10 @@ import { Text } from '../common/Text';
 import { ORDER_FLAG_APPEARANCE } from '../orders/order-flag-appearance';
 import type { BoardEntry } from './board-layout';
 
-/** Two lines, so that a whole team fits the window. Only an exceptional state takes a third. */
+/** Below this window width a column holds about one word per line. */
+const NARROW_WINDOW_WIDTH = 1280;
+
+/** Low, so that several technicians fit the window: only an exceptional state has its own line. */
 export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const styles = useStyles();
@@ -20,12 +23,17 @@ export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
   const client = useRow('clients', clientId);
   const { tone, icon } = flag ? ORDER_FLAG_APPEARANCE[flag] : ORDER_STATUS_APPEARANCE[status];
   const stateIcon = <Icon name={icon} color={tone} size={sizes.smallIcon} />;
+  const lineCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 3 : 2;
   const isExceptional = !!flag || status === 'in_progress' || status === 'cancelled';
 
   return (
     <View style={[styles.card, { backgroundColor: tones[tone].tint }]}>
       <View style={[styles.statusBar, { backgroundColor: tones[tone].color }]} />
-      <Text variant="small" numberOfLines={2} style={status === 'cancelled' && styles.cancelled}>
+      <Text
+        variant="small"
+        numberOfLines={lineCount}
+        style={status === 'cancelled' && styles.cancelled}
+      >
         <Text variant="label">{scheduledTime}</Text> {client?.name}
       </Text>
       {status === 'completed' && <View style={styles.corner}>{stateIcon}</View>}
