@@ -64,6 +64,20 @@ describe('an online device', () => {
     expect(await countRequests(attendant, '/sync/pull', 1)).toBe(1);
   });
 
+  it('reports the sync at launch as running, whatever it brings', async () => {
+    const { technicianA } = await createOnlineTeam();
+    let statusDuringPull;
+    technicianA.network.interceptNextRequest('/sync/pull', (_config, forward) => {
+      statusDuringPull = technicianA.getStatus();
+      return forward();
+    });
+
+    await technicianA.restart();
+    await technicianA.waitUntil(() => !technicianA.getStatus().isSyncing);
+
+    expect(statusDuringPull).toMatchObject({ isSyncing: true });
+  });
+
   it('pushes a save at once', async () => {
     const { attendant, technicianA, orderId } = await createOnlineTeam();
 

@@ -46,7 +46,7 @@ export class SyncEngine {
   private listener: EngineListener | null = null;
   private unsubscribeFromConnectivity: (() => void) | null = null;
   private isInForeground = true;
-  /** Set when the running sync was asked for or has something to transfer; cleared at its end. */
+  /** Set when the running sync is more than a background poll, and cleared at its end. */
   private isSyncVisible = false;
 
   private constructor(services: EngineServices, session: EngineSession, database: LocalDatabase) {
@@ -101,6 +101,8 @@ export class SyncEngine {
     this.unsubscribeFromConnectivity = this.services.connectivity.subscribe((isOnline) =>
       this.scheduler.setOnline(isOnline),
     );
+    // Until a sync has ended, nothing is known about what the device lacks.
+    this.isSyncVisible = this.scheduler.isOnline;
     this.requestSync();
   }
 
