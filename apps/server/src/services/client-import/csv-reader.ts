@@ -1,5 +1,3 @@
-import { isUtf8 } from 'node:buffer';
-
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -8,16 +6,18 @@ import { AppError } from '../../errors/app-error';
 import { findHeader } from './header-detection';
 import { createRowLimitError, MAX_SHEET_ROWS } from './sheet-limits';
 
+/** Short Portuguese texts can otherwise be taken for ISO-8859-2. */
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
 const DELIMITERS = [';', ',', '\t', '|'];
-/** How much of the file the encoding and the delimiter are detected from. */
+/** How much of the file the delimiter is detected from. */
 const SAMPLE_LENGTH = 32 * 1024;
+const MAX_LINE_LENGTH = 100_000;
 /** Excel writes one for each formatted row, up to a million. */
 const DELIMITER_ONLY_LINE = /^[;,\t| ]+$/gm;
 
 function decodeText(bytes: Buffer): string {
-  if (isUtf8(bytes)) return iconv.decode(bytes, 'UTF-8');
-  const encoding = chardet.detect(bytes.subarray(0, SAMPLE_LENGTH));
-  return iconv.decode(bytes, encoding?.startsWith('UTF-16') ? encoding : 'windows-1252');
+  const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
+  return iconv.decode(bytes, encoding?.name ?? 'UTF-8');
 }
 
 /**
@@ -50,6 +50,9 @@ function escapeLeadingQuotes(text: string, delimiter: string): string {
 export function readCsvRows(bytes: Buffer): string[][] {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(DELIMITER_ONLY_LINE, '').trimEnd();
   if (text.includes('\0')) throw new AppError('import_unreadable', 'the file is not text');
+  if (text.split('\n', MAX_SHEET_ROWS).some((line) => line.length > MAX_LINE_LENGTH)) {
+    throw new AppError('import_unreadable', `a line exceeds MAX_LINE_LENGTH (${MAX_LINE_LENGTH})`);
+  }
   const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
   const { data, errors } = Papa.parse<string[]>(escapeLeadingQuotes(text, delimiter), {
     delimiter,

@@ -280,6 +280,7 @@ test('marks duplicates of stored clients and of earlier rows', async () => {
 describe('refused files', () => {
   test.each([
     ['an empty file', 'a.csv', () => '\r\n', 'import_unreadable'],
+    ['a line of 100,001 characters', 'a.csv', () => 'x'.repeat(100_001), 'import_unreadable'],
     ['a legacy workbook', 'a.xls', () => 'x', 'import_unreadable'],
     ['text named as a workbook', 'a.xlsx', () => formatCsv(TABLE), 'import_unreadable'],
     ['an unclosed quote', 'a.csv', () => 'Nome;Rua\n"Ana;A\nRui;B', 'import_unreadable'],

@@ -17,7 +17,7 @@ const previousVisit = {
   equipmentInstalls: [{ equipmentTypeId: 'trap', quantity: 3, location: 'Dock' }],
 };
 
-function propose({ recordedRows = {}, deletedIds = [], completedOrders = [] } = {}) {
+function buildProposal({ recordedRows = {}, deletedIds = [], completedOrders = [] } = {}) {
   const order = {
     previousVisit,
     orderPests: [],
@@ -35,7 +35,7 @@ function propose({ recordedRows = {}, deletedIds = [], completedOrders = [] } = 
 }
 
 test('proposes the pests, products and equipment of the previous visit', () => {
-  expect(propose()).toMatchObject({
+  expect(buildProposal()).toMatchObject({
     pests: [{ pest: { id: 'roach' }, warrantyDays: 45 }],
     products: [{ product: { id: 'gel' }, use: previousUse }],
     equipment: [{ equipmentType: { id: 'trap' }, quantity: 3, location: 'Dock' }],
@@ -51,25 +51,28 @@ test('takes only the batch and expiry from a later use at another address', () =
     updatedAt: '2027-01-05T12:00:00.000Z',
     ...newBatch,
   };
-  const { products } = propose({
+  const { products } = buildProposal({
     completedOrders: [{ orderPests: [], productApplications: [laterUse] }],
   });
   expect(products[0].use).toEqual({ ...previousUse, ...newBatch });
 });
 
 test('omits rows deleted from the catalogs', () => {
-  expect(propose({ deletedIds: ['gel', 'trap'] })).toMatchObject({ products: [], equipment: [] });
+  expect(buildProposal({ deletedIds: ['gel', 'trap'] })).toMatchObject({
+    products: [],
+    equipment: [],
+  });
 });
 
 test('a station reading does not count as the repeated equipment', () => {
   const equipmentInstalls = [{ equipmentTypeId: 'trap', stationId: 'station' }];
-  expect(propose({ recordedRows: { equipmentInstalls } }).equipment).toHaveLength(1);
+  expect(buildProposal({ recordedRows: { equipmentInstalls } }).equipment).toHaveLength(1);
 });
 
 test('returns null once the order has every entry', () => {
   const { orderPests, productApplications } = previousVisit;
   const equipmentInstalls = [{ equipmentTypeId: 'trap', stationId: null }];
   expect(
-    propose({ recordedRows: { orderPests, productApplications, equipmentInstalls } }),
+    buildProposal({ recordedRows: { orderPests, productApplications, equipmentInstalls } }),
   ).toBeNull();
 });
