@@ -47,7 +47,7 @@ export class SessionStorage {
     await accessStorage('write', 'token', () => this.services.tokenStore.setToken(token));
   }
 
-  /** A stored membership stays until its unsent work is handed over and `eraseUserData` runs. */
+  /** A stored membership stays until its unsent work is sent and `eraseUserData` runs. */
   async writeMember(userId: string, member: Member): Promise<void> {
     const memberStore = this.getMemberStore(userId);
     if (await memberStore.readValue(MEMBER_ID)) return;

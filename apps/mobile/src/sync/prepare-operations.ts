@@ -73,8 +73,11 @@ export function prepareOperations(
   const rows = new RowOverlay(baseRows, company, workingSet.member);
   const lastSequence = workingSet.queue.at(-1)?.sequence ?? 0;
 
-  const strayMediaKey = mediaKeys.find((key) => !drafts.some((draft) => refersToMedia(draft, key)));
-  if (strayMediaKey) throw new SaveError('invalid_payload', `no draft refers to ${strayMediaKey}`);
+  const unreferencedMediaKey = mediaKeys.find(
+    (key) => !drafts.some((draft) => refersToMedia(draft, key)),
+  );
+  if (unreferencedMediaKey)
+    throw new SaveError('invalid_payload', `no draft refers to ${unreferencedMediaKey}`);
 
   return drafts.map((draft, index) => {
     const { table, rowId, op } = draft;

@@ -24,7 +24,7 @@ function getRetentionReason(
   { member, localOrders }: WorkingSet,
 ): RetainedOrder['reason'] | null {
   if (!isOrderVisible(member, confirmedOrder)) return null;
-  // A completed order never changes hands or reopens, unless the database was restored.
+  // A completed order is never reassigned or reopened, unless the database was restored.
   if (confirmedOrder.finishedAt) return 'missingOnServer';
   const { startedAt, finishedAt, technicianId } =
     localOrders.get(confirmedOrder.id) ?? confirmedOrder;

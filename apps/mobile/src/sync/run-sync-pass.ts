@@ -4,7 +4,7 @@ import { StorageError } from '../storage/storage-error';
 import { downloadCompanyMedia } from './steps/download-company-media';
 import { dropAppliedOperations } from './steps/drop-applied-operations';
 import { evictMedia } from './steps/evict-media';
-import { handOverUnsentWork } from './steps/hand-over-unsent-work';
+import { flushUnsentWork } from './steps/flush-unsent-work';
 import { handleFullStorage } from './steps/handle-full-storage';
 import { pullPage } from './steps/pull-page';
 import { listPushableItems, pushOperations } from './steps/push-operations';
@@ -43,14 +43,14 @@ async function runSteps(context: SyncContext): Promise<boolean> {
 
 /**
  * Pushes the queue, pulls one page and uploads one file. Returns whether another pass has work.
- * It rejects with `member_removed` only after the unsent work has been handed over.
+ * It rejects with `member_removed` only after the unsent work has been sent.
  */
 export function runSyncPass(context: SyncContext): Promise<boolean> {
   return context.database.runExclusive('sync', async () => {
     try {
       return await runSteps(context);
     } catch (error) {
-      if (hasErrorCode(error, 'member_removed')) await handOverUnsentWork(context);
+      if (hasErrorCode(error, 'member_removed')) await flushUnsentWork(context);
       if (error instanceof StorageError && error.code === 'storage_full') {
         await handleFullStorage(context);
       }

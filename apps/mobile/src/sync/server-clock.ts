@@ -47,7 +47,7 @@ export class ServerClock implements Clock {
     const receivedAtMs = this.getNow().getTime();
     const serverTimeMs = Date.parse(response.serverTime);
     if (Math.max(sentAtMs - serverTimeMs, serverTimeMs - receivedAtMs) > OFFSET_TOLERANCE_MS) {
-      // A suspended app receives a response late, so the moment of sending is the better anchor.
+      // A suspended app receives a response late, so the moment of sending is the better reference.
       this.sample = { ...this.sample, offsetMs: this.sample.offsetMs + serverTimeMs - sentAtMs };
     }
     return response;

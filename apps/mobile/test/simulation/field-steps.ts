@@ -56,11 +56,11 @@ export const FIELD_STEPS: StepTable = {
   recordAttempt: createOrderStep(1, ({ device }, orderId) =>
     upsertRow(device, 'visitAttempts', { orderId, reason: 'client_absent' }),
   ),
-  finishOrder: createOrderStep(8, async ({ device, world }, orderId) => {
+  finishOrder: createOrderStep(8, async ({ device, environment }, orderId) => {
     await addProduct(device, orderId);
     await addSignature(device, orderId);
     const payload = await finishOrder(device, orderId);
-    world.savedFinishes.push({ orderId, memberId: getMemberId(device), payload });
+    environment.savedFinishes.push({ orderId, memberId: getMemberId(device), payload });
   }),
   resolveRefusedOperation: [
     2,

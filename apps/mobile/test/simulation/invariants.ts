@@ -11,7 +11,7 @@ import { summarizeOrder } from '../../src/storage/order-summary';
 import { RESIDENT_TABLES } from '../../src/storage/records';
 import { loadOrders, queryOrderSummaries } from '../../src/store/order-thunks';
 import type { TestDevice } from '../device/test-device';
-import type { SimulatedCompany, World } from './world';
+import type { SimulatedCompany, SimulationEnvironment } from './environment';
 
 function sortById<Row extends { id: string }>(rows: Iterable<Row>) {
   return [...rows].sort((left, right) => (left.id < right.id ? -1 : 1));
@@ -22,8 +22,8 @@ function listIds(rows: Iterable<{ id: string }>) {
 }
 
 /** Reads PostgreSQL directly, so that a fault of the pull cannot hide itself. */
-async function readServerRows(world: World, table: string, where: object) {
-  const records = await world.server.dependencies.database.models[table].findAll({ where });
+async function readServerRows(environment: SimulationEnvironment, table: string, where: object) {
+  const records = await environment.server.dependencies.database.models[table].findAll({ where });
   return records.map((record) => {
     const { syncVersion, ...row } = record.get();
     return row;
@@ -57,18 +57,23 @@ function getSignedRecord(order: ServiceOrder, knownOrder: ServiceOrder) {
   };
 }
 
-export async function assertCompletedOrdersUnchanged(world: World, company: SimulatedCompany) {
-  for (const order of await readServerRows(world, 'serviceOrders', { companyId: company.id })) {
-    const knownOrder = world.completedOrders.get(order.id);
+export async function assertCompletedOrdersUnchanged(
+  environment: SimulationEnvironment,
+  company: SimulatedCompany,
+) {
+  for (const order of await readServerRows(environment, 'serviceOrders', {
+    companyId: company.id,
+  })) {
+    const knownOrder = environment.completedOrders.get(order.id);
     if (knownOrder) {
       assert.deepEqual(getSignedRecord(order, knownOrder), getSignedRecord(knownOrder, knownOrder));
     }
-    if (order.finishedAt) world.completedOrders.set(order.id, order);
+    if (order.finishedAt) environment.completedOrders.set(order.id, order);
   }
 }
 
 /** A replay of an applied or superseded operation gets the same outcome. */
-export function assertOutcomesFinal({ pushResults }: World) {
+export function assertOutcomesFinal({ pushResults }: SimulationEnvironment) {
   const finalOutcomes = new Map<string, string>();
   for (const { id, outcome } of pushResults) {
     assert.equal(outcome, finalOutcomes.get(id) ?? outcome, 'a replay changed an outcome');
@@ -115,8 +120,12 @@ async function assertDeviceAgrees(device: TestDevice, serverRows: RowsByTable) {
   );
 }
 
-async function assertFinishesKept(world: World, company: SimulatedCompany, rows: RowsByTable) {
-  for (const { orderId, memberId, payload } of world.savedFinishes) {
+async function assertFinishesKept(
+  environment: SimulationEnvironment,
+  company: SimulatedCompany,
+  rows: RowsByTable,
+) {
+  for (const { orderId, memberId, payload } of environment.savedFinishes) {
     if (!rows.members.some(({ id }) => id === memberId)) continue;
     const children = payload as unknown as OrderChildren;
     const candidates = [
@@ -137,11 +146,14 @@ async function assertFinishesKept(world: World, company: SimulatedCompany, rows:
   }
 }
 
-/** What must hold once the network has healed and every device has synced. */
-export async function assertConvergence(world: World, company: SimulatedCompany) {
+/** What must hold once the faults have stopped and every device has synced. */
+export async function assertConvergence(
+  environment: SimulationEnvironment,
+  company: SimulatedCompany,
+) {
   const entries = ROOT_TABLES.map(async (table) => [
     table,
-    await readServerRows(world, table, { companyId: company.id }),
+    await readServerRows(environment, table, { companyId: company.id }),
   ]);
   const rows: RowsByTable = Object.fromEntries(await Promise.all(entries));
 
@@ -153,7 +165,7 @@ export async function assertConvergence(world: World, company: SimulatedCompany)
     numbers.map((_, index) => index + 1),
     'order numbers are not 1 to N',
   );
-  await assertFinishesKept(world, company, rows);
-  await assertCompletedOrdersUnchanged(world, company);
+  await assertFinishesKept(environment, company, rows);
+  await assertCompletedOrdersUnchanged(environment, company);
   for (const device of company.devices) await assertDeviceAgrees(device, rows);
 }

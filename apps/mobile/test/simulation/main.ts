@@ -22,9 +22,9 @@ async function runSimulation({ seed: firstSeed, count, shrink }: z.infer<typeof 
   let finishCount = 0;
   for (let seed = firstSeed; seed < firstSeed + count; seed++) {
     try {
-      const world = await simulateSeed(server, seed, { shrink });
-      finishCount += world.savedFinishes.length;
-      for (const { table, outcome } of world.pushResults) {
+      const environment = await simulateSeed(server, seed, { shrink });
+      finishCount += environment.savedFinishes.length;
+      for (const { table, outcome } of environment.pushResults) {
         const counts = (outcomeCountsByTable[table] ??= {});
         counts[outcome] = (counts[outcome] ?? 0) + 1;
       }

@@ -8,6 +8,7 @@ import { dismissReassignedOrder } from '../../src/store/sync-thunks';
 import { SaveError } from '../../src/sync/save-error';
 import type { TestDevice } from '../device/test-device';
 import { renewSubscription } from '../device/test-team';
+import { createEnvironment, type SimulationEnvironment } from './environment';
 import { FIELD_STEPS } from './field-steps';
 import {
   assertCompletedOrdersUnchanged,
@@ -17,7 +18,6 @@ import {
 import { OFFICE_STEPS } from './office-steps';
 import { NoTargetError } from './step-context';
 import { SYSTEM_STEPS } from './system-steps';
-import { createWorld, type World } from './world';
 
 const STEPS = { ...SYSTEM_STEPS, ...OFFICE_STEPS, ...FIELD_STEPS };
 const STEP_COUNT = 60;
@@ -51,21 +51,27 @@ async function runDuringPull(device: TestDevice, runAction: () => Promise<unknow
     return response;
   });
   await device.sync();
-  // An armed fault may have ended the sync before its pull.
+  // A scheduled fault may have ended the sync before its pull.
   await (action ??= runAction());
 }
 
-async function runStep(world: World, { name, choices, isDuringPull }: Step, index: number) {
+async function runStep(
+  environment: SimulationEnvironment,
+  { name, choices, isDuringPull }: Step,
+  index: number,
+) {
   const remainingChoices = [...choices];
   function pickItem<Item>(items: readonly Item[]) {
     if (items.length === 0) throw new NoTargetError();
     return items[remainingChoices.shift()! % items.length];
   }
   const isOffice = (device: TestDevice) => device.getWorkingSet().member.role !== 'technician';
-  const device = pickItem(name in OFFICE_STEPS ? world.devices.filter(isOffice) : world.devices);
-  const company = world.companies.find(({ devices }) => devices.includes(device))!;
+  const device = pickItem(
+    name in OFFICE_STEPS ? environment.devices.filter(isOffice) : environment.devices,
+  );
+  const company = environment.companies.find(({ devices }) => devices.includes(device))!;
   const runAction = async () =>
-    STEPS[name][1]({ world, company, device, label: `Step ${index}`, pickItem });
+    STEPS[name][1]({ environment, company, device, label: `Step ${index}`, pickItem });
   try {
     await (isDuringPull && !(name in SYSTEM_STEPS)
       ? runDuringPull(device, runAction)
@@ -75,14 +81,14 @@ async function runStep(world: World, { name, choices, isDuringPull }: Step, inde
     if (![NoTargetError, SaveError, StorageError].some((type) => error instanceof type))
       throw error;
   }
-  for (const killedDevice of world.devices.filter(({ storage }) => storage.isKilled)) {
+  for (const killedDevice of environment.devices.filter(({ storage }) => storage.isKilled)) {
     await killedDevice.restart();
     assert.equal(killedDevice.getSession().status, 'ready');
   }
-  if (name.startsWith('sync')) await assertCompletedOrdersUnchanged(world, company);
+  if (name.startsWith('sync')) await assertCompletedOrdersUnchanged(environment, company);
 }
 
-async function healWorld({ server, companies, devices }: World) {
+async function syncWithoutFaults({ server, companies, devices }: SimulationEnvironment) {
   for (const { id } of companies) await renewSubscription(server, id);
   for (const { network, storage } of devices) {
     network.clearFaults();
@@ -99,15 +105,15 @@ async function healWorld({ server, companies, devices }: World) {
 
 /** Runs the scenario of `seed`. A failure is shrunk, and rejects with its remaining steps. */
 export async function simulateSeed(server: TestServer, seed: number, { shrink = true } = {}) {
-  let world!: World;
+  let environment!: SimulationEnvironment;
   const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
-    world = await createWorld(server);
-    for (const [index, step] of steps.entries()) if (step) await runStep(world, step, index);
-    await healWorld(world);
-    assert.deepEqual(world.serverErrorUrls, [], 'the server answered with a 5xx status');
-    assertOutcomesFinal(world);
-    for (const company of world.companies) await assertConvergence(world, company);
+    environment = await createEnvironment(server);
+    for (const [index, step] of steps.entries()) if (step) await runStep(environment, step, index);
+    await syncWithoutFaults(environment);
+    assert.deepEqual(environment.serverErrorUrls, [], 'the server answered with a 5xx status');
+    assertOutcomesFinal(environment);
+    for (const company of environment.companies) await assertConvergence(environment, company);
   });
   await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: !shrink });
-  return world;
+  return environment;
 }

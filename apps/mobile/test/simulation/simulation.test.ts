@@ -7,7 +7,7 @@ const server = await startTestServer();
 afterAll(server.close);
 
 it.each([1, 2, 3, 4])('keeps every invariant with seed %i', async (seed) => {
-  const world = await simulateSeed(server, seed, { shrink: false });
+  const environment = await simulateSeed(server, seed, { shrink: false });
 
-  expect(world.savedFinishes).not.toEqual([]);
+  expect(environment.savedFinishes).not.toEqual([]);
 });

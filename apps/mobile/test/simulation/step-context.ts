@@ -1,13 +1,13 @@
 import type { ResidentTable } from '../../src/storage/records';
 import { selectRows } from '../../src/store/row-selectors';
 import type { TestDevice } from '../device/test-device';
-import type { SimulatedCompany, World } from './world';
+import type { SimulatedCompany, SimulationEnvironment } from './environment';
 
 /** The device has nothing that the step could act on. */
 export class NoTargetError extends Error {}
 
 export interface StepContext {
-  world: World;
+  environment: SimulationEnvironment;
   company: SimulatedCompany;
   device: TestDevice;
   /** A text that no other step of the run writes. */

@@ -25,7 +25,7 @@ const NETWORK_FAULTS = [
 const WRITE_COUNTS = Array.from({ length: 24 }, (_, index) => index);
 const CLOCK_SKEWS_MS = [0, 90_000, -90_000, 365 * DAY_MS, -365 * DAY_MS];
 
-/** A fault that its own sync does not reach stays armed, and hits a later save or sync. */
+/** A fault that its own sync does not reach stays scheduled, and hits a later save or sync. */
 export const SYSTEM_STEPS: StepTable = {
   sync: [12, ({ device }) => device.sync()],
   syncAllAtOnce: [4, ({ company }) => Promise.all(company.devices.map((device) => device.sync()))],
@@ -51,7 +51,7 @@ export const SYSTEM_STEPS: StepTable = {
       device.storage.clearFaults();
     },
   ],
-  killSoon: [
+  scheduleKill: [
     3,
     ({ device, pickItem }) => device.storage.scheduleFault('kill', pickItem([0, 1, 2, 3])),
   ],
@@ -65,6 +65,12 @@ export const SYSTEM_STEPS: StepTable = {
         .catch((error) => hasErrorCode(error, 'subscription_expired') || Promise.reject(error));
     },
   ],
-  expireSubscription: [1, ({ world, company }) => expireSubscription(world.server, company.id)],
-  renewSubscription: [6, ({ world, company }) => renewSubscription(world.server, company.id)],
+  expireSubscription: [
+    1,
+    ({ environment, company }) => expireSubscription(environment.server, company.id),
+  ],
+  renewSubscription: [
+    6,
+    ({ environment, company }) => renewSubscription(environment.server, company.id),
+  ],
 };

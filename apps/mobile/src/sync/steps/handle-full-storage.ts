@@ -6,7 +6,7 @@ import { sendFile } from './upload-next-file';
 const FULL_STORAGE_CACHE_BYTES = 10 * 1024 * 1024;
 
 /**
- * With full storage no outcome can be recorded, so the queued files would never get their turn.
+ * With full storage no outcome can be recorded, so the queued files would never be uploaded.
  * This sends each of them once without a write, and shrinks the cache for the next pass.
  */
 export async function handleFullStorage(context: SyncContext): Promise<void> {

@@ -12,7 +12,7 @@ import type { WorkingSet } from '../view/working-set';
 /** Far below the server's limit, so that a batch fits the request timeout on a weak connection. */
 const MAX_BATCH_CHARACTERS = 500_000;
 
-/** While the company is read-only, deferred operations travel only along with new ones. */
+/** While the company is read-only, deferred operations are sent only along with new ones. */
 export function listPushableItems({ queue, company }: WorkingSet): QueuedOperation[] {
   const waitingItems = queue.filter(isWaiting);
   const isBlocked =

@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { createSearchMatcher, normalizeSearchText } from '@suindara/shared/formats/search-text';
 import type { Client } from '@suindara/shared/schemas/client';
@@ -64,6 +66,10 @@ function compareWithinDay(left: OrderSummary, right: OrderSummary): number {
   return (left.number ?? Infinity) - (right.number ?? Infinity) || (left.id < right.id ? -1 : 1);
 }
 
+const listShards = lruMemoize((shardIds: ReadonlySet<string>) =>
+  [...shardIds].sort().map((shardId) => ({ shardId, ...parseIndexShardId(shardId) })),
+);
+
 interface Day {
   shardIds: string[];
   localSummaries: OrderSummary[];
@@ -79,8 +85,7 @@ function listDays(source: OrderSource, query: OrderQuery): Day[] {
     if (!daysByDate.has(date)) daysByDate.set(date, { shardIds: [], localSummaries: [] });
     return daysByDate.get(date);
   }
-  for (const shardId of source.indexShardIds) {
-    const { date, group } = parseIndexShardId(shardId);
+  for (const { shardId, date, group } of listShards(source.indexShardIds)) {
     if (groups.includes(group)) getDay(date)?.shardIds.push(shardId);
   }
   for (const summary of source.localSummaries.values()) {

@@ -39,7 +39,7 @@ function closeIfDrained({ database, getWorkingSet }: SyncContext): Promise<boole
  * For a removed member: sends every operation and file, for the server to hold for the office,
  * then closes the database. When it resolves, the company's data can be erased.
  */
-export async function handOverUnsentWork(context: SyncContext): Promise<void> {
+export async function flushUnsentWork(context: SyncContext): Promise<void> {
   try {
     do {
       await sendOperations(context, context.getWorkingSet().queue.filter(isWaiting));

@@ -16,7 +16,7 @@ export interface SimulatedCompany {
 }
 
 /** The companies of one run, and what has been promised to their users so far. */
-export interface World {
+export interface SimulationEnvironment {
   server: TestServer;
   companies: SimulatedCompany[];
   devices: TestDevice[];
@@ -49,13 +49,13 @@ async function createCompany(
 }
 
 /** Six devices, two of them with a second tab, in two companies. */
-export async function createWorld(server: TestServer): Promise<World> {
+export async function createEnvironment(server: TestServer): Promise<SimulationEnvironment> {
   const companies = await Promise.all([
     createCompany(server, ['technician', 'technician', 'attendant']),
     createCompany(server, ['technician']),
   ]);
   const devices = companies.flatMap((company) => company.devices);
-  const world: World = {
+  const environment: SimulationEnvironment = {
     server,
     companies,
     devices,
@@ -66,13 +66,13 @@ export async function createWorld(server: TestServer): Promise<World> {
   };
   for (const device of devices) {
     device.network.onResponse = ({ config, status, data }) => {
-      if (status >= 500) world.serverErrorUrls.push(config.url!);
+      if (status >= 500) environment.serverErrorUrls.push(config.url!);
       if (config.url !== '/sync/push' || status !== 200) return;
       const { ops } = JSON.parse(config.data);
       for (const [index, result] of JSON.parse(data).results.entries()) {
-        world.pushResults.push({ ...result, table: ops[index].table });
+        environment.pushResults.push({ ...result, table: ops[index].table });
       }
     };
   }
-  return world;
+  return environment;
 }
