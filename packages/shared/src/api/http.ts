@@ -44,6 +44,8 @@ export function createRequestSender({ baseUrl, adapter }: HttpOptions): SendRequ
     timeout: REQUEST_TIMEOUT_MS,
     headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION },
     responseType: 'json',
+    // The API never redirects.
+    maxRedirects: 0,
     // A truncated body must fail instead of resolving as a string.
     transitional: { silentJSONParsing: false },
     validateStatus: null,
