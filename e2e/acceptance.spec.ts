@@ -14,6 +14,7 @@ import { SubscriptionPage } from './pages/subscription-page';
 import { TeamPage } from './pages/team-page';
 import { expect, test } from './support/fixtures';
 import { createPhotoFiles } from './support/photos';
+import { waitForServiceWorker } from './support/service-worker';
 
 const APPLICATION = {
   product: 'Propomax 200 CE',
@@ -32,11 +33,10 @@ const NEW_ORDER = {
 
 test('1. creating a company gives an admin, a 7-day trial and pre-filled catalogs', async ({
   openDevice,
-  emailDomain,
 }) => {
   const page = await openDevice();
   const shell = new AppShellPage(page);
-  await new SignInPage(page).signIn(`ana@${emailDomain}`);
+  await new SignInPage(page).signIn('ana@example.com');
   await new CompanySetupPage(page).createCompany();
 
   await shell.openTab('More');
@@ -56,13 +56,12 @@ test('1. creating a company gives an admin, a 7-day trial and pre-filled catalog
 test('2. a device that joins with a technician invite is listed as technician', async ({
   signInAs,
   openDevice,
-  emailDomain,
 }) => {
   const team = new TeamPage(await signInAs('admin', { path: '/team' }));
   const code = await team.createInvite('Technician');
 
   const secondPage = await openDevice();
-  await new SignInPage(secondPage).signIn(`davi@${emailDomain}`);
+  await new SignInPage(secondPage).signIn('davi@example.com');
   await new CompanySetupPage(secondPage).joinCompany({ code, memberName: 'Davi Rocha' });
 
   await expect(team.getMember('Davi Rocha')).toContainText('Technician');
@@ -93,7 +92,7 @@ test('4. work done offline is saved, then syncs and reaches the office', async (
   const page = await signInAs('technicianA', { path });
   const shell = new AppShellPage(page);
   const order = new OrderDetailPage(page);
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
 
   await order.startService();

@@ -89,13 +89,10 @@ for (const { name, options } of DEVICES) {
   });
 }
 
-test('the screens before a company have no serious violation', async ({
-  openDevice,
-  emailDomain,
-}) => {
+test('the screens before a company have no serious violation', async ({ openDevice }) => {
   const page = await openDevice();
   const signIn = new SignInPage(page);
-  const email = `ana@${emailDomain}`;
+  const email = 'ana@example.com';
   await signIn.emailField.waitFor();
   await expectNoViolations(page, 'e-mail step');
   await signIn.requestCode(email);

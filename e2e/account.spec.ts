@@ -6,13 +6,13 @@ import { SignInPage } from './pages/sign-in-page';
 import { SubscriptionPage } from './pages/subscription-page';
 import { captureDownload } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { waitForServiceWorker } from './support/service-worker';
 
 test('an account keeps its unsent work from the first sign-in until it is deleted', async ({
   openDevice,
-  emailDomain,
   server,
 }) => {
-  const email = `ana@${emailDomain}`;
+  const email = 'ana@example.com';
   const { users, sessions } = server.dependencies.database.models;
   const page = await openDevice({ path: '/subscription' });
   const shell = new AppShellPage(page);
@@ -22,6 +22,7 @@ test('an account keeps its unsent work from the first sign-in until it is delete
 
   await test.step('sign-in explains an unreachable server and a wrong code', async () => {
     await signInPage.emailField.waitFor();
+    await waitForServiceWorker(page);
     await page.context().route('/auth/request-code', (route) => route.abort(), { times: 1 });
     await signInPage.requestCode(` ${email.toUpperCase()}`);
     await expect(page.getByRole('alert')).toContainText('Check your connection and try again');

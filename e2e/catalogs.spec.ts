@@ -4,14 +4,11 @@ import { CompanySetupPage } from './pages/company-setup-page';
 import { SignInPage } from './pages/sign-in-page';
 import { expect, test } from './support/fixtures';
 
-test('an admin searches, edits, deletes and creates catalog items', async ({
-  openDevice,
-  emailDomain,
-}) => {
+test('an admin searches, edits, deletes and creates catalog items', async ({ openDevice }) => {
   const page = await openDevice();
   const appShell = new AppShellPage(page);
   const catalog = new CatalogPage(page);
-  await new SignInPage(page).signIn(`ana@${emailDomain}`);
+  await new SignInPage(page).signIn('ana@example.com');
   await new CompanySetupPage(page).createCompany();
 
   await test.step('pre-filled pests', async () => {

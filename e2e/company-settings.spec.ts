@@ -10,15 +10,12 @@ import { SignInPage } from './pages/sign-in-page';
 import { TeamPage } from './pages/team-page';
 import { expect, test, WEB_DIRECTORY } from './support/fixtures';
 
-test('a new admin follows the checklist until it disappears', async ({
-  openDevice,
-  emailDomain,
-}) => {
+test('a new admin follows the checklist until it disappears', async ({ openDevice }) => {
   const page = await openDevice();
   const appShell = new AppShellPage(page);
   const settings = new CompanySettingsPage(page);
   const openStep = (name: string) => page.getByRole('button', { name }).click();
-  await new SignInPage(page).signIn(`ana@${emailDomain}`);
+  await new SignInPage(page).signIn('ana@example.com');
   await new CompanySetupPage(page).createCompany();
   await expect(page.getByText('0 of 5 done')).toBeVisible();
 

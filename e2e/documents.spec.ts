@@ -8,7 +8,6 @@ test('a browser hands a document over by WhatsApp, e-mail, Web Share and, offlin
   demo,
   server,
   signInAs,
-  emailDomain,
 }) => {
   const page = await signInAs('technicianA', {
     path: `/orders/${demo.orderIds.completed}/documents`,
@@ -28,7 +27,7 @@ test('a browser hands a document over by WhatsApp, e-mail, Web Share and, offlin
     /^https:\/\/wa\.me\/55\d+\?text=.*certificado.*verify/,
   );
 
-  const recipient = `cliente@${emailDomain}`;
+  const recipient = 'cliente@example.com';
   await documents.openShareDialog();
   await shareDialog.getByRole('button', { name: /^E-mail/ }).click();
   await page.getByRole('textbox', { name: 'Recipient’s e-mail' }).fill(recipient);

@@ -30,7 +30,6 @@ const COMPANY_DETAILS = {
 
 test('a new company schedules an order, performs it offline and issues the certificate', async ({
   openDevice,
-  emailDomain,
 }) => {
   const officePage = await openDevice(DESKTOP);
   const technicianPage = await openDevice();
@@ -39,11 +38,11 @@ test('a new company schedules an order, performs it offline and issues the certi
   const technicianShell = new AppShellPage(technicianPage);
 
   await test.step('the admin creates the company and a technician joins', async () => {
-    await new SignInPage(officePage).signIn(`ana@${emailDomain}`);
+    await new SignInPage(officePage).signIn('ana@example.com');
     await new CompanySetupPage(officePage).createCompany();
     await officeShell.openFromMore('Team');
     const code = await new TeamPage(officePage).createInvite('Technician');
-    await new SignInPage(technicianPage).signIn(`davi@${emailDomain}`);
+    await new SignInPage(technicianPage).signIn('davi@example.com');
     await new CompanySetupPage(technicianPage).joinCompany({ code, memberName: 'Davi Rocha' });
     await expect(technicianPage.getByText('No orders for this day')).toBeVisible();
   });

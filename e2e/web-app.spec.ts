@@ -1,18 +1,11 @@
 import { appendFile, cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import { startTemporaryServer } from '../dev/server/dev-server';
 import { AppShellPage } from './pages/app-shell-page';
 import { SignInPage } from './pages/sign-in-page';
 import { expect, test, WEB_DIRECTORY } from './support/fixtures';
-
-async function waitForServiceWorker(page: Page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-}
+import { waitForServiceWorker } from './support/service-worker';
 
 /** Changes index.html and its precache revision, as a new build does. */
 async function publishRelease(webDirectory: string, releaseName: string) {

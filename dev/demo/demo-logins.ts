@@ -19,12 +19,12 @@ export interface DemoLogin {
   companyName: string;
 }
 
-export function getDemoLogin(key: MemberKey, emailDomain = 'example.com'): DemoLogin {
+export function getDemoLogin(key: MemberKey): DemoLogin {
   const { name, role, company, mailbox } = DEMO_MEMBERS[key];
-  const email = `${mailbox}@${emailDomain}`;
+  const email = `${mailbox}@example.com`;
   return { key, name, role, email, companyName: DEMO_COMPANIES[company].name };
 }
 
-export function listDemoLogins(emailDomain?: string): DemoLogin[] {
-  return (Object.keys(DEMO_MEMBERS) as MemberKey[]).map((key) => getDemoLogin(key, emailDomain));
+export function listDemoLogins(): DemoLogin[] {
+  return (Object.keys(DEMO_MEMBERS) as MemberKey[]).map(getDemoLogin);
 }

@@ -11,19 +11,17 @@ export interface SeedOptions {
   api: ApiClient;
   signIn: (email: string) => Promise<SignInResponse>;
   now: Date;
-  /** Each domain gets its own copy of the demo companies. */
-  emailDomain?: string;
 }
 
 /** Creates the company of `adminKey` and queues its settings on the returned device. */
 export async function createDemoCompany(
   adminKey: MemberKey,
-  { api, signIn, now, emailDomain }: SeedOptions,
+  { api, signIn, now }: SeedOptions,
 ): Promise<DemoDevice> {
   const { name: memberName, company: companyKey } = DEMO_MEMBERS[adminKey];
   const fields = DEMO_COMPANIES[companyKey];
   const { name, taxId, license, phone } = fields;
-  const session = await signIn(getDemoLogin(adminKey, emailDomain).email);
+  const session = await signIn(getDemoLogin(adminKey).email);
   const sessionApi = api.createSessionApi(session.token);
   const { company, member } = await sessionApi.companies.createCompany({
     name,
@@ -51,9 +49,9 @@ export async function createDemoCompany(
 export async function inviteDemoMember(
   admin: DemoDevice,
   memberKey: MemberKey,
-  { api, signIn, emailDomain }: SeedOptions,
+  { api, signIn }: SeedOptions,
 ): Promise<DemoDevice> {
-  const { name: memberName, role, email } = getDemoLogin(memberKey, emailDomain);
+  const { name: memberName, role, email } = getDemoLogin(memberKey);
   const [session, { code }] = await Promise.all([
     signIn(email),
     admin.api.invites.createInvite(role),

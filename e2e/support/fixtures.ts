@@ -8,6 +8,7 @@ import { type ApiClient, createApiClient } from '@suindara/shared/api/client';
 import { DEMO_MEMBERS, type MemberKey } from '../../dev/demo/demo-logins';
 import { type DemoData, seedDemoData } from '../../dev/demo/seed-demo-data';
 import { type DevServer, startTemporaryServer } from '../../dev/server/dev-server';
+import { AppShellPage } from '../pages/app-shell-page';
 
 /** `npm run test:e2e` builds it first. */
 export const WEB_DIRECTORY = resolve(__dirname, '../../dev/dist/web');
@@ -17,10 +18,10 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface TestFixtures {
+  /** The real server on a database of the test's own. */
+  server: DevServer;
   api: ApiClient;
-  /** Unique to the test, so that its users belong to no other test's company. */
-  emailDomain: string;
-  /** The test's own copy of the demo companies. */
+  /** Seeds the demo companies. */
   demo: DemoData;
   /** Opens the app signed out in a new browser context. Any console error fails the test. */
   openDevice: (options?: DeviceOptions) => Promise<Page>;
@@ -28,27 +29,21 @@ interface TestFixtures {
   signInAs: (memberKey: MemberKey, options?: DeviceOptions) => Promise<Page>;
 }
 
-export const test = baseTest.extend<TestFixtures, { server: DevServer }>({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-    async ({}, provideFixture) => {
-      const server = await startTemporaryServer({ webDirectory: WEB_DIRECTORY });
-      await provideFixture(server);
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
+export const test = baseTest.extend<TestFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+  async server({}, provideFixture) {
+    const server = await startTemporaryServer({ webDirectory: WEB_DIRECTORY });
+    await provideFixture(server);
+    await server.close();
+  },
 
   baseURL: ({ server }, provideFixture) => provideFixture(server.baseUrl),
 
   api: ({ server }, provideFixture) => provideFixture(createApiClient({ baseUrl: server.baseUrl })),
 
-  emailDomain: ({ server: _server }, provideFixture, { testId }) =>
-    provideFixture(`t${testId}.example.com`),
-
-  async demo({ server, api, emailDomain }, provideFixture) {
+  async demo({ server, api }, provideFixture) {
     const signIn = (email: string) => signInUser(server.dependencies, email);
-    await provideFixture(await seedDemoData({ api, signIn, now: new Date(), emailDomain }));
+    await provideFixture(await seedDemoData({ api, signIn, now: new Date() }));
   },
 
   async openDevice({ browser }, provideFixture) {
@@ -71,19 +66,11 @@ export const test = baseTest.extend<TestFixtures, { server: DevServer }>({
     expect(errorMessages).toEqual([]);
   },
 
-  async signInAs({ demo, openDevice }, provideFixture) {
+  async signInAs({ demo: _demo, openDevice }, provideFixture) {
     await provideFixture(async (memberKey, options) => {
       const page = await openDevice(options);
-      const postData = { email: demo.sessions[memberKey].user.email };
-      await page
-        .context()
-        .route('/dev/sign-in', (route) => route.continue({ postData }), { times: 1 });
-      const signInButton = page.getByRole('button', { name: DEMO_MEMBERS[memberKey].name });
-      await signInButton.click();
-      await expect(page.locator('[role=status][aria-busy]').first()).toHaveAttribute(
-        'aria-busy',
-        'false',
-      );
+      await page.getByRole('button', { name: DEMO_MEMBERS[memberKey].name }).click();
+      await new AppShellPage(page).waitUntilSynced();
       return page;
     });
   },
