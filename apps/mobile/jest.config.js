@@ -28,4 +28,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  testTimeout: 60_000,
+  // One per platform. Jest's default on two cores is a single worker.
+  maxWorkers: 2,
+};

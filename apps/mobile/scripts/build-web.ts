@@ -4,6 +4,7 @@
  */
 import { execFileSync } from 'node:child_process';
 import { cp, readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -26,7 +27,9 @@ const HEAD_TAGS = `<meta name="viewport" content="${VIEWPORT}" />
     <script type="module" src="/register-service-worker.js"></script>`;
 
 function exportBundle(): void {
-  execFileSync('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
+  // Metro's default on two cores is a single worker.
+  const options = ['--output-dir', OUTPUT_DIRECTORY, '--max-workers', `${availableParallelism()}`];
+  execFileSync('expo', ['export', '--platform', 'web', ...options], {
     stdio: 'inherit',
     env: {
       ...process.env,
