@@ -110,7 +110,7 @@ export async function createDeployment() {
     },
     async close() {
       await Promise.all(servers.map((server) => server.stop('SIGKILL')));
-      await Promise.all([smtpInbox.stop(), database.sequelize.close()]);
+      await Promise.all([smtpInbox.stopServer(), database.sequelize.close()]);
       await Promise.all([temporaryDatabase.drop(), rm(directory, { recursive: true })]);
     },
   };

@@ -143,9 +143,9 @@ test('an SMTP outage gives 503 and neither voids the last code nor uses up the s
   const email = createTestEmail('Alice');
   await auth.requestCode({ email });
 
-  await smtpInbox.stop();
+  await smtpInbox.stopServer();
   const outcomes = await countOutcomes(repeatInParallel(4, () => auth.requestCode({ email })));
-  await smtpInbox.start();
+  await smtpInbox.startServer();
 
   expect(outcomes).toEqual({ mail_unavailable: 4 });
   expect(await getOutcome(auth.verifyCode({ email, code: smtpInbox.getSignInCode(email) }))).toBe(

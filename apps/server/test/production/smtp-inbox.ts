@@ -11,7 +11,7 @@ export async function startSmtpInbox() {
   let server: SMTPServer;
   let port = 0;
 
-  async function start() {
+  async function startServer() {
     server = new SMTPServer({
       disabledCommands: ['STARTTLS'],
       allowInsecureAuth: true,
@@ -27,13 +27,13 @@ export async function startSmtpInbox() {
     port = server.server.address().port;
   }
 
-  await start();
+  await startServer();
   return {
     url: `smtp://suindara:${encodeURIComponent(PASSWORD)}@127.0.0.1:${port}`,
     messages,
-    /** Starts again on the same port after `stop`. */
-    start,
-    stop: () => new Promise((resolve) => server.close(resolve)),
+    /** Starts again on the same port after `stopServer`. */
+    startServer,
+    stopServer: () => new Promise((resolve) => server.close(resolve)),
     getSignInCode: (email: string) =>
       /^\d{6}$/m.exec(messages.findLast(({ to }) => to === email).content)[0],
   };
