@@ -5,6 +5,7 @@ import { createTestAdmin } from '../../test/test-company';
 import { createTestEmail, startTestServer } from '../../test/test-server';
 import { DAY_MS, MINUTE_MS } from '../services/durations';
 import { runPeriodicJobs } from '../services/periodic-jobs';
+import { USER_REQUEST_BATCH_SIZE } from './middleware/authentication';
 
 const server = await startTestServer();
 const { auth } = server.api;
@@ -155,11 +156,17 @@ describe('sessions', () => {
 
   test('limits requests per user, across sessions, without affecting other users', async () => {
     const alice = await server.signInAsUser('Alice');
-    await alice.api.account.getAccount();
+    const sendBatch = () =>
+      countOutcomes(
+        repeatInParallel(USER_REQUEST_BATCH_SIZE, () => alice.api.account.getAccount()),
+      );
+    await sendBatch();
+    // Other server processes have counted the rest of the limit.
     await sequelize.query('UPDATE "rateLimits" SET points = 3000');
     const secondSession = await server.signInWithEmail(alice.user.email);
     const bruno = await server.signInAsUser('Bruno');
 
+    expect(await sendBatch()).toEqual({ ok: USER_REQUEST_BATCH_SIZE - 1, rate_limited: 1 });
     expect(await getOutcome(secondSession.api.account.getAccount())).toBe('rate_limited');
     expect(await getOutcome(bruno.api.account.getAccount())).toBe('ok');
   });

@@ -9,15 +9,29 @@ import { type AccessPolicy, assertAccess } from '../../services/access';
 import { type Actor, authenticateToken, type Session } from '../../services/accounts/sessions';
 import type { ServerDependencies } from '../../services/dependencies';
 import { MINUTE_MS } from '../../services/durations';
-import { consumeRateLimit, type RateLimit } from '../../services/rate-limits';
+import {
+  type BatchingRateLimiter,
+  createBatchingRateLimiter,
+  type RateLimit,
+} from '../../services/rate-limits';
 import { parseInput } from '../parse-input';
 
 /** Leaves room for a device that uploads a month of photos while others poll. */
 const USER_REQUEST_LIMIT: RateLimit = { name: 'userRequests', maxCount: 3000, windowMs: MINUTE_MS };
+export const USER_REQUEST_BATCH_SIZE = 25;
 
 const companyHeaderSchema = z.object({ [COMPANY_HEADER]: idSchema.nullable().default(null) });
 
 const sessionsByRequest = new WeakMap<Request, Session>();
+const userLimitersByApp = new WeakMap<ServerDependencies, BatchingRateLimiter>();
+
+function getUserLimiter(dependencies: ServerDependencies): BatchingRateLimiter {
+  const limiter =
+    userLimitersByApp.get(dependencies) ??
+    createBatchingRateLimiter(dependencies, USER_REQUEST_LIMIT, USER_REQUEST_BATCH_SIZE);
+  userLimitersByApp.set(dependencies, limiter);
+  return limiter;
+}
 
 async function authenticateRequest(
   dependencies: ServerDependencies,
@@ -28,7 +42,7 @@ async function authenticateRequest(
   const companyId = parseInput(companyHeaderSchema, request.headers)[COMPANY_HEADER];
   const session = await authenticateToken(dependencies, token, companyId);
   sessionsByRequest.set(request, session);
-  await consumeRateLimit(dependencies, USER_REQUEST_LIMIT, session.user.id);
+  await getUserLimiter(dependencies)(session.user.id);
 }
 
 /** Admits any signed-in user, with or without a company. */
