@@ -178,17 +178,28 @@ const ORDER_TABLES = [
 const BOOKKEEPING_TABLES = `
 CREATE TABLE "orderKeys" (
   key text COLLATE "C" PRIMARY KEY,
-  "companyId" uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
+  "companyId" uuid NOT NULL,
   "orderId" uuid NOT NULL
 );
 
 CREATE TABLE "mediaOwners" (
-  "companyId" uuid REFERENCES companies ON DELETE CASCADE,
+  "companyId" uuid,
   "mediaKey" text COLLATE "C",
   "orderId" uuid,
   "memberId" uuid,
   PRIMARY KEY ("companyId", "mediaKey")
 );
+
+-- These two tables get 12 rows per finished order, always under the company lock. A foreign key
+-- would look the locked company up again for each row, so a trigger cascades the deletion instead.
+CREATE FUNCTION "deleteCompanyKeys"() RETURNS trigger LANGUAGE plpgsql AS '
+BEGIN
+  DELETE FROM "orderKeys" WHERE "companyId" = OLD.id;
+  DELETE FROM "mediaOwners" WHERE "companyId" = OLD.id;
+  RETURN NULL;
+END';
+CREATE TRIGGER "deleteCompanyKeys" AFTER DELETE ON companies
+  FOR EACH ROW EXECUTE FUNCTION "deleteCompanyKeys"();
 
 CREATE TABLE "operationReceipts" (
   "memberId" uuid REFERENCES members ON DELETE CASCADE,
