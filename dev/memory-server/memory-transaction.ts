@@ -25,8 +25,10 @@ function createMemoryStore(database: MemoryDatabase, company: StoredCompany): Sy
           return order ? { key, orderId: order.id } : [];
         }),
         operationReceipts:
-          receiptQuery?.operationIds.flatMap(
-            (id) => operationReceipts.get(`${receiptQuery.memberId}:${id}`) ?? [],
+          receiptQuery?.memberIds.flatMap((memberId) =>
+            receiptQuery.operationIds.flatMap(
+              (id) => operationReceipts.get(`${memberId}:${id}`) ?? [],
+            ),
           ) ?? [],
       });
     },

@@ -11,7 +11,7 @@ import {
 import { pushRequestSchema } from '@suindara/shared/schemas/sync';
 import { parseCursor } from '@suindara/shared/sync/pull/cursor';
 import { pullChanges } from '@suindara/shared/sync/pull/pull-changes';
-import { pushOperations } from '@suindara/shared/sync/push/push-operations';
+import { applyPushes } from '@suindara/shared/sync/push/apply-pushes';
 import { recordUpload } from '@suindara/shared/sync/record-upload';
 
 import { toCompany } from './memory-database';
@@ -65,14 +65,14 @@ function downloadMedia(kind: MediaKind, request: MemoryRequest): Uint8Array {
 }
 
 export const SYNC_ROUTES: MemoryRoutes = {
-  'POST /sync/push': (request) => {
+  'POST /sync/push': async (request) => {
     const { member, company } = getActor(request, { allowRemoved: true });
     const { ops } = parseInput(pushRequestSchema, request.body);
-    return pushOperations(
-      ops,
-      member.id,
+    const [response] = await applyPushes(
+      [{ actorId: member.id, inputs: ops }],
       createMemoryTransaction(request.database, company, request.now),
     );
+    return response;
   },
 
   'GET /sync/pull': (request) => {

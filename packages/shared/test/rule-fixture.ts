@@ -32,7 +32,7 @@ export function createRuleFixture() {
     license: '2',
     phone: '3',
   });
-  const rows = new UnitOfWork(createCompanyRow(request, randomUUID(), CREATED_AT), null);
+  const rows = new UnitOfWork(createCompanyRow(request, randomUUID(), CREATED_AT));
 
   function addMember(role: Role, name: string) {
     const member: Member = {

@@ -6,7 +6,8 @@ import { pushRequestSchema } from '@suindara/shared/schemas/sync';
 
 import type { ServerDependencies } from '../services/dependencies';
 import { executePull } from '../services/sync/pull';
-import { executePush } from '../services/sync/push';
+import { executePushes } from '../services/sync/push';
+import { createPushQueue } from '../services/sync/push-queue';
 import { getActor, requireMember } from './middleware/authentication';
 import { parseJsonBody } from './middleware/request-body';
 import { parseInput } from './parse-input';
@@ -15,6 +16,9 @@ const pullQuerySchema = z.object({ since: z.string().default('') });
 
 export function createSyncRouter(dependencies: ServerDependencies): Router {
   const router = Router();
+  const enqueuePush = createPushQueue((companyId, pushes) =>
+    executePushes(dependencies, companyId, pushes),
+  );
 
   router.post(
     '/sync/push',
@@ -22,7 +26,8 @@ export function createSyncRouter(dependencies: ServerDependencies): Router {
     parseJsonBody(MAX_PUSH_BYTES),
     async (request, response) => {
       const { ops } = parseInput(pushRequestSchema, request.body);
-      response.json(await executePush(dependencies, getActor(request), ops));
+      const { company, member } = getActor(request);
+      response.json(await enqueuePush(company.id, { actorId: member.id, inputs: ops }));
     },
   );
 

@@ -1,8 +1,10 @@
-import { QueryTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 
 import { AppError } from '../errors/app-error';
 import type { CompanyRecord } from '../models/company.model';
+import { markAsPrepared } from '../models/prepared-statements';
 import type { ServerDependencies } from './dependencies';
+import { getRowJson, runSql } from './sync/sql';
 
 type LockDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -23,11 +25,16 @@ export async function lockCompany(
   companyId: string,
   transaction: Transaction,
 ): Promise<CompanyLock> {
-  const [company] = await database.sequelize.query<CompanyRecord>(
-    'UPDATE companies SET "syncVersion" = "syncVersion" + 1 WHERE id = $1 RETURNING *',
-    { type: QueryTypes.SELECT, bind: [companyId], transaction },
+  const [row] = await runSql<{ company: Omit<CompanyRecord, 'syncVersion'>; syncVersion: number }>(
+    { database, transaction },
+    (bindValue) =>
+      markAsPrepared(`
+        UPDATE companies stored SET "syncVersion" = "syncVersion" + 1
+        WHERE id = ${bindValue(companyId)}
+        RETURNING ${getRowJson(database, 'companies')} AS company, "syncVersion"`),
   );
-  if (!company) throw new AppError('company_required', `company ${companyId} does not exist`);
+  if (!row) throw new AppError('company_required', `company ${companyId} does not exist`);
+  const company = { syncVersion: row.syncVersion, ...row.company };
   return { transaction, company, now: clock.getNow().toISOString() };
 }
 

@@ -4,7 +4,7 @@ import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
-import { pushOperations } from '@suindara/shared/sync/push/push-operations';
+import { applyPushes } from '@suindara/shared/sync/push/apply-pushes';
 
 import {
   buildFinish,
@@ -20,9 +20,11 @@ import {
   markDatabaseRestored,
   RESTORE_ORDER_NUMBER_GAP,
 } from '../../src/services/sync/mark-restored';
+import { executePushes } from '../../src/services/sync/push';
 import { createSyncTransaction } from '../../src/services/sync/sync-transaction';
 import { createImage } from '../test-orders';
 import { startTestServer } from '../test-server';
+import type { SyncClient } from './sync-client';
 import { buildList, createSyncCompany } from './sync-company';
 
 const server = await startTestServer();
@@ -104,9 +106,8 @@ describe('concurrent pushes', () => {
       const outcomes = await raceWithTransaction(
         first.company.id,
         (lock) =>
-          pushOperations(
-            buildOperations(first),
-            first.admin.member.id,
+          applyPushes(
+            [{ actorId: first.admin.member.id, inputs: buildOperations(first) }],
             createSyncTransaction(database, lock),
           ),
         () => second.admin.pushOperations(...buildOperations(second)),
@@ -128,6 +129,74 @@ describe('concurrent pushes', () => {
     );
 
     expect(outcomes).toEqual(['forbidden']);
+  });
+});
+
+describe('pushes that share a transaction', () => {
+  async function executeBatch(...pushes: [sender: SyncClient, ...operations: unknown[]][]) {
+    const responses = await executePushes(
+      dependencies,
+      pushes[0][0].member.companyId,
+      pushes.map(([{ member }, ...inputs]) => ({ actorId: member.id, inputs })),
+    );
+    return responses.map(({ results }) => results.map(({ outcome, code }) => code ?? outcome));
+  }
+
+  it("are each evaluated with their own member's role and receipts", async () => {
+    const { admin, technicianA, buildOrder } = await createSyncCompany(server);
+    const [storedOperation, newOperation] = [buildOrder(), buildOrder()];
+    await admin.applyOperations(storedOperation);
+
+    expect(
+      await executeBatch(
+        [admin, newOperation],
+        [
+          technicianA,
+          { ...buildOrder(), id: storedOperation.id },
+          { ...buildOrder(), id: newOperation.id },
+        ],
+        [admin, storedOperation, newOperation, buildOrder()],
+      ),
+    ).toEqual([['applied'], ['forbidden', 'forbidden'], ['applied', 'applied', 'applied']]);
+    expect((await admin.pullRows('serviceOrders')).map(({ number }) => number).sort()).toEqual([
+      1, 2, 3,
+    ]);
+  });
+
+  it('record the member who referred to each file', async () => {
+    const { admin, technicianA, buildOrder } = await createSyncCompany(server);
+    const [orderId] = await admin.applyOperations(buildOrder());
+    const photos = buildList(2, () => buildUpsert('photos', { orderId }));
+    await executeBatch([technicianA, photos[0]], [admin, photos[1]]);
+
+    const owners = await Promise.all(
+      photos.map(({ rowId }) =>
+        database.models.mediaOwners.findOne({
+          where: { mediaKey: buildMediaKey('photos', rowId) },
+          raw: true,
+        }),
+      ),
+    );
+    expect(owners).toMatchObject([
+      { memberId: technicianA.member.id },
+      { memberId: admin.member.id },
+    ]);
+  });
+
+  it("keep a rejected row held when another member's Finish has a row with its id", async () => {
+    const { admin, technicianA, buildOrder, productId } = await createSyncCompany(server);
+    const [orderId] = await admin.applyOperations(buildOrder());
+    const photo = buildUpsert('photos', { orderId, caption: 'Ralo' });
+    const finish = buildFinish(orderId, productId);
+    finish.payload.photos = [{ id: photo.rowId }];
+
+    expect(await executeBatch([admin, finish], [technicianA, photo])).toEqual([
+      ['applied'],
+      ['order_completed'],
+    ]);
+    expect(await admin.pullRows('heldWork')).toMatchObject([
+      { photos: [{ caption: 'Ralo' }], deletedAt: null },
+    ]);
   });
 });
 

@@ -82,7 +82,7 @@ export async function reconcileAffectedPlans(
 /** Creates the visits that have come within the horizon. Running it again changes nothing. */
 export async function extendPlans(transaction: SyncTransaction): Promise<void> {
   const { store, company, now } = transaction;
-  const unitOfWork = new UnitOfWork(company, null);
+  const unitOfWork = new UnitOfWork(company);
   const fromDate = getLocalDate(now, company.timeZone);
   unitOfWork.addStoredRows(await store.loadRows({ kind: 'activePlans', fromDate }));
   await reconcileLoadedPlans(unitOfWork, transaction);

@@ -22,7 +22,7 @@ export async function recordUpload(
   if (orderId === null) return;
   const readSet = createReadSet();
   readSet.rowIds.serviceOrders.add(orderId);
-  const unitOfWork = new UnitOfWork(transaction.company, null);
+  const unitOfWork = new UnitOfWork(transaction.company);
   unitOfWork.addStoredRows((await transaction.store.loadReadSet(readSet)).rows);
 
   const hasReference = (row: OrderChildren): boolean => listMediaKeys(row).includes(mediaKey);

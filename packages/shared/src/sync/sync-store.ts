@@ -21,7 +21,7 @@ export interface OperationReceipt {
 }
 
 export interface ReceiptQuery {
-  memberId: string;
+  memberIds: string[];
   operationIds: string[];
 }
 
@@ -57,8 +57,8 @@ export type RowQuery =
   /** The order finished last at each location. */
   | { kind: 'lastCompletedOrders'; locations: readonly ServiceLocation[] }
   /**
-   * Other orders at the locations of `orders`: the open ones, and the one finished last unless it
-   * is older than all of `orders`.
+   * Other orders at the locations of `orders`: the open ones and, where there are any, the one
+   * finished last unless it is older than all of `orders`.
    */
   | { kind: 'subsequentOrders'; orders: readonly CompletedOrder[] }
   | { kind: 'clientPlans'; clientIds: string[] }

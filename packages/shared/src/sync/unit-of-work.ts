@@ -21,16 +21,15 @@ export interface ChangedRow<Row> {
 /** The rows that a transaction has loaded, with its unwritten changes applied. */
 export class UnitOfWork extends RowSet {
   company: Company;
+  /** The author of the next changes; null for those that the server makes on its own. */
+  actorId: string | null = null;
   readonly newOrderKeys: OrderKey[] = [];
   readonly newMediaOwners = new Map<string, MediaOwner>();
-  private readonly actorId: string | null;
   private readonly changedRowsByTable = new Map<RootTable, Map<string, ChangedRow<RootRow>>>();
 
-  /** `actorId` is null for changes that the server makes on its own. */
-  constructor(company: Company, actorId: string | null) {
+  constructor(company: Company) {
     super();
     this.company = company;
-    this.actorId = actorId;
   }
 
   /** Skips rows that are present already, because those may have changed since. */

@@ -42,11 +42,11 @@ function filterByValues(table: TableFilter[0], column: string, values: Set<strin
   return [[table, (bindValue) => `"${column}" = ANY(${bindValue([...values])})`]];
 }
 
-function filterReceipts({ memberId, operationIds }: ReceiptQuery): TableFilter {
+function filterReceipts({ memberIds, operationIds }: ReceiptQuery): TableFilter {
   return [
     'operationReceipts',
     (bindValue) =>
-      `"operationId" = ANY(${bindValue(operationIds)}) AND "memberId" = ${bindValue(memberId)}`,
+      `"operationId" = ANY(${bindValue(operationIds)}) AND "memberId" = ANY(${bindValue(memberIds)})`,
   ];
 }
 
@@ -77,12 +77,6 @@ function matchLocations(locations: readonly ServiceLocation[], bindValue: BindVa
     AND coalesce("clientSiteId", "clientId") = ANY(${bindValue([...locationIds])})`;
 }
 
-function selectOpenOrderIds(condition: string, companyId: string, bindValue: BindValue): string {
-  return `ARRAY(
-    SELECT id FROM "serviceOrders" WHERE ${condition}
-      AND "companyId" = ${bindValue(companyId)} AND ${OPEN_ORDER_CONDITION} AND "deletedAt" IS NULL)`;
-}
-
 function selectLastCompletedOrderIds(condition: string): string {
   return `ARRAY(
     SELECT DISTINCT ON ("clientId", "clientSiteId") id FROM "serviceOrders"
@@ -91,17 +85,23 @@ function selectLastCompletedOrderIds(condition: string): string {
 }
 
 function buildQueryCondition(query: RowQuery, companyId: string, bindValue: BindValue): string {
+  const selectFromOpenOrders = (column: string, condition: string): string => `ARRAY(
+    SELECT "${column}" FROM "serviceOrders" WHERE ${condition}
+      AND "companyId" = ${bindValue(companyId)} AND ${OPEN_ORDER_CONDITION} AND "deletedAt" IS NULL)`;
+
   switch (query.kind) {
     case 'openOrders':
-      return `id = ANY(${selectOpenOrderIds(matchLocations(query.locations, bindValue), companyId, bindValue)})`;
+      return `id = ANY(${selectFromOpenOrders('id', matchLocations(query.locations, bindValue))})`;
     case 'lastCompletedOrders':
       return `id = ANY(${selectLastCompletedOrderIds(matchLocations(query.locations, bindValue))})`;
     case 'subsequentOrders': {
       const [firstFinishedAt] = query.orders.map(({ finishedAt }) => finishedAt).sort();
       const condition = `${matchLocations(query.orders, bindValue)}
         AND id <> ALL(${bindValue(query.orders.map(({ id }) => id))})`;
-      return `id = ANY(${selectOpenOrderIds(condition, companyId, bindValue)}
-        || ${selectLastCompletedOrderIds(`${condition} AND "finishedAt" >= ${bindValue(firstFinishedAt)}`)})`;
+      const completedCondition = `"clientId" = ANY(${selectFromOpenOrders('clientId', condition)})
+        AND "finishedAt" >= ${bindValue(firstFinishedAt)}`;
+      return `id = ANY(${selectFromOpenOrders('id', condition)}
+        || ${selectLastCompletedOrderIds(completedCondition)})`;
     }
     case 'clientPlans':
       return `"clientId" = ANY(${bindValue(query.clientIds)}) AND "deletedAt" IS NULL`;

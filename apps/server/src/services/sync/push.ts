@@ -1,7 +1,6 @@
 import type { PushResponse } from '@suindara/shared/schemas/sync';
-import { pushOperations } from '@suindara/shared/sync/push/push-operations';
+import { applyPushes, type Push } from '@suindara/shared/sync/push/apply-pushes';
 
-import type { Actor } from '../accounts/sessions';
 import { withCompanyLock } from '../company-lock';
 import type { ServerDependencies } from '../dependencies';
 import { createSyncTransaction } from './sync-transaction';
@@ -15,22 +14,18 @@ function isInsertRace(error: unknown): boolean {
 }
 
 /**
- * Runs a push as one transaction. The company lock does not keep another company from inserting
+ * Runs `pushes` as one transaction. The company lock does not keep another company from inserting
  * the same id or key meanwhile; the retry then reads that row and rejects only its operation.
  */
-export async function executePush(
+export async function executePushes(
   dependencies: ServerDependencies,
-  actor: Actor,
-  operations: readonly unknown[],
-): Promise<PushResponse> {
+  companyId: string,
+  pushes: readonly Push[],
+): Promise<PushResponse[]> {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await withCompanyLock(dependencies, actor.company.id, (lock) =>
-        pushOperations(
-          operations,
-          actor.member.id,
-          createSyncTransaction(dependencies.database, lock),
-        ),
+      return await withCompanyLock(dependencies, companyId, (lock) =>
+        applyPushes(pushes, createSyncTransaction(dependencies.database, lock)),
       );
     } catch (error) {
       if (attemptCount === MAX_PUSH_ATTEMPTS || !isInsertRace(error)) throw error;

@@ -60,9 +60,11 @@ function buildInsert(
   const values = names.map((name) =>
     name in stampedValues ? bindValue(stampedValues[name]) : `"${name}"`,
   );
+  // Sequelize and pg each scan a string parameter, but pass bytes through.
+  const rowsJson = Buffer.from(JSON.stringify(write.rows));
   return `INSERT INTO "${write.table}" (${columns.join(', ')})
     SELECT ${values.join(', ')}
-    FROM json_populate_recordset(NULL::"${write.table}", ${bindValue(JSON.stringify(write.rows))})
+    FROM json_populate_recordset(NULL::"${write.table}", ${bindValue(rowsJson)})
     ${buildConflictClause(write, columns)}`;
 }
 

@@ -7,9 +7,10 @@ import type { Payload, SyncOperation } from '../../schemas/sync';
 import { ROOT_TABLES, type RootTable, type SyncTable } from '../../schemas/tables';
 import type { RowReader } from '../row-set';
 import { hasAnyField } from './payload';
-import { listStrings, REFERENCE_FIELDS } from './references';
+import { REFERENCE_FIELDS } from './references';
 import { isFinishPayload } from './target-order';
 
+const ORDER_KEY_FIELDS = new Set(['id', 'imagePath', 'documentCode']);
 const ORDER_KEY_PATTERN = /^[\w./-]{1,100}$/;
 
 /** What a RowReader must hold for `applyOperation` to evaluate a list of operations. */
@@ -24,19 +25,21 @@ function findRootTable(table: SyncTable): RootTable | undefined {
   return ROOT_TABLES.find((name) => name === table);
 }
 
-function addRowId(readSet: ReadSet, table: RootTable, id: unknown): void {
-  if (isUuid(id)) readSet.rowIds[table].add(id.toLowerCase());
+function addRowId({ rowIds }: ReadSet, table: RootTable, id: unknown): void {
+  if (typeof id !== 'string' || rowIds[table].has(id)) return;
+  if (isUuid(id)) rowIds[table].add(id.toLowerCase());
 }
 
 function addRowReferences(readSet: ReadSet, row: Payload): void {
-  for (const [field, table] of REFERENCE_FIELDS) {
-    if (!row[field]) continue;
-    for (const id of listStrings(row[field]).slice(0, MAX_LIST_LENGTH)) {
-      addRowId(readSet, table, id);
+  for (const field in row) {
+    const value = row[field];
+    const table = REFERENCE_FIELDS.get(field);
+    if (table) {
+      const ids = Array.isArray(value) ? value.slice(0, MAX_LIST_LENGTH) : [value];
+      for (const id of ids) addRowId(readSet, table, id);
+    } else if (ORDER_KEY_FIELDS.has(field) && typeof value === 'string') {
+      if (ORDER_KEY_PATTERN.test(value)) readSet.orderKeys.add(value).add(value.toLowerCase());
     }
-  }
-  for (const key of listStrings([row.id, row.imagePath, row.documentCode])) {
-    if (ORDER_KEY_PATTERN.test(key)) readSet.orderKeys.add(key).add(key.toLowerCase());
   }
 }
 

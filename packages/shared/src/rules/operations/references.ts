@@ -6,7 +6,7 @@ import type { RootRow, RootRows, RootTable } from '../../schemas/tables';
 import { type OperationContext, OperationRejection } from './effects';
 
 /** The table that each foreign key field points to, in any row. */
-export const REFERENCE_FIELDS: readonly (readonly [field: string, table: RootTable])[] = [
+export const REFERENCE_FIELDS: ReadonlyMap<string, RootTable> = new Map([
   ['orderId', 'serviceOrders'],
   ['parentOrderId', 'serviceOrders'],
   ['clientId', 'clients'],
@@ -18,7 +18,7 @@ export const REFERENCE_FIELDS: readonly (readonly [field: string, table: RootTab
   ['productId', 'products'],
   ['equipmentTypeId', 'equipmentTypes'],
   ['stationId', 'monitoringStations'],
-];
+]);
 
 /** The strings in a field that holds one id or a list of ids. */
 export function listStrings(value: unknown): string[] {

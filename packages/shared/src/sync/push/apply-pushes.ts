@@ -1,73 +1,51 @@
-import { applyOperation } from '../../rules/apply-operation';
-import { isIssuerComplete } from '../../rules/issuer-snapshot';
-import { getReadOnlySince } from '../../rules/subscription';
-import type { OperationResult, PushResponse } from '../../schemas/sync';
+import type { PushResponse } from '../../schemas/sync';
 import { commitChanges } from '../commit-changes';
 import { reconcileAffectedPlans } from '../reconcile-plans';
 import { refreshPreviousVisits } from '../refresh-previous-visits';
-import type { OperationReceipt, SyncTransaction } from '../sync-store';
+import type { SyncTransaction } from '../sync-store';
 import { UnitOfWork } from '../unit-of-work';
-import { backfillIssuerSnapshots } from './backfill-issuer-snapshots';
+import { evaluatePush, type PushState } from './evaluate-push';
 import { loadAffectedRows } from './load-affected-rows';
 import { parseOperation } from './parse-operation';
-import { type AddressChange, listAddressChanges, propagateAddresses } from './propagate-addresses';
-import { releaseHeldRows } from './release-held-rows';
+import { propagateAddresses } from './propagate-addresses';
 
-function buildReplayResult({ operationId: id, outcome }: OperationReceipt): OperationResult {
-  return outcome === 'applied' ? { id, outcome } : { id, outcome, code: 'newer_edit_exists' };
+export interface Push {
+  actorId: string;
+  /** The operations as they arrived, unvalidated. */
+  inputs: readonly unknown[];
 }
 
-/** Evaluates the unvalidated `inputs` in order, and returns one result for each. */
-export async function pushOperations(
-  inputs: readonly unknown[],
-  actorId: string,
+/**
+ * Evaluates pushes to one company in order, and returns one response for each. They share their
+ * reads and their write, so the number of queries does not depend on the number of pushes.
+ */
+export async function applyPushes(
+  pushes: readonly Push[],
   transaction: SyncTransaction,
-): Promise<PushResponse> {
-  const { store, now, createDocumentCode } = transaction;
-  const entries = inputs.map(parseOperation);
-  const operations = entries.filter((entry) => 'table' in entry);
-  const unitOfWork = new UnitOfWork(transaction.company, actorId);
-  const storedReceipts = await loadAffectedRows(operations, actorId, unitOfWork, store);
-  const receipts = new Map(storedReceipts.map((receipt) => [receipt.operationId, receipt]));
-  // Read under the company lock, because a role change or removal may commit while a push waits.
-  const actor = unitOfWork.getRow('members', actorId);
-  if (!actor) throw new TypeError(`actorId ${actorId} matches no member`);
+): Promise<PushResponse[]> {
+  const { store, now } = transaction;
+  const parsedPushes = pushes.map(({ actorId, inputs }) => ({
+    actorId,
+    entries: inputs.map(parseOperation),
+  }));
+  const unitOfWork = new UnitOfWork(transaction.company);
+  const storedReceipts = await loadAffectedRows(
+    parsedPushes.flatMap(({ entries }) => entries.filter((entry) => 'table' in entry)),
+    pushes.map(({ actorId }) => actorId),
+    unitOfWork,
+    store,
+  );
 
-  const readOnlySince = getReadOnlySince(transaction.company, now);
-  const results: OperationResult[] = [];
-  const newReceipts: OperationReceipt[] = [];
-  const addressChanges: AddressChange[] = [];
-  for (const entry of entries) {
-    const receipt = receipts.get(entry.id);
-    if ('outcome' in entry) {
-      results.push(entry);
-    } else if (receipt) {
-      results.push(buildReplayResult(receipt));
-    } else {
-      const { company } = unitOfWork;
-      const context = { rows: unitOfWork, company, actor, now, readOnlySince, createDocumentCode };
-      const { changes, outcome, ...details } = applyOperation(entry, context);
-      results.push({ id: entry.id, outcome, ...details });
-      for (const change of changes) {
-        addressChanges.push(...listAddressChanges(change, unitOfWork));
-        unitOfWork.applyChange(change);
-      }
-      if (outcome === 'applied' || outcome === 'superseded') {
-        const newReceipt = { memberId: actorId, operationId: entry.id, outcome };
-        receipts.set(entry.id, newReceipt);
-        newReceipts.push(newReceipt);
-      }
-      // Inside the loop, because the orders take the first complete block and not a later edit.
-      if (!isIssuerComplete(company) && isIssuerComplete(unitOfWork.company)) {
-        await backfillIssuerSnapshots(unitOfWork, store);
-      }
-    }
+  const state: PushState = { unitOfWork, storedReceipts, newReceipts: [], addressChanges: [] };
+  const responses: PushResponse[] = [];
+  for (const { actorId, entries } of parsedPushes) {
+    const results = await evaluatePush(entries, actorId, state, transaction);
+    responses.push({ results, serverTime: now });
   }
 
-  releaseHeldRows(unitOfWork, actorId, now);
-  await propagateAddresses(addressChanges, unitOfWork, store);
+  await propagateAddresses(state.addressChanges, unitOfWork, store);
   await reconcileAffectedPlans(unitOfWork, transaction);
   await refreshPreviousVisits(unitOfWork, store);
-  await commitChanges(unitOfWork, transaction, newReceipts);
-  return { results, serverTime: now };
+  await commitChanges(unitOfWork, transaction, state.newReceipts);
+  return responses;
 }

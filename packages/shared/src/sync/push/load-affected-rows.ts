@@ -9,19 +9,19 @@ import type { OperationReceipt, SyncStore } from '../sync-store';
 import type { UnitOfWork } from '../unit-of-work';
 
 /**
- * Loads the actor and every row that `applyOperation` reads for `operations`, in two rounds.
+ * Loads the actors and every row that `applyOperation` reads for `operations`, in two rounds.
  * Returns the receipts of the operations that are replays.
  */
 export async function loadAffectedRows(
   operations: readonly SyncOperation[],
-  actorId: string,
+  actorIds: string[],
   unitOfWork: UnitOfWork,
   store: SyncStore,
 ): Promise<OperationReceipt[]> {
   const readSet = collectReadSet(operations);
-  readSet.rowIds.members.add(actorId);
+  for (const actorId of actorIds) readSet.rowIds.members.add(actorId);
   const { rows, orderKeys, operationReceipts } = await store.loadReadSet(readSet, {
-    memberId: actorId,
+    memberIds: actorIds,
     operationIds: operations.map(({ id }) => id),
   });
   unitOfWork.addStoredRows(rows);
