@@ -89,6 +89,15 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    files: ['apps/mobile/src/{navigation,screens,components,hooks}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-i18next', message: 'Use hooks/useTranslation.' },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/{sync,storage}/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react-*'] }] },
   },

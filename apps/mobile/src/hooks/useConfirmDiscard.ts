@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from './useConfirm';
+import { useTranslation } from './useTranslation';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { signOut } from '../store/session-thunks';
 import { useAppDispatch } from './useAppDispatch';
 import { useConfirm } from './useConfirm';
 import { useSession } from './useSession';
 import { useSessionApi } from './useSessionApi';
 import { useSnackbar } from './useSnackbar';
+import { useTranslation } from './useTranslation';
 
 /** Asks, then deletes the account and this device's data. With `company`, deletes that too. */
 export function useDeleteAccount(): (company?: { name: string }) => Promise<void> {

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { getLocalDate, getLocalTime } from '@suindara/shared/formats/time-zone';
 
 import { useCompany } from './useCompany';
 import { useLocale } from './useLocale';
+import { useTranslation } from './useTranslation';
 
 /** Formats a timestamp in the company's time zone and the language of the interface. */
 export function useFormatInstant(): (instant: string, precision?: 'date' | 'minute') => string {

@@ -1,8 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
 
 import type { Locale } from '@suindara/shared/schemas/company';
 
+import { LocaleContext } from '../providers/LocaleProvider';
+
 /** The language of the interface. Documents use the company's `documentLocale` instead. */
 export function useLocale(): Locale {
-  return useTranslation().i18n.language === 'pt-BR' ? 'pt-BR' : 'en';
+  return use(LocaleContext);
 }

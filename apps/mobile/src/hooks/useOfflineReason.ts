@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useIsOnline } from './useIsOnline';
+import { useTranslation } from './useTranslation';
 
 /** The `disabledReason` of an action that needs the server; null while online. */
 export function useOfflineReason(): string | null {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { redownloadData } from '../store/session-thunks';
 import { useAppDispatch } from './useAppDispatch';
 import { useConfirm } from './useConfirm';
+import { useTranslation } from './useTranslation';
 
 /** The recovery from unreadable storage, as the props of a button. */
 export function useRedownloadAction(): { label: string; onPress: () => Promise<void> } {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { signOut } from '../store/session-thunks';
 import { useAppDispatch } from './useAppDispatch';
 import { useConfirm } from './useConfirm';
 import { useSyncStatus } from './useSyncStatus';
+import { useTranslation } from './useTranslation';
 
 /** Signs out at once when everything is sent, and otherwise only after the user accepts the loss. */
 export function useSignOut(): () => Promise<void> {

@@ -1,6 +1,5 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +9,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useMember } from '../hooks/useMember';
+import { useTranslation } from '../hooks/useTranslation';
 import { createStyles } from '../theme/create-styles';
 import { TAB_ROUTE_NAMES } from '../types/routes';
 import { HeaderSearch } from './HeaderSearch';

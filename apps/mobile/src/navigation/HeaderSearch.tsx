@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../components/common/Icon';
@@ -7,6 +6,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { SearchDialog } from '../components/search/SearchDialog';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../hooks/useTranslation';
 import { createStyles } from '../theme/create-styles';
 
 const BOX_MIN_WIDTH = 180;

@@ -1,12 +1,12 @@
 import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactElement, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoveredInset } from '../components/common/CoveredInset';
 import { StatusBanners } from '../components/sync/StatusBanners';
 import { useIsDesktop } from '../hooks/useIsDesktop';
+import { useTranslation } from '../hooks/useTranslation';
 import { CoverageProvider } from '../providers/CoverageProvider';
 import { createNavigationTheme } from '../theme/library-themes';
 import { useTheme } from '../theme/theme';

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccessDeniedState } from '../components/common/AccessDeniedState';
 import { AgendaButton } from '../components/common/AgendaButton';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { Screen } from '../components/common/Screen';
 import { useMember } from '../hooks/useMember';
+import { useTranslation } from '../hooks/useTranslation';
 import { canOpenRoute } from './routes';
 
 interface RouteGuardProps {

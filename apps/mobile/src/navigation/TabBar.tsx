@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BottomBar } from '../components/common/BottomBar';
@@ -9,6 +8,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useMember } from '../hooks/useMember';
+import { useTranslation } from '../hooks/useTranslation';
 import { createStyles } from '../theme/create-styles';
 import { DESTINATION_ICONS } from '../theme/destination-icons';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';

@@ -13,6 +13,7 @@ import { LOCALES } from '@suindara/shared/schemas/company';
 
 import { i18n } from '../i18n/i18n';
 import type { KeyValueStore } from '../platform/storage';
+import { LocaleProvider } from './LocaleProvider';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
@@ -75,7 +76,13 @@ export function PreferencesProvider({
     [preferences, store],
   );
 
-  return value && <PreferencesContext value={value}>{children}</PreferencesContext>;
+  return (
+    value && (
+      <PreferencesContext value={value}>
+        <LocaleProvider>{children}</LocaleProvider>
+      </PreferencesContext>
+    )
+  );
 }
 
 export function usePreferences(): PreferencesValue {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMember } from '../../hooks/useMember';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { DESTINATION_ICONS } from '../../theme/destination-icons';
 import { SIZES } from '../../theme/metrics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme/colors';
 import { DESTINATION_ICONS, type DestinationName } from '../../theme/destination-icons';
 import { ListRow } from '../common/ListRow';

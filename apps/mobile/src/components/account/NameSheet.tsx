@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { updateAccountSchema } from '@suindara/shared/schemas/account';
 
@@ -8,6 +7,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useMember } from '../../hooks/useMember';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSessionApi } from '../../hooks/useSessionApi';
+import { useTranslation } from '../../hooks/useTranslation';
 import { syncNow } from '../../store/sync-thunks';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';

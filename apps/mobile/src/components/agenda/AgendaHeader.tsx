@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getLocalTime } from '@suindara/shared/formats/time-zone';
@@ -10,6 +9,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useMember } from '../../hooks/useMember';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { ThemeContext, THEMES } from '../../theme/theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { usePermission } from '../../hooks/usePermission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { LoadingState } from '../common/LoadingState';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getMissedVisitKind } from '@suindara/shared/rules/follow-up';
 import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
@@ -8,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRows } from '../../hooks/useRows';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
@@ -7,6 +6,7 @@ import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompany } from '../../hooks/useCompany';
 import { useRow } from '../../hooks/useRow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { Avatar } from '../common/Avatar';

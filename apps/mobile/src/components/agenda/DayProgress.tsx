@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { ProgressBar } from '../common/ProgressBar';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
@@ -7,6 +6,7 @@ import { listWeekDates } from '@suindara/shared/formats/week';
 
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { Touchable } from '../common/Touchable';

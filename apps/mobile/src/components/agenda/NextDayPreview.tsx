@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { DAYS_PER_WEEK } from '@suindara/shared/formats/week';
@@ -9,6 +8,7 @@ import { useMember } from '../../hooks/useMember';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Text } from '../common/Text';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Option } from '../../types/option';
 import { ChoiceChips } from '../common/ChoiceChips';
 

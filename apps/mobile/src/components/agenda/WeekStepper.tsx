@@ -1,10 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { DAYS_PER_WEEK } from '@suindara/shared/formats/week';
 
 import { useActionHandler } from '../../hooks/useActionHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ContentColor } from '../../theme/theme';
 import { IconButton } from '../common/IconButton';
 

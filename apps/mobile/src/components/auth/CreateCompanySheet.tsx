@@ -1,6 +1,5 @@
 import { getCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createCompanySchema } from '@suindara/shared/schemas/account';
 import { LOCALES } from '@suindara/shared/schemas/company';
@@ -8,6 +7,7 @@ import { TRIAL_DAYS } from '@suindara/shared/schemas/limits';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createCompany } from '../../store/session-thunks';
 import { ChoiceField } from '../common/form/ChoiceField';
 import { FormSheet } from '../common/form/FormSheet';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { redeemInviteSchema } from '@suindara/shared/schemas/account';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinCompany } from '../../store/session-thunks';
 import { CODE_TEXT_STYLE } from '../../theme/typography';
 import { FormSheet } from '../common/form/FormSheet';

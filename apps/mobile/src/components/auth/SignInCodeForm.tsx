@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { verifyCodeSchema } from '@suindara/shared/schemas/account';
@@ -8,6 +7,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { completeSignIn } from '../../store/session-thunks';
 import { CODE_TEXT_STYLE } from '../../theme/typography';
 import { Button } from '../common/Button';

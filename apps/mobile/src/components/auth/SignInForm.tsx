@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { requestCodeSchema } from '@suindara/shared/schemas/account';
 
 import { useAppForm } from '../../hooks/useAppForm';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Form } from '../common/form/Form';
 import { SubmitAction } from '../common/form/SubmitAction';
 import { TextField } from '../common/form/TextField';

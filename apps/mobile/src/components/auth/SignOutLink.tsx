@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../../hooks/useSignOut';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 
 export function SignOutLink(): ReactElement {

@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRow } from '../../hooks/useRow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Touchable } from '../common/Touchable';
 import { OrderActionsMenu } from '../orders/OrderActionsMenu';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { DayCaption } from '../agenda/DayCaption';
 import { Avatar } from '../common/Avatar';

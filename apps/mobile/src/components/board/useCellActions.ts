@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 
 import { useLocale } from '../../hooks/useLocale';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useOpenOrderForm } from '../orders/useOpenOrderForm';
 import type { BoardCell } from './board-layout';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { findDoubleBooking } from '@suindara/shared/rules/double-booking';
 
 import { useActionHandler } from '../../hooks/useActionHandler';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { useDescribeDoubleBooking } from '../orders/useDescribeDoubleBooking';
 import { useMoveOrder } from '../orders/useMoveOrder';

@@ -1,11 +1,11 @@
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RootRows } from '@suindara/shared/schemas/tables';
 
 import { useOptionSearch } from '../../hooks/useOptionSearch';
 import { useRows } from '../../hooks/useRows';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../types/icon';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { normalizeSearchText } from '@suindara/shared/formats/search-text';
 
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TextField } from '../common/form/TextField';
 import type { CatalogTable } from './catalog-types';
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { type AppForm, useAppForm } from '../../hooks/useAppForm';
@@ -8,6 +7,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { FormSheet } from '../common/form/FormSheet';
 import type { CatalogEditorProps, CatalogTable } from './catalog-types';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SERVICE_CATEGORIES } from '@suindara/shared/schemas/catalog';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChoiceField } from '../common/form/ChoiceField';
 
 export function CategoryField(): ReactElement {

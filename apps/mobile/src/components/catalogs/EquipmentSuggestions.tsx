@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { normalizeSearchText } from '@suindara/shared/formats/search-text';
@@ -9,6 +8,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useRows } from '../../hooks/useRows';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { READING_KINDS } from '@suindara/shared/schemas/catalog';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChoiceField } from '../common/form/ChoiceField';
 import { TextField } from '../common/form/TextField';
 import type { CatalogEditorProps } from './catalog-types';

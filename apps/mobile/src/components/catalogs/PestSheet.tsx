@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { pestFieldsSchema } from '@suindara/shared/schemas/catalog';
 import { MAX_WARRANTY_DAYS } from '@suindara/shared/schemas/limits';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { StepperField } from '../common/form/StepperField';
 import { TextField } from '../common/form/TextField';
 import type { CatalogEditorProps } from './catalog-types';

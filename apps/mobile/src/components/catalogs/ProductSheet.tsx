@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { productFieldsSchema } from '@suindara/shared/schemas/catalog';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { FieldRow } from '../common/form/FieldRow';
 import { TextField } from '../common/form/TextField';
 import type { CatalogEditorProps } from './catalog-types';

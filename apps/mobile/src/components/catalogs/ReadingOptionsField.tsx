@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_LIST_LENGTH } from '@suindara/shared/schemas/limits';
 
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';
 import { FieldRow } from '../common/form/FieldRow';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { serviceTypeFieldsSchema } from '@suindara/shared/schemas/catalog';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SelectField } from '../common/form/SelectField';
 import { TextField } from '../common/form/TextField';
 import type { CatalogEditorProps } from './catalog-types';

@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Client } from '@suindara/shared/schemas/client';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClientSearch } from '../../hooks/useClientSearch';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Avatar } from '../common/Avatar';
 import { SHORT_DRAW_DISTANCE } from '../common/draw-distance';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
 
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { LoadingState } from '../common/LoadingState';
 import { OrderRowsSection } from './OrderRowsSection';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Client } from '@suindara/shared/schemas/client';
@@ -9,6 +8,7 @@ import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRow } from '../../hooks/useRow';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { EmptyState } from '../common/EmptyState';
 import { PrimaryAction } from '../common/PrimaryAction';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formatTaxId, isValidTaxId } from '@suindara/shared/formats/tax-id';
 import { type Client, clientFieldsSchema } from '@suindara/shared/schemas/client';
@@ -9,6 +8,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRows } from '../../hooks/useRows';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import { AddressFields } from './AddressFields';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Client, clientContactSchema } from '@suindara/shared/schemas/client';
 
 import { useAppForm } from '../../hooks/useAppForm';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import { ContactChannelFields } from './ContactChannelFields';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Client, ClientContact } from '@suindara/shared/schemas/client';
 
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { ContactSheet } from './ContactSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';

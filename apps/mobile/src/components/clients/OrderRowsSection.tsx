@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { getMissedVisitKind } from '@suindara/shared/rules/follow-up';
@@ -8,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { useRow } from '../../hooks/useRow';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { Button } from '../common/Button';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { iterateVisitDates } from '@suindara/shared/rules/plan-orders';
@@ -18,6 +17,7 @@ import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { Banner } from '../common/Banner';
 import { ChoiceField } from '../common/form/ChoiceField';

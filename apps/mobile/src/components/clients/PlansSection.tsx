@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { listOrderServices } from '@suindara/shared/rules/completion-snapshot';
@@ -11,6 +10,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDayOfMonth } from '../agenda/day-labels';
 import { ListRow } from '../common/ListRow';
 import { EditableSection } from './EditableSection';

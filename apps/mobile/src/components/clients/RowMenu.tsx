@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../hooks/useConfirm';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ActionMenu, type MenuItem } from '../common/ActionMenu';
 
 interface RowMenuProps {

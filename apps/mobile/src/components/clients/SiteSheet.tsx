@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   type Client,
@@ -10,6 +9,7 @@ import {
 import { useAppForm } from '../../hooks/useAppForm';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormSheet } from '../common/form/FormSheet';
 import { TextField } from '../common/form/TextField';
 import { AddressFields } from './AddressFields';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Client, ClientSite } from '@suindara/shared/schemas/client';
 
 import { useClientRows } from '../../hooks/useClientRows';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { useOpenOrderForm } from '../orders/useOpenOrderForm';
 import { EditableSection } from './EditableSection';

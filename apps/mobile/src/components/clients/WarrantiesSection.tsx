@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countDaysBetween, formatDate } from '@suindara/shared/formats/calendar-date';
@@ -16,6 +15,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useOrders } from '../../hooks/useOrders';
 import { useRow } from '../../hooks/useRow';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';

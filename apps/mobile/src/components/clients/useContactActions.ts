@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { buildCallUrl, buildWhatsAppUrl } from '@suindara/shared/formats/phone';
 import type { ClientContact } from '@suindara/shared/schemas/client';
 
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../types/icon';
 import type { MenuItem } from '../common/ActionMenu';
 

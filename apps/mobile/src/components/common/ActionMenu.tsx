@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dimensions, ScrollView, View, type ViewStyle } from 'react-native';
 
 import { useActionHandler } from '../../hooks/useActionHandler';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import type { ContentColor } from '../../theme/theme';
 import type { IconName } from '../../types/icon';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';

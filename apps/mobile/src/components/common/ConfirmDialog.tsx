@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ConfirmRequest } from '../../providers/FeedbackProvider';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from './Button';

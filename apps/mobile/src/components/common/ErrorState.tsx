@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@suindara/shared/api/api-error';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { translateError } from '../../i18n/translate-error';
 import { EmptyState } from './EmptyState';
 

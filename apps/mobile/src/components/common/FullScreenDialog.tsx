@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGuardedClose } from '../../hooks/useGuardedClose';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';
 import { FeedbackHost } from './FeedbackHost';

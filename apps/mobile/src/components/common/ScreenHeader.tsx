@@ -1,10 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { isOverflowTab, isTabRoute } from '../../types/routes';

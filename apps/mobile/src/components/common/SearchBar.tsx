@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_SHORT_TEXT_LENGTH } from '@suindara/shared/schemas/limits';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,11 +1,11 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGuardedClose } from '../../hooks/useGuardedClose';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createStyles } from '../../theme/create-styles';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { OrderStatus } from '@suindara/shared/schemas/service-order';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { Tag } from './Tag';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SIZES } from '../../theme/metrics';
 import { TYPOGRAPHY } from '../../theme/typography';
 import { IconButton } from './IconButton';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { REGULATED_ISSUER_FIELDS } from '@suindara/shared/rules/document-requirements';
 import { type CompanyFields, LOCALES } from '@suindara/shared/schemas/company';
 
 import { useCompany } from '../../hooks/useCompany';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChoiceField } from '../common/form/ChoiceField';
 import { DateField } from '../common/form/DateField';
 import { TextField } from '../common/form/TextField';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../types/icon';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

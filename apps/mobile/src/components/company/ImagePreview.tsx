@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { useMedia } from '../../hooks/useMedia';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompany } from '../../hooks/useCompany';
 import { usePermission } from '../../hooks/usePermission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { useLicenseWarnings } from './useLicenseWarnings';
 

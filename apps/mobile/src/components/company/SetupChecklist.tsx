@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useActionHandler } from '../../hooks/useActionHandler';
@@ -7,6 +6,7 @@ import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { usePermission } from '../../hooks/usePermission';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';

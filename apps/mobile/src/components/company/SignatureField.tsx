@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SignaturePad } from '../signature/SignaturePad';
 import { ImageField } from './ImageField';
 import type { CompanyForm } from './useCompanyForm';

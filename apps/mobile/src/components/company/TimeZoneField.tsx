@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../hooks/useCompany';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SelectField } from '../common/form/SelectField';
 
 /** Brazil's four zones, and the company's own when it is another one. */

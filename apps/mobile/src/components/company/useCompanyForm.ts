@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type CompanyFields, companyFieldsSchema } from '@suindara/shared/schemas/company';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
@@ -9,6 +8,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { useSaveOperations } from '../../hooks/useSaveOperations';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { MediaFile } from '../../sync/operation-draft';
 
 export type CompanyImageField = 'techSignaturePath' | 'repSignaturePath' | 'logoPath';

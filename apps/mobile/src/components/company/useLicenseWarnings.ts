@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { type ExpiringLicense, listExpiringLicenses } from '@suindara/shared/rules/license-expiry';
 import type { CompanyFields } from '@suindara/shared/schemas/company';
 
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface LicenseWarning extends Pick<ExpiringLicense, 'field'> {
   isExpired: boolean;

@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinValues } from '@suindara/shared/documents/printed-values';
 import { buildActivityTrend, TREND_VISIT_COUNT } from '@suindara/shared/rules/activity-trend';
@@ -9,6 +8,7 @@ import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import { useOrders } from '../../hooks/useOrders';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRow } from '../../hooks/useRow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { ActivityChart } from './trend/ActivityChart';

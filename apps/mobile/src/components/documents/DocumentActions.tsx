@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
@@ -7,6 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOrder } from '../../hooks/useOrder';
 import { useServices } from '../../hooks/useServices';
 import { useSessionApi } from '../../hooks/useSessionApi';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LoadingState } from '../common/LoadingState';
 import type { OrderDocument } from './useOrderDocument';
 

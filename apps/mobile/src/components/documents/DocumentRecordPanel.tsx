@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePermission } from '../../hooks/usePermission';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';

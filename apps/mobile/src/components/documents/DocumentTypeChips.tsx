@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DOCUMENT_TYPES, type DocumentType } from '@suindara/shared/schemas/document';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChoiceChips } from '../common/ChoiceChips';
 
 export const DocumentTypeChips = memo(function DocumentTypeChips({

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
 import { getCurrentRevision } from '@suindara/shared/rules/corrections';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Banner } from '../common/Banner';
 import { Icon } from '../common/Icon';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { documentMailSchema, type DocumentReference } from '@suindara/shared/schemas/document';
 
@@ -7,6 +6,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useRow } from '../../hooks/useRow';
 import { useSessionApi } from '../../hooks/useSessionApi';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { FormSheet } from '../common/form/FormSheet';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { applyCorrections } from '@suindara/shared/rules/corrections';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompany } from '../../hooks/useCompany';
 import { usePermission } from '../../hooks/usePermission';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useTranslation } from '../../hooks/useTranslation';
 import { syncNow } from '../../store/sync-thunks';
 import { EmptyState } from '../common/EmptyState';
 

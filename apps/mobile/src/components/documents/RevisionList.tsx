@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinValues } from '@suindara/shared/documents/printed-values';
 import { getCurrentRevision } from '@suindara/shared/rules/corrections';
 
 import { useFormatInstant } from '../../hooks/useFormatInstant';
+import { useTranslation } from '../../hooks/useTranslation';
 import { OptionRow } from '../common/OptionRow';
 import { RowGroup } from '../common/RowGroup';
 import type { OrderDocument } from './useOrderDocument';

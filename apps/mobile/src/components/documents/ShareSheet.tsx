@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildCoverMessage } from '@suindara/shared/documents/cover-message';
 import { buildWhatsAppUrl } from '@suindara/shared/formats/phone';
@@ -7,6 +6,7 @@ import { buildWhatsAppUrl } from '@suindara/shared/formats/phone';
 import { usePublicUrl } from '../../hooks/usePublicUrl';
 import { useRow } from '../../hooks/useRow';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import type { OrderDocument } from './useOrderDocument';

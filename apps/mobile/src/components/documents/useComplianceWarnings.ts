@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { applyCorrections } from '@suindara/shared/rules/corrections';
 import {
   listExpiredLicenses,
@@ -8,6 +6,7 @@ import {
 } from '@suindara/shared/rules/document-requirements';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderDocument } from './useOrderDocument';
 
 interface ComplianceWarning {

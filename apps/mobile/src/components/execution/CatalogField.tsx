@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePermission } from '../../hooks/usePermission';
 import { useRow } from '../../hooks/useRow';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { SelectField } from '../common/form/SelectField';
 import { useEditorActions } from './editors/editor-context';

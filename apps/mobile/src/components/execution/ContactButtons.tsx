@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildCallUrl } from '@suindara/shared/formats/phone';
 import type { ServiceLocation } from '@suindara/shared/schemas/client';
 
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { IconButton } from '../common/IconButton';
 import { useVisitContact } from './useVisitContact';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChildMetadata } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { useEditorActions } from './editors/editor-context';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
@@ -11,6 +10,7 @@ import { useMember } from '../../hooks/useMember';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';

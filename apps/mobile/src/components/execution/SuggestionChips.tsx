@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChoiceChips } from '../common/ChoiceChips';
 
 type Suggestion = string | number;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderTab } from '../../types/order-tab';
 import { EmptyState } from '../common/EmptyState';
 import { useExecution } from './execution-context';

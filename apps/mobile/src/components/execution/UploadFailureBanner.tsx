@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useMedia } from '../../hooks/useMedia';
+import { useTranslation } from '../../hooks/useTranslation';
 import { retryUpload } from '../../store/media-thunks';
 import { Banner } from '../common/Banner';
 

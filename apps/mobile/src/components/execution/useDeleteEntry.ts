@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ChildTable } from '@suindara/shared/schemas/order-children';
 
 import { useConfirm } from '../../hooks/useConfirm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useOrderWriter } from './useOrderWriter';
 
 /** Returns a function that asks, deletes the child row, and resolves with whether it did. */

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
@@ -9,6 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useMember } from '../../hooks/useMember';
 import { useRow } from '../../hooks/useRow';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useOrderWriter } from './useOrderWriter';
 
 /** A start cannot be undone, so starting a colleague's order or one of a later day asks first. */

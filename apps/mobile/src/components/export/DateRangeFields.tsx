@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
@@ -13,6 +12,7 @@ import { dateSchema } from '@suindara/shared/schemas/fields';
 
 import type { AppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { ChoiceChips } from '../common/ChoiceChips';
 import { DateField } from '../common/form/DateField';

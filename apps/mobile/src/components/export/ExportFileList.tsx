@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EXPORT_TABLES, type ExportTable } from '@suindara/shared/documents/csv/order-export';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../types/icon';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';

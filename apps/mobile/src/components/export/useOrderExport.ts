@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   createCandidateFilter,
@@ -12,6 +11,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { useLocale } from '../../hooks/useLocale';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { NamedFile } from '../../platform/sharing';
 import { loadOrders, queryOrderSummaries } from '../../store/order-thunks';
 import { buildCsvFiles, type CsvFile } from './csv-files';

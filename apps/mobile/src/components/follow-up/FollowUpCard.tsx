@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
@@ -9,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useLocale } from '../../hooks/useLocale';
 import { useOrder } from '../../hooks/useOrder';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { Button } from '../common/Button';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { buildWhatsAppUrl } from '@suindara/shared/formats/phone';
 import type { FollowUp } from '@suindara/shared/rules/follow-up';
 
 import { useCompany } from '../../hooks/useCompany';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { useVisitContact } from '../execution/useVisitContact';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { findDoubleBooking } from '@suindara/shared/rules/double-booking';
 import { type FollowUp, proposeVisitDate } from '@suindara/shared/rules/follow-up';
@@ -10,6 +8,7 @@ import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { useMoveOrder } from '../orders/useMoveOrder';
 import { useOpenOrderForm } from '../orders/useOpenOrderForm';

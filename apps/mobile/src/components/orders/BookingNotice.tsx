@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { type Booking, findDoubleBooking } from '@suindara/shared/rules/double-booking';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
@@ -8,6 +7,7 @@ import { dateSchema } from '@suindara/shared/schemas/fields';
 
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRow } from '../../hooks/useRow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { IconLine } from './IconLine';
 import { useDescribeDoubleBooking } from './useDescribeDoubleBooking';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
@@ -8,6 +7,7 @@ import { longTextSchema } from '@suindara/shared/schemas/fields';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useClock } from '../../hooks/useClock';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { FormSheet } from '../common/form/FormSheet';

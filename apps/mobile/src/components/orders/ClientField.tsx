@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { Client } from '@suindara/shared/schemas/client';
 
 import { useRow } from '../../hooks/useRow';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ClientSheet } from '../clients/ClientSheet';
 import { EmptyState } from '../common/EmptyState';
 import { SelectField } from '../common/form/SelectField';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 
@@ -7,6 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';

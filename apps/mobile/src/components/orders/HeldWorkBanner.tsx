@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import type { HeldWork } from '@suindara/shared/schemas/held-work';
@@ -9,6 +8,7 @@ import { useOrder } from '../../hooks/useOrder';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRow } from '../../hooks/useRow';
 import { useRowWriter } from '../../hooks/useRowWriter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { PrimaryAction } from '../common/PrimaryAction';
 import { Sheet } from '../common/Sheet';

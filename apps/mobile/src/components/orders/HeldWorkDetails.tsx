@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { HeldWork } from '@suindara/shared/schemas/held-work';
 
 import { useFormatInstant } from '../../hooks/useFormatInstant';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DetailItem } from '../common/DetailItem';
 import { PhotoGrid } from '../execution/photos/PhotoGrid';
 import { useFormatApplication } from '../execution/products/useFormatApplication';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { addMonths, formatDate } from '@suindara/shared/formats/calendar-date';
 
 import { useLocale } from '../../hooks/useLocale';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { Banner } from '../common/Banner';
 import { useOrderLabels } from './useOrderLabels';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppForm } from '../../hooks/useAppForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DateField } from '../common/form/DateField';
 import { FieldRow } from '../common/form/FieldRow';
 import { FormSheet } from '../common/form/FormSheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../hooks/usePermission';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderEditParams } from '../../types/routes';
 import { EmptyState } from '../common/EmptyState';
 import { useOpenOrderForm } from './useOpenOrderForm';

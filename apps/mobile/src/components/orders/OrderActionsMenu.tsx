@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
@@ -11,6 +10,7 @@ import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ActionMenu, type MenuItem } from '../common/ActionMenu';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import type { ManagedOrder } from './managed-order';

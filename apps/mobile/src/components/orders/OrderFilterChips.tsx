@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
@@ -7,6 +6,7 @@ import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
 import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Option } from '../../types/option';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getMissedVisitKind } from '@suindara/shared/rules/follow-up';
@@ -9,6 +8,7 @@ import { useMember } from '../../hooks/useMember';
 import { usePermission } from '../../hooks/usePermission';
 import { useRows } from '../../hooks/useRows';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
 import { Tag } from '../common/Tag';

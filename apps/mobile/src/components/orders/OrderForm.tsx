@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
@@ -15,6 +14,7 @@ import { useRow } from '../../hooks/useRow';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderEditParams } from '../../types/routes';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../hooks/usePermission';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Screen } from '../common/Screen';
 import { SearchBar } from '../common/SearchBar';
 import { FilteredOrderList } from './FilteredOrderList';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { canRecordWork } from '@suindara/shared/rules/execution/work-access';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
@@ -7,6 +6,7 @@ import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useMember } from '../../hooks/useMember';
 import { useOrder } from '../../hooks/useOrder';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AgendaButton } from '../common/AgendaButton';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingState } from '../common/LoadingState';

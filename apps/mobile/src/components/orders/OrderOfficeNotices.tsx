@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isHeldWorkEmpty } from '@suindara/shared/rules/held-work-content';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
@@ -7,6 +6,7 @@ import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { usePermission } from '../../hooks/usePermission';
 import { useRow } from '../../hooks/useRow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectWorkingSet } from '../../store/session-selectors';
 import { Banner } from '../common/Banner';
 import { HeldWorkBanner } from './HeldWorkBanner';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useClientRows } from '../../hooks/useClientRows';
 import { useRow } from '../../hooks/useRow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SelectField } from '../common/form/SelectField';
 import type { VisitFormValues } from './visit-form';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SelectField } from '../common/form/SelectField';
 import { useMemberOptions } from './useMemberOptions';
 import type { VisitFormValues } from './visit-form';

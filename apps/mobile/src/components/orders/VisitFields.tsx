@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { listOrderServices } from '@suindara/shared/rules/completion-snapshot';
 
 import { useRowReader } from '../../hooks/useRowReader';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FieldRow } from '../common/form/FieldRow';
 import { MultiSelectField } from '../common/form/MultiSelectField';
 import { TextField } from '../common/form/TextField';

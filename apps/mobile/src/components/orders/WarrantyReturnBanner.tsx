@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOrder } from '../../hooks/useOrder';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
 import { ORDER_FLAG_APPEARANCE } from './order-flag-appearance';
 

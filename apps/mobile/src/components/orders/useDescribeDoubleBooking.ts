@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import type { DoubleBooking } from '@suindara/shared/rules/double-booking';
 
 import { useRowReader } from '../../hooks/useRowReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 
 type DescribeDoubleBooking = (doubleBooking: DoubleBooking<OrderSummary>) => {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRowReader } from '../../hooks/useRowReader';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Option } from '../../types/option';
 
 /** Active members, technicians first. A removed member is listed only while in `selectedIds`. */

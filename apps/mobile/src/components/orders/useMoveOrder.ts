@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import type { Booking } from '@suindara/shared/rules/double-booking';
 import { scheduleFieldsSchema } from '@suindara/shared/schemas/service-order';
@@ -7,6 +5,7 @@ import { scheduleFieldsSchema } from '@suindara/shared/schemas/service-order';
 import { useLocale } from '../../hooks/useLocale';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUpdateSchedule } from './useUpdateSchedule';
 
 export const moveFieldsSchema = scheduleFieldsSchema.pick({

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderEditParams } from '../../types/routes';
 
 /** Opens Order Edit, or says why a read-only company cannot. */

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { listOrderServices } from '@suindara/shared/rules/completion-snapshot';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
 import { useRow } from '../../hooks/useRow';
 import { useRowReader } from '../../hooks/useRowReader';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type LabeledOrder = Pick<
   ServiceOrder,

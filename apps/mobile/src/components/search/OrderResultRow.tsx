@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 
 import { useLocale } from '../../hooks/useLocale';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { Button } from '../common/Button';

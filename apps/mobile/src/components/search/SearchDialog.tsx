@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { removeOrderNumberPrefix } from '@suindara/shared/formats/order-number';
 
@@ -10,6 +9,7 @@ import { useKeyboardHighlight } from '../../hooks/useKeyboardHighlight';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';

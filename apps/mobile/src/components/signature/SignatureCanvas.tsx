@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type Ref, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { PALETTES } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';

@@ -1,12 +1,12 @@
 import { type ReactElement, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type Svg from 'react-native-svg';
 import { z } from 'zod';
 
 import { signatureFieldsSchema } from '@suindara/shared/schemas/order-children';
 
 import { useAppForm } from '../../hooks/useAppForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { FormDialog } from '../common/form/FormDialog';
 import { TextField } from '../common/form/TextField';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   findInactiveReading,
@@ -8,6 +7,7 @@ import {
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCompany } from '../../hooks/useCompany';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PrimaryAction } from '../common/PrimaryAction';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getNextStationNumber } from '@suindara/shared/rules/execution/station-readings';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormSheet } from '../common/form/FormSheet';
 import { StepperField } from '../common/form/StepperField';
 import { TextField } from '../common/form/TextField';

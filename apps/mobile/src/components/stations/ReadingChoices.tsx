@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
@@ -10,6 +9,7 @@ import {
 import type { EquipmentType } from '@suindara/shared/schemas/catalog';
 
 import { useCompany } from '../../hooks/useCompany';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Chip } from '../common/Chip';
 import { getReadingTone } from './reading-tone';

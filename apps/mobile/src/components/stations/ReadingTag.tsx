@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ReadingValue } from '@suindara/shared/rules/execution/station-readings';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Tag } from '../common/Tag';
 import { getReadingTone } from './reading-tone';
 

@@ -1,6 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -9,6 +8,7 @@ import {
   type StationEntry,
 } from '@suindara/shared/rules/execution/station-readings';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../common/Button';

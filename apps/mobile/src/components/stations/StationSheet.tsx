@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { parseReading, type StationEntry } from '@suindara/shared/rules/execution/station-readings';
 
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRowReader } from '../../hooks/useRowReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../common/Button';
 import { FormSheet } from '../common/form/FormSheet';
 import { StepperField } from '../common/form/StepperField';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TRIAL_DAYS } from '@suindara/shared/schemas/limits';
 
 import { useCompany } from '../../hooks/useCompany';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { useSubscription } from '../../hooks/useSubscription';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ProgressBar } from '../common/ProgressBar';
 import { StatusCard } from '../common/StatusCard';
 import { Text } from '../common/Text';

@@ -1,5 +1,4 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useTheme } from '../../theme/theme';
 import { CoveredInset } from '../common/CoveredInset';
 import { Sheet } from '../common/Sheet';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
+import { useTranslation } from '../../hooks/useTranslation';
 import { translateErrorCode } from '../../i18n/translate-error';
 import { discardUpload, retryUpload } from '../../store/media-thunks';
 import type { SyncItem } from '../../store/sync-items';

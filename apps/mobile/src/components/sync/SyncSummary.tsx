@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { useLastSyncedAt } from '../../hooks/useLastSyncedAt';
 import { useRedownloadAction } from '../../hooks/useRedownloadAction';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 import { translateErrorCode } from '../../i18n/translate-error';
 import { Banner } from '../common/Banner';
 import { ProgressBar } from '../common/ProgressBar';

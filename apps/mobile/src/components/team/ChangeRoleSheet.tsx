@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Member, Role } from '@suindara/shared/schemas/member';
 
@@ -9,6 +8,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useMember } from '../../hooks/useMember';
 import { useSessionApi } from '../../hooks/useSessionApi';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { syncNow } from '../../store/sync-thunks';
 import { RoleSheet } from './RoleSheet';
 

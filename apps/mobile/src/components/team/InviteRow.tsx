@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Invite } from '@suindara/shared/schemas/account';
 
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { useSessionApi } from '../../hooks/useSessionApi';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 

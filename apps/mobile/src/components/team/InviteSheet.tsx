@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { buildWhatsAppUrl } from '@suindara/shared/formats/phone';
@@ -10,6 +9,7 @@ import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { usePublicUrl } from '../../hooks/usePublicUrl';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { CODE_TEXT_STYLE } from '../../theme/typography';
 import { Button } from '../common/Button';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Member } from '@suindara/shared/schemas/member';
@@ -7,6 +6,7 @@ import type { Member } from '@suindara/shared/schemas/member';
 import { useIsLastAdmin } from '../../hooks/useIsLastAdmin';
 import { useMember } from '../../hooks/useMember';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { ActionMenu } from '../common/ActionMenu';
 import { Avatar } from '../common/Avatar';

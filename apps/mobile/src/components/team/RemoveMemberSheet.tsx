@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { idSchema } from '@suindara/shared/schemas/fields';
@@ -12,6 +11,7 @@ import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRows } from '../../hooks/useRows';
 import { useSessionApi } from '../../hooks/useSessionApi';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTranslation } from '../../hooks/useTranslation';
 import { syncNow } from '../../store/sync-thunks';
 import { Banner } from '../common/Banner';
 import { FormSheet } from '../common/form/FormSheet';

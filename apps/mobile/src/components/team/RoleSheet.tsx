@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type Role, ROLES } from '@suindara/shared/schemas/member';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { OptionRow } from '../common/OptionRow';
 import { PrimaryAction } from '../common/PrimaryAction';
 import { Sheet, type SheetProps } from '../common/Sheet';

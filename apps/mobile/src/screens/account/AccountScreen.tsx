@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LOCALES } from '@suindara/shared/schemas/company';
 
@@ -21,6 +20,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useMember } from '../../hooks/useMember';
 import { useSession } from '../../hooks/useSession';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useTranslation } from '../../hooks/useTranslation';
 import { THEME_PREFERENCES, usePreferences } from '../../providers/PreferencesProvider';
 
 export function AccountScreen(): ReactElement {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/common/Banner';
 import { ListRow } from '../../components/common/ListRow';
@@ -17,6 +16,7 @@ import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useServices } from '../../hooks/useServices';
 import { useSessionApi } from '../../hooks/useSessionApi';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasPermission } from '@suindara/shared/rules/permissions';
 
@@ -16,6 +15,7 @@ import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useMember } from '../../hooks/useMember';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 import type navigation from '../../i18n/en/navigation';
 
 const CATALOG_ROUTE_NAMES = [

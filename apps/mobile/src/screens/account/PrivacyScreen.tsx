@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PrivacyNotice } from '../../components/account/PrivacyNotice';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('navigation');

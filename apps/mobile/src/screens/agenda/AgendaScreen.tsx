@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AgendaHeader } from '../../components/agenda/AgendaHeader';
 import { AgendaList } from '../../components/agenda/AgendaList';
@@ -12,6 +11,7 @@ import { SplitView } from '../../components/common/SplitView';
 import { DraftRecovery } from '../../components/execution/editors/DraftRecovery';
 import { useOpenOrderForm } from '../../components/orders/useOpenOrderForm';
 import { usePermission } from '../../hooks/usePermission';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 import { OrderDetailPane } from '../orders/detail/OrderDetailPane';
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TRIAL_DAYS } from '@suindara/shared/schemas/limits';
@@ -14,6 +13,7 @@ import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 
 export function CompanySetupScreen(): ReactElement {

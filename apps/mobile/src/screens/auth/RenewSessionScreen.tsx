@@ -1,5 +1,4 @@
 import { type ReactElement, use, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SignInForm } from '../../components/auth/SignInForm';
 import { Banner } from '../../components/common/Banner';
@@ -7,6 +6,7 @@ import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppSlotsContext } from '../../providers/app-slots';
 
 /** Signing in again after a 401. The rest of the app stays usable meanwhile. */

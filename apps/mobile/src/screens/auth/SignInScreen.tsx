@@ -1,5 +1,4 @@
 import { type ReactElement, use, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PrivacyNotice } from '../../components/account/PrivacyNotice';
@@ -8,6 +7,7 @@ import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
 import { SignInForm } from '../../components/auth/SignInForm';
 import { Button } from '../../components/common/Button';
 import { Sheet } from '../../components/common/Sheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppSlotsContext } from '../../providers/app-slots';
 import { DESTINATION_ICONS } from '../../theme/destination-icons';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { getWeekRange, listWeekDates } from '@suindara/shared/formats/week';
@@ -21,6 +20,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRowReader } from '../../hooks/useRowReader';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Catalog } from '../../components/catalogs/Catalog';
 import { describeReading } from '../../components/catalogs/describe-reading';
 import { EquipmentSuggestions } from '../../components/catalogs/EquipmentSuggestions';
 import { EquipmentTypeSheet } from '../../components/catalogs/EquipmentTypeSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function EquipmentCatalogScreen(): ReactElement {
   const { t } = useTranslation('catalogs');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Catalog } from '../../components/catalogs/Catalog';
 import { PestSheet } from '../../components/catalogs/PestSheet';
 import { Tag } from '../../components/common/Tag';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function PestCatalogScreen(): ReactElement {
   const { t } = useTranslation('catalogs', { keyPrefix: 'pests' });

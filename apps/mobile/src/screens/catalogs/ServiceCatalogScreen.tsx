@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinValues } from '@suindara/shared/documents/printed-values';
 
 import { Catalog } from '../../components/catalogs/Catalog';
 import { ServiceTypeSheet } from '../../components/catalogs/ServiceTypeSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function ServiceCatalogScreen(): ReactElement {
   const { t } = useTranslation('catalogs');

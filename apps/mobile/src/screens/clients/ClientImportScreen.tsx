@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   IMPORT_LIMITS,
@@ -19,6 +18,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function ClientImportScreen(): ReactElement {
   const { t } = useTranslation('clients');

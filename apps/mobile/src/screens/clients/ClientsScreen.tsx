@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ClientListPane } from '../../components/clients/ClientListPane';
 import { ClientPane } from '../../components/clients/ClientPane';
@@ -9,6 +8,7 @@ import { SplitView } from '../../components/common/SplitView';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function ClientsScreen({ route }: ScreenProps<'Clients'>): ReactElement {

@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import type { CompanyFields } from '@suindara/shared/schemas/company';
@@ -12,6 +11,7 @@ import { CompanyField } from '../../components/company/CompanyField';
 import { useCompanyForm } from '../../components/company/useCompanyForm';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/routes';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCurrentRevision } from '@suindara/shared/rules/corrections';
 import { documentReferenceSchema } from '@suindara/shared/schemas/document';
 
 import { OrderLoader } from '../../components/orders/OrderLoader';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 import { OrderDocuments } from './OrderDocuments';
 

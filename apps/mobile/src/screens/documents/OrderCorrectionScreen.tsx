@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isCompletedOrder } from '@suindara/shared/rules/order-status';
 
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { CorrectionForm } from '../../components/documents/correction/CorrectionForm';
 import { OrderLoader } from '../../components/orders/OrderLoader';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function OrderCorrectionScreen({

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { listUnavailableMediaKeys } from '@suindara/shared/documents/document-images';
@@ -21,6 +20,7 @@ import {
   useOrderDocument,
 } from '../../components/documents/useOrderDocument';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 
 const SIDE_PANEL_WIDTH = 328;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { getPresetRange, isSameRange } from '@suindara/shared/formats/date-range';
 
@@ -17,6 +16,7 @@ import { useFileDelivery } from '../../components/export/useFileDelivery';
 import { useOrderExport } from '../../components/export/useOrderExport';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation('export');

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FOLLOW_UP_KINDS, type FollowUpKind } from '@suindara/shared/rules/follow-up';
 
@@ -14,6 +13,7 @@ import { useFollowUps } from '../../components/follow-up/useFollowUps';
 import { HeldWorkBanner } from '../../components/orders/HeldWorkBanner';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRows } from '../../hooks/useRows';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSyncStatus } from '../../store/sync-status';
 
 export function FollowUpScreen(): ReactElement {

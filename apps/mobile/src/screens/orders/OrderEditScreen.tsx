@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OrderForm } from '../../components/orders/OrderForm';
 import { OrderLoader } from '../../components/orders/OrderLoader';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 
 export function OrderEditScreen({ route }: ScreenProps<'OrderEdit'>): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { SplitView } from '../../components/common/SplitView';
 import { OrderListPane } from '../../components/orders/OrderListPane';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../types/routes';
 import { OrderDetailPane } from './detail/OrderDetailPane';
 

@@ -1,5 +1,4 @@
 import { type ReactElement, use, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SubscriptionStatus } from '@suindara/shared/schemas/company';
 
@@ -17,6 +16,7 @@ import { useServerData } from '../../hooks/useServerData';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSubscription } from '../../hooks/useSubscription';
+import { useTranslation } from '../../hooks/useTranslation';
 import { translateError } from '../../i18n/translate-error';
 import type { BillingService } from '../../platform/billing';
 import { AppSlotsContext } from '../../providers/app-slots';

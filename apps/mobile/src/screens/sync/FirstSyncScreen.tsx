@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardScreen } from '../../components/auth/CardScreen';
 import { SignInForm } from '../../components/auth/SignInForm';
@@ -10,6 +9,7 @@ import { PrimaryAction } from '../../components/common/PrimaryAction';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 import { translateErrorCode } from '../../i18n/translate-error';
 import { syncNow } from '../../store/sync-thunks';
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { List } from '../../components/common/List';
 import { PrimaryAction } from '../../components/common/PrimaryAction';
@@ -9,6 +8,7 @@ import { SyncSummary } from '../../components/sync/SyncSummary';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSyncItems } from '../../hooks/useSyncItems';
+import { useTranslation } from '../../hooks/useTranslation';
 import { syncNow } from '../../store/sync-thunks';
 
 export function SyncStatusScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardScreen } from '../../components/auth/CardScreen';
 import { LanguageSwitch } from '../../components/auth/LanguageSwitch';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Over plain HTTP, browsers have no Web Locks, service workers or `crypto.randomUUID`. */
 export function InsecureContextScreen(): ReactElement {

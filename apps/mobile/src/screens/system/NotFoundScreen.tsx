@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AgendaButton } from '../../components/common/AgendaButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);

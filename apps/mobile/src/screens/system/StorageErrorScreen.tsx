@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardScreen } from '../../components/auth/CardScreen';
 import { SignOutLink } from '../../components/auth/SignOutLink';
@@ -9,6 +8,7 @@ import { PrimaryAction } from '../../components/common/PrimaryAction';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useRedownloadAction } from '../../hooks/useRedownloadAction';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { translateErrorCode } from '../../i18n/translate-error';
 import { restoreSession } from '../../store/session-thunks';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { AgendaButton } from '../../components/common/AgendaButton';
@@ -7,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const IS_WEB = Platform.OS === 'web';
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Invite } from '@suindara/shared/schemas/account';
 import type { Member, Role } from '@suindara/shared/schemas/member';
@@ -22,6 +21,7 @@ import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useRows } from '../../hooks/useRows';
 import { useServerData } from '../../hooks/useServerData';
 import { useSessionApi } from '../../hooks/useSessionApi';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type OpenSheet =
   | { name: 'newInvite' }

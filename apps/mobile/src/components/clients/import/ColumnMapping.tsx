@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   IMPORT_FIELDS,
@@ -8,6 +7,7 @@ import {
 } from '@suindara/shared/schemas/client-import';
 
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Banner } from '../../common/Banner';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';

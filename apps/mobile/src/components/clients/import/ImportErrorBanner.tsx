@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@suindara/shared/api/api-error';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@suindara/shared/schemas/client-import';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { translateError } from '../../../i18n/translate-error';
 import { Banner } from '../../common/Banner';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ImportProblem, ImportRow } from '@suindara/shared/schemas/client-import';
 
 import { useRow } from '../../../hooks/useRow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ChoiceChips } from '../../common/ChoiceChips';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../../hooks/useLocale';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { DatePicker } from '../DatePicker';
 import { formatDateText, maskDateText, parseDateText } from './date-time-text';
 import type { FieldProps } from './field-props';

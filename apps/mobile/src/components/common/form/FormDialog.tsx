@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { AppForm } from '../../../hooks/useAppForm';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Banner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';

@@ -1,8 +1,8 @@
 import { type ReactElement, useId, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { Icon } from '../Icon';
 import { useInputBoxStyles } from '../InputBox';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { AppForm } from '../../../hooks/useAppForm';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { Tone } from '../../../theme/colors';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { Banner } from '../Banner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { TimePicker } from '../TimePicker';
 import { maskTimeText, parseTimeText } from './date-time-text';
 import type { FieldProps } from './field-props';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { applyCorrections } from '@suindara/shared/rules/corrections';
@@ -7,6 +6,7 @@ import { sortByStationNumber } from '@suindara/shared/rules/execution/station-re
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { RouteParams } from '../../../types/routes';
 import { Card } from '../../common/Card';
 import { FormScreen } from '../../common/form/FormScreen';

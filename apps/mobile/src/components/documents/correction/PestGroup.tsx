@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CorrectionDraft } from '@suindara/shared/rules/correction-draft';
 import { MAX_WARRANTY_DAYS } from '@suindara/shared/schemas/limits';
 
 import { useRows } from '../../../hooks/useRows';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../common/Button';
 import { StepperField } from '../../common/form/StepperField';
 import { IconButton } from '../../common/IconButton';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { computeAppliedConcentration } from '@suindara/shared/formats/concentration';
 import type { CorrectionDraft } from '@suindara/shared/rules/correction-draft';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FieldRow } from '../../common/form/FieldRow';
 import { TextField } from '../../common/form/TextField';
 import { BatchExpiryField } from '../../execution/products/BatchExpiryField';

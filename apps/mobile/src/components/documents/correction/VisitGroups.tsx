@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinValues } from '@suindara/shared/documents/printed-values';
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { dateSchema } from '@suindara/shared/schemas/fields';
 import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { DateField } from '../../common/form/DateField';
 import { TextField } from '../../common/form/TextField';
 import { useDocumentLanguage } from '../useDocumentLanguage';

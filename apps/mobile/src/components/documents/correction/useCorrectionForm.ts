@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { formatQuantity } from '@suindara/shared/formats/quantity';
@@ -16,6 +15,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
 import { useRowReader } from '../../../hooks/useRowReader';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createQuantitySchema } from '../../execution/products/quantity-schema';
 import { useSaveCorrection } from './useSaveCorrection';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { listFieldChanges } from '@suindara/shared/documents/revisions';
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { applyCorrectedValues } from '@suindara/shared/rules/corrections';
@@ -10,6 +8,7 @@ import { useConfirm } from '../../../hooks/useConfirm';
 import { useSaveOperations } from '../../../hooks/useSaveOperations';
 import { useServices } from '../../../hooks/useServices';
 import { useSnackbar } from '../../../hooks/useSnackbar';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useDocumentLanguage } from '../useDocumentLanguage';
 
 /** Resolves with false when the user declines. */

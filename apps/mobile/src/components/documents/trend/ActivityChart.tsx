@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { splitVisitDate } from '@suindara/shared/documents/printed-values';
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import type { ActivityTrend } from '@suindara/shared/rules/activity-trend';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { Text } from '../../common/Text';
 import { useDocumentLanguage } from '../useDocumentLanguage';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatEquipmentName, joinValues } from '@suindara/shared/documents/printed-values';
@@ -12,6 +11,7 @@ import {
   type TrendStation,
 } from '@suindara/shared/rules/activity-trend';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';

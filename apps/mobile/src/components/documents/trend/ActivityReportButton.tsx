@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createActivityReport } from '@suindara/shared/documents/activity-report';
 import type { ActivityTrend } from '@suindara/shared/rules/activity-trend';
@@ -8,6 +7,7 @@ import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import { useCompany } from '../../../hooks/useCompany';
 import { useServices } from '../../../hooks/useServices';
 import { useSessionApi } from '../../../hooks/useSessionApi';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../common/Button';
 import { useDocumentOutput } from '../useDocumentOutput';
 

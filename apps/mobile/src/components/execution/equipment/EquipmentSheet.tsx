@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   listOptionReadings,
@@ -10,6 +9,7 @@ import { MAX_EQUIPMENT_QUANTITY } from '@suindara/shared/schemas/limits';
 import { equipmentInstallFieldsSchema } from '@suindara/shared/schemas/order-children';
 
 import { useRowReader } from '../../../hooks/useRowReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FormSheet } from '../../common/form/FormSheet';
 import { StepperField } from '../../common/form/StepperField';
 import { TextField } from '../../common/form/TextField';

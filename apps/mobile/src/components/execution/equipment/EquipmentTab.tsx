@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sortByStationNumber } from '@suindara/shared/rules/execution/station-readings';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../common/Button';
 import { ButtonRow } from '../../common/ButtonRow';
 import { List } from '../../common/List';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EquipmentInstall } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Text } from '../../common/Text';
 import { ReadingTag } from '../../stations/ReadingTag';
 import { EntryRow } from '../EntryRow';

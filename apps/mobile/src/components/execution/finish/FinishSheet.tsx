@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   buildDefaultInstructions,
@@ -14,6 +13,7 @@ import { useClock } from '../../../hooks/useClock';
 import { useCompany } from '../../../hooks/useCompany';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useRowReader } from '../../../hooks/useRowReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FormSheet } from '../../common/form/FormSheet';
 import { TextField } from '../../common/form/TextField';
 import { useEditorActions } from '../editors/editor-context';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -7,6 +6,7 @@ import {
   listUnreadStations,
 } from '@suindara/shared/rules/execution/station-readings';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
 import { Banner } from '../../common/Banner';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FinishRequirement } from '@suindara/shared/rules/finish-requirements';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ListRow } from '../../common/ListRow';
 import { Sheet } from '../../common/Sheet';
 import { useEditorActions } from '../editors/editor-context';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   VISIT_ATTEMPT_REASONS,
@@ -8,6 +7,7 @@ import {
 } from '@suindara/shared/schemas/visit-attempt';
 
 import { useClock } from '../../../hooks/useClock';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { i18n } from '../../../i18n/i18n';
 import { ChoiceField } from '../../common/form/ChoiceField';
 import { FormSheet } from '../../common/form/FormSheet';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { getLocalTime } from '@suindara/shared/formats/time-zone';
@@ -9,6 +8,7 @@ import { useCompany } from '../../../hooks/useCompany';
 import { useFormatInstant } from '../../../hooks/useFormatInstant';
 import { useLocale } from '../../../hooks/useLocale';
 import { useRowReader } from '../../../hooks/useRowReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { IconName } from '../../../types/icon';
 import { DetailItem } from '../../common/DetailItem';
 import { useExecution } from '../execution-context';

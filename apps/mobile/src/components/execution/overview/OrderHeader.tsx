@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ServiceLocation } from '@suindara/shared/schemas/client';
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { DetailItem } from '../../common/DetailItem';
 import { Icon } from '../../common/Icon';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { needsRescheduling } from '@suindara/shared/rules/order-status';
 
@@ -7,6 +6,7 @@ import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useMember } from '../../../hooks/useMember';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';

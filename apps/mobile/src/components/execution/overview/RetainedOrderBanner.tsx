@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 
@@ -7,6 +6,7 @@ import { useAppDispatch } from '../../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useOrder } from '../../../hooks/useOrder';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { dismissReassignedOrder } from '../../../store/sync-thunks';
 import { Banner } from '../../common/Banner';
 import { useExecution } from '../execution-context';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { buildOrderPestId } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../common/Button';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';

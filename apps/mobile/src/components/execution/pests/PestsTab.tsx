@@ -1,9 +1,9 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sortPestsByUse } from '@suindara/shared/rules/execution/usage-defaults';
 
 import { useRows } from '../../../hooks/useRows';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
 import { Section } from '../../common/Section';

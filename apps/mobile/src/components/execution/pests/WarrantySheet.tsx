@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_WARRANTY_DAYS } from '@suindara/shared/schemas/limits';
 import { orderPestFieldsSchema } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FormSheet } from '../../common/form/FormSheet';
 import { StepperField } from '../../common/form/StepperField';
 import { type EditorProps, useEditorActions } from '../editors/editor-context';

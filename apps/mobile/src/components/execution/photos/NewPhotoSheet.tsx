@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_PHOTOS_PER_ORDER } from '@suindara/shared/schemas/limits';
 import { buildMediaKey } from '@suindara/shared/schemas/media';
@@ -9,6 +8,7 @@ import { useActionHandler } from '../../../hooks/useActionHandler';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useServices } from '../../../hooks/useServices';
 import { useSnackbar } from '../../../hooks/useSnackbar';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { PhotoSource } from '../../../platform/images';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 import { type Photo, photoFieldsSchema } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FormDialog } from '../../common/form/FormDialog';
 import { TextField } from '../../common/form/TextField';
 import { type EditorProps, useEditorActions } from '../editors/editor-context';

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 import type { Photo } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { FullScreenDialog } from '../../common/FullScreenDialog';
 import { Text } from '../../common/Text';

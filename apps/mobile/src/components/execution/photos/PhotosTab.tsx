@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_PHOTOS_PER_ORDER } from '@suindara/shared/schemas/limits';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { Button } from '../../common/Button';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { isBatchExpired, normalizeBatchExpiry } from '@suindara/shared/formats/batch-expiry';
 import { batchExpirySchema } from '@suindara/shared/schemas/fields';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { TextField } from '../../common/form/TextField';
 
 interface BatchExpiryFieldProps {

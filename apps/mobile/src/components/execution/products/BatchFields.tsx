@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FieldRow } from '../../common/form/FieldRow';
 import { TextField } from '../../common/form/TextField';
 import { BatchExpiryField } from './BatchExpiryField';

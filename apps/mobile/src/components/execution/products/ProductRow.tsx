@@ -1,10 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isBatchExpired } from '@suindara/shared/formats/batch-expiry';
 import type { ProductApplication } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 import { EntryRow } from '../EntryRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '../../../hooks/useCompany';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FormSheet } from '../../common/form/FormSheet';
 import { TextField } from '../../common/form/TextField';
 import { CatalogField } from '../CatalogField';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isCompletedOrder } from '@suindara/shared/rules/order-status';
 import { getExecutionDate } from '@suindara/shared/rules/warranty';
 
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../common/Button';
 import { RowGroup } from '../../common/RowGroup';
 import { useEditorActions } from '../editors/editor-context';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QUANTITY_UNITS } from '@suindara/shared/schemas/order-children';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ChoiceField } from '../../common/form/ChoiceField';
 import { TextField } from '../../common/form/TextField';
 

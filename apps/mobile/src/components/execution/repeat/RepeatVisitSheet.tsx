@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RepeatProposal } from '@suindara/shared/rules/execution/repeat-visit';
 
 import { useFormatInstant } from '../../../hooks/useFormatInstant';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { DetailItem } from '../../common/DetailItem';
 import { ChoiceField } from '../../common/form/ChoiceField';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildMediaKey } from '@suindara/shared/schemas/media';
 
 import { useClock } from '../../../hooks/useClock';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SignaturePad } from '../../signature/SignaturePad';
 import { type EditorProps, useEditorActions } from '../editors/editor-context';
 import { useExecution } from '../execution-context';

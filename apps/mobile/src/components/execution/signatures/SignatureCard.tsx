@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Signature } from '@suindara/shared/schemas/order-children';
 
 import { useFormatInstant } from '../../../hooks/useFormatInstant';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { IconButton } from '../../common/IconButton';
 import { ListRow } from '../../common/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../common/Button';
 import { useEditorActions } from '../editors/editor-context';
 import { useExecution } from '../execution-context';

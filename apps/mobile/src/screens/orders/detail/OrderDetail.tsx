@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildCompletionSnapshot } from '@suindara/shared/rules/completion-snapshot';
 import { applyCorrections } from '@suindara/shared/rules/corrections';
@@ -9,6 +8,7 @@ import { EditorHost } from '../../../components/execution/editors/EditorHost';
 import { ExecutionProvider } from '../../../components/execution/ExecutionProvider';
 import { OrderLoader } from '../../../components/orders/OrderLoader';
 import { useRowReader } from '../../../hooks/useRowReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { summarizeOrder } from '../../../storage/order-summary';
 import type { OrderTab } from '../../../types/order-tab';
 import { OrderFrame } from './OrderFrame';

@@ -1,6 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo, use } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
@@ -16,6 +15,7 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { usePermission } from '../../../hooks/usePermission';
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
 import { useRow } from '../../../hooks/useRow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { OrderSummary } from '../../../storage/order-summary';
 import type { OrderTab } from '../../../types/order-tab';
 import { OrderTabs } from './OrderTabs';

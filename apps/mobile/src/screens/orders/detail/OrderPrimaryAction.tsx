@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
 import { listMissingFinishRequirements } from '@suindara/shared/rules/finish-requirements';
@@ -10,6 +9,7 @@ import { useExecution } from '../../../components/execution/execution-context';
 import { useStartOrder } from '../../../components/execution/useStartOrder';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useReadOnlyReason } from '../../../hooks/useReadOnlyReason';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 /** The next step of the order: Start service, then Finish, then Documents. */
 export function OrderPrimaryAction({ style }: { style: ViewStyle }): ReactElement | null {

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatStationProgress } from '@suindara/shared/rules/execution/station-readings';
@@ -11,6 +10,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useExecution } from '../../../components/execution/execution-context';
 import { TAB_ICONS } from '../../../components/execution/tab-icons';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles } from '../../../theme/create-styles';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { ORDER_TABS, type OrderTab } from '../../../types/order-tab';
