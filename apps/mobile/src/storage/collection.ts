@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../platform/storage';
+import { processInBackground, splitIntoChunks } from './chunks';
 import { JsonStore, type RecordEntry } from './json-store';
 
 export interface CollectionOptions {
@@ -27,19 +28,19 @@ export abstract class Collection<Value> {
   /** Reads from storage, whatever is in memory, and caches nothing. */
   async readRecords(ids: readonly string[]): Promise<RecordEntry<Value>[]> {
     const entries: RecordEntry<Value>[] = [];
-    for (const chunk of this.splitIntoChunks(ids)) {
+    for (const chunk of splitIntoChunks(ids, this.options.chunkSize)) {
       entries.push(...(await this.store.readEntries(chunk)));
     }
     return entries;
   }
 
-  /** Visits every stored record, holding one chunk in memory at a time. */
+  /** Visits every stored record in the background, holding one chunk in memory at a time. */
   async scanRecords(visitRecord: (value: Value) => void): Promise<void> {
-    for (const chunk of this.splitIntoChunks(await this.store.listIds())) {
+    await processInBackground(await this.store.listIds(), async (chunk) => {
       for (const [, value] of await this.store.readEntries(chunk)) {
         if (value !== null) visitRecord(value);
       }
-    }
+    });
   }
 
   writeRecords(entries: readonly RecordEntry<Value>[]): Promise<void> {
@@ -69,13 +70,13 @@ export abstract class Collection<Value> {
   /** Returns whether the copy in memory changed. */
   protected abstract cacheEntries(entries: readonly RecordEntry<Value>[]): boolean;
 
-  private async transferChunks<Item>(
+  protected async transferChunks<Item>(
     items: readonly Item[],
     transferChunk: (chunk: Item[]) => Promise<RecordEntry<Value>[]>,
   ): Promise<void> {
     let hasChanged = false;
     try {
-      for (const chunk of this.splitIntoChunks(items)) {
+      for (const chunk of splitIntoChunks(items, this.options.chunkSize)) {
         // One chunk at a time, so that a slow read cannot cache its result over a later write's.
         const task = this.lastTask.then(async () => this.cacheEntries(await transferChunk(chunk)));
         this.lastTask = Promise.allSettled([task]);
@@ -84,12 +85,5 @@ export abstract class Collection<Value> {
     } finally {
       if (hasChanged) this.options.onChange();
     }
-  }
-
-  private splitIntoChunks<Item>(items: readonly Item[]): Item[][] {
-    const { chunkSize } = this.options;
-    return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-      items.slice(index * chunkSize, (index + 1) * chunkSize),
-    );
   }
 }

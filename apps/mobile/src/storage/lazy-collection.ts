@@ -10,9 +10,14 @@ export class LazyCollection<Value> extends Collection<Value> {
   private readonly requestedIds = new Set<string>();
 
   loadRecords(ids: readonly string[]): Promise<void> {
-    const missingIds = [...new Set(ids)].filter((id) => !this.records.has(id));
+    const isMissing = (id: string): boolean => !this.records.has(id);
+    const missingIds = [...new Set(ids)].filter(isMissing);
     for (const id of missingIds) this.requestedIds.add(id);
-    return super.refreshRecords(missingIds);
+    return this.transferChunks(missingIds, async (chunk) => {
+      // A concurrent call may have loaded them while this chunk waited.
+      const unreadIds = chunk.filter(isMissing);
+      return unreadIds.length > 0 ? this.store.readEntries(unreadIds) : [];
+    });
   }
 
   override refreshRecords(ids: readonly string[]): Promise<void> {

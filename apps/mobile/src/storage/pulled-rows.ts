@@ -2,6 +2,7 @@ import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 import type { RootRow } from '@suindara/shared/schemas/tables';
 
 import type { KeyValueStore } from '../platform/storage';
+import { processInBackground } from './chunks';
 import { JsonStore } from './json-store';
 import type { LocalDatabase } from './local-database';
 import { type DatabaseOwner, getDatabaseNamespace, SINGLETON_ID } from './namespaces';
@@ -72,13 +73,16 @@ export async function writePulledOrders(
   await database.runExclusive('index', async () => {
     await completeStoredJournal(database);
     const orderIds = [...entries.keys()];
-    const previousOrders = await readPulledOrders(database, orderIds);
-    const shardIds = [...new Set([...previousOrders, ...rows].map(getIndexShardId))];
-    if (shardIds.length === 0) return;
+    const shardIds = new Set(rows.map(getIndexShardId));
+    await processInBackground(orderIds, async (chunk) => {
+      for (const order of await readPulledOrders(database, chunk))
+        shardIds.add(getIndexShardId(order));
+    });
+    if (shardIds.size === 0) return;
 
-    const journal = { orderIds, shardIds, generation };
+    const journal = { orderIds, shardIds: [...shardIds], generation };
     await database.indexJournals.writeRecords([[SINGLETON_ID, journal]]);
-    await database.orders.writeRecords([...entries]);
+    await processInBackground([...entries], (chunk) => database.orders.writeRecords(chunk));
     await completeJournal(database, journal, rows);
   });
 }

@@ -1,4 +1,7 @@
+import { yieldToInput } from '../platform/input-priority';
+import { processInBackground } from './chunks';
 import type { Collection } from './collection';
+import type { RecordEntry } from './json-store';
 
 /** Rows that share one storage key, each with the `Checkpoint.generation` that stored it. */
 export type Shard<Row> = { generation: string; row: Row }[];
@@ -27,14 +30,19 @@ export async function updateShards<Row extends { id: string }>(
   getShardId: (row: Row) => string,
 ): Promise<void> {
   const replacedIds = new Set(rowIds);
-  const shards = new Map<string, Shard<Row>>();
-  for (const [shardId, shard] of await collection.readRecords([...new Set(shardIds)])) {
-    shards.set(shardId, shard?.filter(({ row }) => !replacedIds.has(row.id)) ?? []);
-  }
-  for (const row of rows) shards.get(getShardId(row))?.push({ generation, row });
-  await collection.writeRecords(
-    [...shards].map(([shardId, shard]) => [shardId, shard.length > 0 ? shard : null]),
-  );
+  const addedEntries = new Map(shardIds.map((shardId): [string, Shard<Row>] => [shardId, []]));
+  for (const row of rows) addedEntries.get(getShardId(row))?.push({ generation, row });
+  const entries: RecordEntry<Shard<Row>>[] = [];
+  await processInBackground([...addedEntries.keys()], async (chunk) => {
+    for (const [shardId, storedShard] of await collection.readRecords(chunk)) {
+      const keptEntries = storedShard?.filter(({ row }) => !replacedIds.has(row.id)) ?? [];
+      const shard = keptEntries.concat(addedEntries.get(shardId) ?? []);
+      entries.push([shardId, shard.length > 0 ? shard : null]);
+    }
+  });
+  // One write, so that the screens never show a row that moves between shards twice or not at all.
+  if (entries.length > 0) await yieldToInput();
+  await collection.writeRecords(entries);
 }
 
 /** The ids of the rows that `generation` did not store. */

@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
+import { MAX_PULL_PAGE_ORDERS } from '@suindara/shared/schemas/limits';
 
 import { dropRequest, respondWithError } from '../../test/device/faulty-network';
 import { syncDevices, TestDevice } from '../../test/device/test-device';
@@ -16,8 +17,9 @@ import {
   setCompanySignature,
   startOrder,
 } from '../../test/device/user-actions';
+import * as inputPriority from '../platform/input-priority';
 import { loadMedia } from '../store/media-thunks';
-import { watchOrders } from '../store/order-thunks';
+import { loadOrders, preloadOrderIndex, watchOrders } from '../store/order-thunks';
 import { setForeground } from '../store/sync-thunks';
 import { MEDIA_CACHE_BYTES } from './steps/evict-media';
 
@@ -156,6 +158,29 @@ describe('a company with history', async () => {
     expect(results.map(({ length }) => length)).toEqual([1101, 2]);
   });
 
+  it('reads each index shard once for concurrent queries', async () => {
+    await admin.restart();
+
+    await Promise.all([admin.listOrderIds(), admin.listOrderIds()]);
+
+    const keys = admin.storage.readKeys.filter((key) => key.includes('/index/'));
+    expect(keys).toHaveLength(admin.getWorkingSet().indexShardIds.size);
+  });
+
+  it('preloads the index newest first, and stops when it is cancelled', async () => {
+    await admin.restart();
+    const { indexShardIds } = admin.getWorkingSet();
+    const newestShardId = [...indexShardIds].sort().at(-1);
+
+    admin.dispatch(preloadOrderIndex(indexShardIds))();
+    await admin.sync();
+    expect(admin.getWorkingSet().indexShards.size).toBe(0);
+
+    admin.dispatch(preloadOrderIndex(indexShardIds));
+    await admin.waitUntil(() => admin.getWorkingSet().indexShards.size === indexShardIds.size);
+    expect([...admin.getWorkingSet().indexShards.keys()][0]).toBe(newestShardId);
+  });
+
   it('keeps a bounded number of orders loaded, the watched ones among them', async () => {
     admin.dispatch(watchOrders([orderId]));
 
@@ -177,7 +202,10 @@ describe('a company with history', async () => {
     await device.signIn(users.attendant);
     await device.restart();
     expect(device.getSession().status).toBe('ready');
-    expect(device.getStatus().historyProgress).toEqual({ loadedCount: 250, totalCount: 1101 });
+    expect(device.getStatus().historyProgress).toEqual({
+      loadedCount: MAX_PULL_PAGE_ORDERS,
+      totalCount: 1101,
+    });
     await startOrder(device, orderId);
     device.network.requestUrls = [];
     await device.sync();
@@ -185,6 +213,28 @@ describe('a company with history', async () => {
     expect(device.network.requestUrls[0]).toBe('/sync/push');
     expect(device.getStatus().historyProgress).toBeNull();
     expect(await device.listOrderIds()).toHaveLength(1101);
+  });
+
+  it('saves and reads while a pull waits for the end of the input', async () => {
+    const device = await new TestDevice(server).restart();
+    device.network.interceptNextRequest('/sync/pull', (_config, forward) => forward());
+    device.network.interceptNextRequest('/sync/pull', dropRequest);
+    await device.signIn(users.attendant);
+    await startOrder(device, orderId);
+    let productCount = 0;
+    // Each step of the second page waits for a save and a query, which would deadlock behind it.
+    const yieldToInput = vi.spyOn(inputPriority, 'yieldToInput').mockImplementation(async () => {
+      if (device.getStatus().historyProgress?.loadedCount !== MAX_PULL_PAGE_ORDERS) return;
+      await Promise.all([addProduct(device, orderId), device.listOrderIds()]);
+      productCount += 1;
+    });
+
+    await device.sync().finally(() => yieldToInput.mockRestore());
+
+    const [order] = await device.dispatch(loadOrders([orderId]));
+    expect(productCount).toBeGreaterThan(10);
+    expect(order.productApplications).toHaveLength(productCount);
+    expect(device.getStatus()).toMatchObject({ pendingCount: 0, historyProgress: null });
   });
 
   it('stores a save in one write', async () => {

@@ -16,7 +16,8 @@ export const MAX_MEDIA_PIXELS = 25_000_000;
 
 /** A page ends with the row that reaches this size. */
 export const MAX_PULL_PAGE_BYTES = 2 * 1024 * 1024;
-export const MAX_PULL_PAGE_ORDERS = 250;
+/** A device parses a page in one task, during which it answers no input. */
+export const MAX_PULL_PAGE_ORDERS = 100;
 export const MAX_PULL_PAGE_ROWS = 2500;
 
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

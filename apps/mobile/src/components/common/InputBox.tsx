@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
 
 const MULTILINE_MIN_HEIGHT = 92;
 
-export interface InputBoxProps extends TextInputProps {
+export interface InputBoxProps extends Omit<TextInputProps, 'onChange'> {
   /** The accessible name. */
   label: string;
   leading?: ReactNode;
@@ -50,6 +51,7 @@ export function InputBox({
         placeholderTextColor={colors.placeholder}
         cursorColor={tones.primary.color}
         {...inputProps}
+        onChange={recordInput}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

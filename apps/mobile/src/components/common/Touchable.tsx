@@ -11,15 +11,18 @@ import {
 } from 'react-native';
 
 import { useActionHandler } from '../../hooks/useActionHandler';
+import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
 import { acceptPress } from './double-tap';
 
 const HAS_RIPPLE = Platform.OS === 'android';
+/** Unlike React Native, react-native-web reports the start of a press 50 ms late by default. */
+const PRESS_DELAY_PROPS = Platform.OS === 'web' && { delayPressIn: 0 };
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'children' | 'style' | 'disabled' | 'onPress'
+  'children' | 'style' | 'disabled' | 'onPress' | 'onPressOut'
 > {
   /** May be async: presses are ignored until it settles, and a rejection shows in a snackbar. */
   onPress: () => unknown;
@@ -35,6 +38,7 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   role = 'button',
   onPress,
+  onPressIn,
   isRepeatable = true,
   style,
   children,
@@ -58,8 +62,14 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       {...keyboardProps}
+      {...PRESS_DELAY_PROPS}
       role={role}
       android_ripple={{ color: colors.pressOverlay, foreground: true }}
+      onPressIn={(event) => {
+        recordInput();
+        onPressIn?.(event);
+      }}
+      onPressOut={recordInput}
       onPress={(event) => acceptPress(event, handlePress, isRepeatable) && handlePress()}
       style={[styles.target, style]}
     >

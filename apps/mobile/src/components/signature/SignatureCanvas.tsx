@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Svg, { Path } from 'react-native-svg';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import { recordInput } from '../../platform/input-priority';
 import { PALETTES } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
 import { useTheme } from '../../theme/theme';
@@ -83,6 +84,7 @@ export function SignatureCanvas({
       setActiveStroke(points);
     }
     function addPoint({ x, y }: Point): void {
+      recordInput();
       const isInside = x >= 0 && y >= 0 && x <= size.width && y <= size.height;
       if (isInside) setActivePoints([...activePoints.current, { x, y }]);
     }

@@ -3,6 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { hasErrorCode } from '@suindara/shared/api/api-error';
 import type { PullResponse } from '@suindara/shared/schemas/sync';
 
+import { yieldToInput } from '../../platform/input-priority';
 import type { Checkpoint } from '../../storage/records';
 import { addNestedMediaKeys } from '../nested-media';
 import { isRefused } from '../queue';
@@ -70,6 +71,7 @@ export async function pullPage(context: SyncContext): Promise<boolean> {
   const { cursor, hasMore, progress, company, publicUrl } = page;
   const checkpoint = { ...previous, cursor, hasMore, progress, company, publicUrl };
   const hasChanges = !isDeepEqual(checkpoint, previous);
+  if (hasMore) await yieldToInput();
   if (hasChanges) await database.writeCheckpoint(checkpoint);
   await clock.recordSync(page.serverTime, hasChanges);
   return !previous.hasMore && !hasMore;

@@ -1,12 +1,16 @@
 import type { ServiceOrder } from '@suindara/shared/schemas/service-order';
 
+import { processInBackground } from '../../storage/chunks';
 import type { LocalDatabase } from '../../storage/local-database';
 import type { OrderSummary } from '../../storage/order-summary';
 import { type OrderQuery, runOrderQuery } from './order-query';
+import { getShardSearchText } from './order-search-text';
 import type { WorkingSet } from './working-set';
 
 /** Above this many loaded orders, those that neither a screen nor the queue needs are unloaded. */
 const MAX_LOADED_ORDERS = 200;
+/** About 10 MB of memory. A query loads the older part of a larger index when it needs it. */
+const MAX_PRELOADED_SUMMARIES = 10_000;
 
 /** Brings orders and their index from storage into the working set on demand. */
 export class OrderLoader {
@@ -49,6 +53,22 @@ export class OrderLoader {
       if (result.missingShardIds.length === 0) return result.summaries;
       await this.database.orderIndex.loadRecords(result.missingShardIds);
     }
+  }
+
+  /** Loads the index in the background, newest day first, so that a search finds it in memory. */
+  async preloadIndex(shardIds: ReadonlySet<string>, signal: AbortSignal): Promise<void> {
+    const { orderIndex } = this.database;
+    let summaryCount = 0;
+    await processInBackground([...shardIds].sort().reverse(), async (chunk) => {
+      if (signal.aborted || summaryCount >= MAX_PRELOADED_SUMMARIES) return;
+      await orderIndex.loadRecords(chunk);
+      const { clients } = this.getWorkingSet().tables;
+      for (const shardId of chunk) {
+        const shard = orderIndex.records.get(shardId) ?? [];
+        getShardSearchText(shard, clients);
+        summaryCount += shard.length;
+      }
+    });
   }
 
   private listQueuedIds(): string[] {

@@ -40,6 +40,7 @@ describe('runOrderQuery', () => {
     ['a technician', { technicianId: getMemberId(technicianB) }, ['morning']],
     ['a client name without accents', { search: 'FILHOS joao' }, ['morning']],
     ['an address', { search: 'av ipe' }, ['moved']],
+    ['nothing for words of two orders of one day', { search: 'filhos central' }, []],
     ['a temporary number', { search: 'T-6' }, ['unsent']],
     ['the exact number before newer matches', { search: '#1', limit: 2 }, ['first', 'cancelled']],
   ])('returns %s, with the queue applied', async (_name, query, expectedNames) => {

@@ -1,12 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { createSearchMatcher, normalizeSearchText } from '@suindara/shared/formats/search-text';
-import type { Client } from '@suindara/shared/schemas/client';
 import { ORDER_STATUSES, type OrderStatus } from '@suindara/shared/schemas/service-order';
 
 import { getIndexGroup, parseIndexShardId } from '../../storage/order-index';
 import type { OrderSummary } from '../../storage/order-summary';
+import type { Shard } from '../../storage/shards';
+import { type ClientsById, getOrderSearchText, getShardSearchText } from './order-search-text';
 import type { WorkingSet } from './working-set';
 
 export interface OrderQuery {
@@ -34,29 +34,25 @@ type OrderSource = Pick<WorkingSet, 'indexShardIds' | 'indexShards' | 'localSumm
 /** A query with a limit often ends within the first shards, so it loads them a part at a time. */
 const SHARDS_PER_LIMITED_LOAD = 200;
 
-const searchTextsBySummary = new WeakMap<OrderSummary, { clientName: string; text: string }>();
-
-function getSearchText(summary: OrderSummary, clientName = ''): string {
-  let entry = searchTextsBySummary.get(summary);
-  if (entry?.clientName !== clientName) {
-    const text = `${formatOrderNumber(summary)} ${clientName} ${summary.address}`;
-    entry = { clientName, text: normalizeSearchText(text) };
-    searchTextsBySummary.set(summary, entry);
-  }
-  return entry.text;
+interface OrderFilter {
+  isMatch: (summary: OrderSummary) => boolean;
+  mayHoldMatch: (shard: Shard<OrderSummary>) => boolean;
 }
 
 function createFilter(
   { clientId, technicianId, statuses, search }: OrderQuery,
-  clients: ReadonlyMap<string, Client> | undefined,
-): (summary: OrderSummary) => boolean {
+  clients: ClientsById,
+): OrderFilter {
   const matchesSearch = search ? createSearchMatcher(search) : null;
-  return (summary) =>
-    !summary.deletedAt &&
-    (!clientId || summary.clientId === clientId) &&
-    (!technicianId || summary.technicianId === technicianId) &&
-    (!statuses || statuses.includes(summary.status)) &&
-    (!matchesSearch || matchesSearch(getSearchText(summary, clients?.get(summary.clientId)?.name)));
+  return {
+    isMatch: (summary) =>
+      !summary.deletedAt &&
+      (!clientId || summary.clientId === clientId) &&
+      (!technicianId || summary.technicianId === technicianId) &&
+      (!statuses || statuses.includes(summary.status)) &&
+      (!matchesSearch || matchesSearch(getOrderSearchText(summary, clients))),
+    mayHoldMatch: (shard) => !matchesSearch || matchesSearch(getShardSearchText(shard, clients)),
+  };
 }
 
 function compareWithinDay(left: OrderSummary, right: OrderSummary): number {
@@ -66,59 +62,77 @@ function compareWithinDay(left: OrderSummary, right: OrderSummary): number {
   return (left.number ?? Infinity) - (right.number ?? Infinity) || (left.id < right.id ? -1 : 1);
 }
 
-const listShards = lruMemoize((shardIds: ReadonlySet<string>) =>
-  [...shardIds].sort().map((shardId) => ({ shardId, ...parseIndexShardId(shardId) })),
-);
-
 interface Day {
-  shardIds: string[];
-  localSummaries: OrderSummary[];
+  date: string;
+  shards: { shardId: string; group: string }[];
 }
 
-/** The days that can hold a match of the query's dates and statuses, in ascending order. */
-function listDays(source: OrderSource, query: OrderQuery): Day[] {
-  const { fromDate, toDate, statuses = ORDER_STATUSES } = query;
-  const groups = statuses.map((status) => getIndexGroup({ status, deletedAt: null }));
+const listIndexDays = lruMemoize((shardIds: ReadonlySet<string>) => {
   const daysByDate = new Map<string, Day>();
-  function getDay(date: string): Day | undefined {
-    if ((fromDate && date < fromDate) || (toDate && date > toDate)) return undefined;
-    if (!daysByDate.has(date)) daysByDate.set(date, { shardIds: [], localSummaries: [] });
-    return daysByDate.get(date);
+  for (const shardId of [...shardIds].sort()) {
+    const { date, group } = parseIndexShardId(shardId);
+    const day = daysByDate.get(date) ?? { date, shards: [] };
+    day.shards.push({ shardId, group });
+    daysByDate.set(date, day);
   }
-  for (const { shardId, date, group } of listShards(source.indexShardIds)) {
-    if (groups.includes(group)) getDay(date)?.shardIds.push(shardId);
+  return { days: [...daysByDate.values()], daysByDate };
+});
+
+const groupSummariesByDate = lruMemoize((summaries: ReadonlyMap<string, OrderSummary>) => {
+  const groups = new Map<string, OrderSummary[]>();
+  for (const summary of summaries.values()) {
+    groups.set(summary.scheduledDate, [...(groups.get(summary.scheduledDate) ?? []), summary]);
   }
-  for (const summary of source.localSummaries.values()) {
-    getDay(summary.scheduledDate)?.localSummaries.push(summary);
-  }
-  return [...daysByDate.keys()].sort().map((date) => daysByDate.get(date) as Day);
+  return groups;
+});
+
+/** The days within the query's dates that have a shard or a local order, in ascending order. */
+function listDays(source: OrderSource, { fromDate, toDate }: OrderQuery): Day[] {
+  const isInRange = ({ date }: Day): boolean =>
+    (!fromDate || date >= fromDate) && (!toDate || date <= toDate);
+  const { days, daysByDate } = listIndexDays(source.indexShardIds);
+  const indexDays = days.filter(isInRange);
+  const localDays = [...groupSummariesByDate(source.localSummaries).keys()]
+    .map((date) => ({ date, shards: [] }))
+    .filter((day) => isInRange(day) && !daysByDate.has(day.date));
+  return localDays.length === 0
+    ? indexDays
+    : [...indexDays, ...localDays].sort((left, right) => (left.date < right.date ? -1 : 1));
 }
 
 /** Answers `query` from the loaded shards, a day at a time. `clients` serves `query.search`. */
 export function runOrderQuery(
   source: OrderSource,
   query: OrderQuery,
-  clients?: ReadonlyMap<string, Client>,
+  clients?: ClientsById,
 ): OrderQueryResult {
-  const { limit = Infinity, newestFirst = limit < Infinity } = query;
-  const isMatch = createFilter(query, clients);
+  const { limit = Infinity, newestFirst = limit < Infinity, statuses = ORDER_STATUSES } = query;
+  const groups = statuses.map((status) => getIndexGroup({ status, deletedAt: null }));
+  const { isMatch, mayHoldMatch } = createFilter(query, clients);
   const days = listDays(source, query);
+  const localSummariesByDate = groupSummariesByDate(source.localSummaries);
   const summaries: OrderSummary[] = [];
   const missingShardIds: string[] = [];
   let searchedNumber = Number(normalizeSearchText(query.search ?? '')) || undefined;
 
-  for (const { shardIds, localSummaries } of newestFirst ? days.reverse() : days) {
-    if (summaries.length >= limit && !searchedNumber) break;
+  for (const { date, shards } of newestFirst ? days.reverse() : days) {
+    const isFull = summaries.length >= limit;
+    if (isFull && !searchedNumber) break;
     if (limit < Infinity && missingShardIds.length >= SHARDS_PER_LIMITED_LOAD) break;
-    missingShardIds.push(...shardIds.filter((id) => !source.indexShards.has(id)));
-    if (missingShardIds.length > 0) continue;
 
-    const matches = localSummaries.filter(isMatch);
-    for (const shardId of shardIds) {
-      for (const { row } of source.indexShards.get(shardId) ?? []) {
+    const matches = localSummariesByDate.get(date)?.filter(isMatch) ?? [];
+    for (const { shardId, group } of shards) {
+      if (!groups.includes(group)) continue;
+      const shard = source.indexShards.get(shardId);
+      if (shard === undefined) missingShardIds.push(shardId);
+      if (!shard || missingShardIds.length > 0 || !mayHoldMatch(shard)) continue;
+      for (const { row } of shard) {
+        if (isFull && row.number !== searchedNumber) continue;
         if (isMatch(row) && !source.localSummaries.has(row.id)) matches.push(row);
       }
     }
+    if (matches.length === 0 || missingShardIds.length > 0) continue;
+
     matches.sort(compareWithinDay);
     for (const summary of newestFirst ? matches.reverse() : matches) {
       if (summary.number === searchedNumber) {

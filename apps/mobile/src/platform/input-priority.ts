@@ -1,0 +1,24 @@
+/** Long enough for a press to end, and for its result to be saved and rendered. */
+export const INPUT_PRIORITY_MS = 150;
+/** Under continuous input, background work still advances one step per interval of this length. */
+export const MAX_YIELD_MS = 600;
+
+let priorityEndMs = 0;
+
+/** Call it for each touch, key and scroll event. */
+export function recordInput(): void {
+  priorityEndMs = performance.now() + INPUT_PRIORITY_MS;
+}
+
+/**
+ * Background work shares the JavaScript thread with the screens, and awaits this between its steps.
+ * It must hold no lock that a save or a screen's read needs.
+ */
+export async function yieldToInput(): Promise<void> {
+  const deadlineMs = performance.now() + MAX_YIELD_MS;
+  for (;;) {
+    const delayMs = Math.min(priorityEndMs, deadlineMs) - performance.now();
+    if (delayMs <= 0) return;
+    await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
+  }
+}
