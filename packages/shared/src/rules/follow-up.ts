@@ -92,9 +92,10 @@ function findWarrantyEndDate(
   { finishedAt, warrantyDays }: Finished<FollowUpOrder>,
   { today, timeZone, lastDate }: DueDateWindow,
 ): string | undefined {
+  const executionDate = getLocalDate(finishedAt, timeZone);
   return warrantyDays
     .filter((days) => days > 0)
-    .map((days) => addDays(getLocalDate(finishedAt, timeZone), days))
+    .map((days) => addDays(executionDate, days))
     .sort()
     .find((endDate) => endDate >= today && endDate <= lastDate);
 }
@@ -135,6 +136,7 @@ function listRenewals<Order extends FollowUpOrder>(
       if (service?.category !== 'cleaning') pestControlIds.push(id);
       else if (service.cleaningIntervalMonths) cleaningIds.push(id);
     }
+    if (!mayBeDue(order, Date.parse(dueDateWindow.today))) continue;
     if (pestControlIds.length > 0 && openOrders.length === 0) {
       const dueDate = findWarrantyEndDate(order, dueDateWindow);
       if (dueDate)
