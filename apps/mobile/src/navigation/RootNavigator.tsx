@@ -4,9 +4,9 @@ import { type ComponentType, memo, type ReactElement, type ReactNode, useMemo } 
 import { StyleSheet, View } from 'react-native';
 
 import { CoveredInset } from '../components/common/CoveredInset';
+import { OrderPreloader } from '../components/orders/OrderPreloader';
 import { StatusBanners } from '../components/sync/StatusBanners';
 import { useIsDesktop } from '../hooks/useIsDesktop';
-import { useTranslation } from '../hooks/useTranslation';
 import { CoverageProvider } from '../providers/CoverageProvider';
 import { createNavigationTheme } from '../theme/library-themes';
 import { useTheme } from '../theme/theme';
@@ -27,7 +27,6 @@ interface RootNavigatorProps {
 }
 
 export function RootNavigator({ ignoresInitialUrl, onReady }: RootNavigatorProps): ReactElement {
-  const { t } = useTranslation();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
@@ -35,12 +34,11 @@ export function RootNavigator({ ignoresInitialUrl, onReady }: RootNavigatorProps
       theme={navigationTheme}
       linking={LINKING}
       initialState={ignoresInitialUrl ? HOME_STATE : undefined}
-      documentTitle={{
-        formatter: (options) => [options?.title, t('appName')].filter(Boolean).join(' · '),
-      }}
+      documentTitle={{ enabled: false }}
       onReady={onReady}
     >
       <RootStack />
+      <OrderPreloader />
     </NavigationContainer>
   );
 }

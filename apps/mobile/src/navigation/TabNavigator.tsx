@@ -43,7 +43,7 @@ function TabScreen({ name, children }: { name: string; children: ReactNode }): R
     ({ routes, index }) => !isOverflowTab(name) || routes[index]?.name === name,
   );
   return isMounted ? (
-    <TabPanel>
+    <TabPanel routeName={name}>
       <RouteGuard routeName={name}>{children}</RouteGuard>
     </TabPanel>
   ) : null;

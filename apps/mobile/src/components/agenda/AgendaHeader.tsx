@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { getLocalTime } from '@suindara/shared/formats/time-zone';
@@ -22,6 +22,8 @@ import { DayProgress } from './DayProgress';
 import { MAX_FIXED_FONT_SCALE } from './font-scale';
 import { WeekStepper } from './WeekStepper';
 
+const TEXT_PROPS = { color: 'onFill', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
+
 interface AgendaHeaderProps {
   date: string;
   summaries: OrderSummary[];
@@ -36,11 +38,12 @@ function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
 export function AgendaHeader(props: AgendaHeaderProps): ReactElement {
   const { t } = useTranslation('agenda');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const openCalendar = useCallback(() => setIsCalendarOpen(true), []);
   return (
     <>
       {/* The dark scheme's primary color is too bright for an area this large. */}
       <ThemeContext value={THEMES.light}>
-        <HeaderBlock {...props} onOpenCalendar={() => setIsCalendarOpen(true)} />
+        <HeaderBlock {...props} onOpenCalendar={openCalendar} />
       </ThemeContext>
       {isCalendarOpen && (
         <DatePicker
@@ -60,24 +63,22 @@ function HeaderBlock({
   onChangeDate,
   onOpenCalendar,
 }: AgendaHeaderProps & { onOpenCalendar: () => void }): ReactElement {
-  const { t } = useTranslation(['agenda', 'common']);
+  const { t } = useTranslation('agenda');
   const styles = useStyles();
   const locale = useLocale();
   const today = useToday();
   const paddingLeft = usePagePadding();
   const [firstName] = useMember().name.split(' ');
   const dayPeriod = getDayPeriod(getLocalTime(useClock().getNow(), useCompany().timeZone));
-  const isToday = date === today;
-  const textProps = { color: 'onFill', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
 
   return (
     <View style={[styles.header, { paddingLeft }]}>
       <View style={styles.row}>
         <View style={styles.flexible}>
-          <Text {...textProps} variant="small" numberOfLines={1}>
+          <Text {...TEXT_PROPS} variant="small" numberOfLines={1}>
             {t(`greetings.${dayPeriod}`, { name: firstName })}
           </Text>
-          <Text {...textProps} role="heading" variant="title">
+          <Text {...TEXT_PROPS} role="heading" variant="title">
             {formatDateHeading(date, locale, 'weekdayLong')}
           </Text>
         </View>
@@ -93,18 +94,32 @@ function HeaderBlock({
           <DayProgress summaries={summaries} color="onFill" />
         </View>
         <WeekStepper date={date} color="onFill" onChangeDate={onChangeDate}>
-          <Touchable onPress={() => onChangeDate(today)} style={styles.pillTarget}>
-            <View style={[styles.pill, isToday && styles.filledPill]}>
-              <Text {...textProps} variant="label" color={isToday ? 'primary' : 'onFill'}>
-                {t('common:today')}
-              </Text>
-            </View>
-          </Touchable>
+          <TodayPill isToday={date === today} today={today} onSelect={onChangeDate} />
         </WeekStepper>
       </View>
     </View>
   );
 }
+
+interface TodayPillProps {
+  today: string;
+  isToday: boolean;
+  onSelect: (date: string) => void;
+}
+
+const TodayPill = memo(function TodayPill({ today, isToday, onSelect }: TodayPillProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onSelect(today)} style={styles.pillTarget}>
+      <View style={[styles.pill, isToday && styles.filledPill]}>
+        <Text {...TEXT_PROPS} variant="label" color={isToday ? 'primary' : 'onFill'}>
+          {t('today')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
 
 const useStyles = createStyles(({ tones, spacing, radii }) => ({
   header: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { DAYS_PER_WEEK } from '@suindara/shared/formats/week';
@@ -7,8 +7,6 @@ import { useActionHandler } from '../../hooks/useActionHandler';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ContentColor } from '../../theme/theme';
 import { IconButton } from '../common/IconButton';
-
-const ArrowButton = memo(IconButton);
 
 interface WeekStepperProps {
   date: string;
@@ -29,19 +27,14 @@ export function WeekStepper({
   const showNextWeek = useActionHandler(() => onChangeDate(addDays(date, DAYS_PER_WEEK)));
   return (
     <>
-      <ArrowButton
+      <IconButton
         icon="chevron-left"
         color={color}
         label={t('previousWeek')}
         onPress={showPreviousWeek}
       />
       {children}
-      <ArrowButton
-        icon="chevron-right"
-        color={color}
-        label={t('nextWeek')}
-        onPress={showNextWeek}
-      />
+      <IconButton icon="chevron-right" color={color} label={t('nextWeek')} onPress={showNextWeek} />
     </>
   );
 }

@@ -6,9 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClientSearch } from '../../hooks/useClientSearch';
 import { useRows } from '../../hooks/useRows';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Avatar } from '../common/Avatar';
-import { SHORT_DRAW_DISTANCE } from '../common/draw-distance';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { List } from '../common/List';
@@ -66,21 +64,14 @@ export function ClientListPane({
   );
 }
 
-type ClientListProps = SelectionProps & { query: string };
-
-function ClientList({ query, ...props }: ClientListProps): ReactElement {
-  return <ClientResults {...props} query={useValueAfterPaint(query)} />;
-}
-
-const ClientResults = memo(function ClientResults({
+function ClientList({
   query,
   selectedId,
   onSelect,
-}: ClientListProps): ReactElement {
+}: SelectionProps & { query: string }): ReactElement {
   return (
     <List
       data={useClientSearch(query)}
-      drawDistance={SHORT_DRAW_DISTANCE}
       keyExtractor={(client) => client.id}
       renderItem={({ item }) => (
         <ClientRow client={item} isSelected={item.id === selectedId} onSelect={onSelect} />
@@ -88,7 +79,7 @@ const ClientResults = memo(function ClientResults({
       emptyState={<NoResultsState />}
     />
   );
-});
+}
 
 interface ClientRowProps extends Pick<SelectionProps, 'onSelect'> {
   client: Client;

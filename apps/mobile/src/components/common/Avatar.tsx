@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar as PaperAvatar } from 'react-native-paper';
 
-import { useTheme } from '../../theme/theme';
+import { createStyles } from '../../theme/create-styles';
+import { TYPOGRAPHY } from '../../theme/typography';
+import { Text } from './Text';
 
 const DEFAULT_SIZE = 40;
 const FONT_RATIO = 0.4;
@@ -22,22 +23,22 @@ export const Avatar = memo(function Avatar({
   name,
   size = DEFAULT_SIZE,
 }: AvatarProps): ReactElement {
-  const { tones, typography } = useTheme();
-  const { fontSize: minFontSize, fontWeight } = typography.captionStrong;
+  const styles = useStyles();
+  const fontSize = Math.max(TYPOGRAPHY.captionStrong.fontSize, size * FONT_RATIO);
   return (
-    <View aria-hidden>
-      <PaperAvatar.Text
-        label={getInitials(name)}
-        size={size}
-        color={tones.primary.color}
-        maxFontSizeMultiplier={1}
-        style={{ backgroundColor: tones.primary.tint }}
-        labelStyle={{
-          fontSize: Math.max(minFontSize, size * FONT_RATIO),
-          fontWeight,
-          lineHeight: size,
-        }}
-      />
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      <Text
+        variant="captionStrong"
+        color="primary"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: size }}
+      >
+        {getInitials(name)}
+      </Text>
     </View>
   );
 });
+
+const useStyles = createStyles(({ tones, radii }) => ({
+  circle: { alignItems: 'center', borderRadius: radii.round, backgroundColor: tones.primary.tint },
+}));

@@ -7,14 +7,20 @@ import { Touchable } from './Touchable';
 interface CardProps extends AccessibilityProps {
   /** Makes the whole card one button, which must not contain another control. */
   onPress?: () => unknown;
+  onPressIn?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {
+export function Card({ onPress, onPressIn, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
   return onPress ? (
-    <Touchable {...viewProps} onPress={onPress} style={[styles.card, style]} />
+    <Touchable
+      {...viewProps}
+      onPress={onPress}
+      onPressIn={onPressIn}
+      style={[styles.card, style]}
+    />
   ) : (
     <View {...viewProps} style={[styles.card, style]} />
   );

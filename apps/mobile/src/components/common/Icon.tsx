@@ -11,6 +11,7 @@ interface IconProps {
   name: IconName;
   color?: ContentColor;
   size?: number;
+  style?: TextStyle;
 }
 
 const glyphStylesBySize: Record<number, TextStyle> = {};
@@ -37,6 +38,7 @@ export const Icon = memo(function Icon({
   name,
   color = 'secondary',
   size = SIZES.icon,
+  style,
 }: IconProps): ReactElement {
   const { contentStyles } = useTheme();
   const isFontLoaded = use(IconFontContext);
@@ -45,7 +47,7 @@ export const Icon = memo(function Icon({
       aria-hidden
       accessible={false}
       allowFontScaling={false}
-      style={[getGlyphStyle(size), contentStyles[color]]}
+      style={[getGlyphStyle(size), contentStyles[color], style]}
     >
       {isFontLoaded && String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>

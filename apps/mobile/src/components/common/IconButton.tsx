@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { createStyles } from '../../theme/create-styles';
 import type { ContentColor } from '../../theme/theme';
@@ -15,7 +15,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ContentColor;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   color,
@@ -32,7 +32,7 @@ export function IconButton({
       <Icon name={icon} color={color} size={ICON_SIZE} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ radii }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },

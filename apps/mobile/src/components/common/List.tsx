@@ -4,24 +4,32 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { createContext, type ReactElement, type Ref, use } from 'react';
+import { createContext, type ReactElement, type Ref, use, useState } from 'react';
 import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListTabOrder } from '../../hooks/useListTabOrder';
 import { usePagePadding } from '../../hooks/usePagePadding';
+import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
+/**
+ * FlashList renders twice the distance off screen. A search or a change of day replaces every item
+ * and happens at the top of the list, so little is rendered ahead there.
+ */
+const DRAW_DISTANCES = { atTop: 25, scrolled: 250 };
+/** Cells in the pool stay mounted, and render again with every change of the data. */
+const MAX_POOLED_CELLS = 2;
 
 /** The width and alignment of the enclosing Screen's content. */
 export const ListColumnContext = createContext<ViewStyle>({});
 
 interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
-  'ListEmptyComponent' | 'ListHeaderComponent'
+  'ListEmptyComponent' | 'ListHeaderComponent' | 'onScroll'
 > {
   ref?: Ref<FlashListRef<Item>>;
   data: readonly Item[];
@@ -44,6 +52,7 @@ export function List<Item>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const itemProps = useListTabOrder();
+  const [isScrolled, setIsScrolled] = useState(false);
   const contentStyle = {
     ...use(ListColumnContext),
     paddingHorizontal: usePagePadding(),
@@ -75,7 +84,13 @@ export function List<Item>({
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={headerView}
+        drawDistance={isScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.atTop}
+        maxItemsInRecyclePool={MAX_POOLED_CELLS}
         {...listProps}
+        onScroll={({ nativeEvent }) => {
+          recordInput();
+          setIsScrolled(nativeEvent.contentOffset.y > 0);
+        }}
         renderItem={(info) => (
           <View
             {...itemProps}

@@ -10,6 +10,9 @@ import { Divider } from 'react-native-paper';
 
 import { Card } from './Card';
 
+/** One element for every row, which React skips when the group renders again. */
+const DIVIDER = <Divider bold />;
+
 /** A card of ListRow children with dividers between them. */
 export function RowGroup({ children }: PropsWithChildren): ReactElement {
   return (
@@ -18,7 +21,7 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Divider bold />}
+            {index > 0 && DIVIDER}
             {row}
           </Fragment>
         ))}

@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, type Ref, use, useEffect } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
+import { DocumentTitle } from './DocumentTitle';
 import { Fab, type FabProps } from './Fab';
 import { ListColumnContext } from './List';
 import { ScreenHeader } from './ScreenHeader';
@@ -63,7 +64,6 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const isDetailPane = use(DetailPaneContext);
   const isDesktop = useIsDesktop();
   const isAddActionInHeader = isDesktop && !header;
@@ -72,15 +72,14 @@ export function Screen({
   const padding: ViewStyle = { paddingHorizontal: usePagePadding() };
   const column = COLUMN_STYLES[width];
 
-  useEffect(() => {
-    if (!isDetailPane) navigation.setOptions({ title });
-  }, [navigation, isDetailPane, title]);
-
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View style={[header ? styles.brandInset : styles.surfaceInset, { height: insets.top }]}>
-        {header && insets.top > 0 && <LightStatusBar />}
-      </View>
+      {!isDetailPane && <DocumentTitle title={title} />}
+      {insets.top > 0 && (
+        <View style={[header ? styles.brandInset : styles.surfaceInset, { height: insets.top }]}>
+          {header && <LightStatusBar />}
+        </View>
+      )}
       <View style={(isDesktop || !!header) && column}>
         {header ?? (
           <ScreenHeader title={title} subtitle={subtitle}>

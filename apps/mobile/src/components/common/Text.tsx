@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ContentColor, useTheme } from '../../theme/theme';
@@ -10,7 +10,8 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+/** Memoized, because most of the texts in a recycled list item or an updated screen stay the same. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -24,7 +25,7 @@ export function Text({
       style={[typography[variant], contentStyles[color], align && alignStyles[align], style]}
     />
   );
-}
+});
 
 const alignStyles = StyleSheet.create({
   center: { textAlign: 'center' },

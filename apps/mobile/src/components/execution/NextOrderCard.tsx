@@ -7,6 +7,7 @@ import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMember } from '../../hooks/useMember';
+import { useOrders } from '../../hooks/useOrders';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useToday } from '../../hooks/useToday';
@@ -52,6 +53,8 @@ function NextOrderContent({ summary }: { summary: OrderSummary }): ReactElement 
   const { id, address, scheduledTime, startedAt, status } = summary;
   const startOrder = useStartOrder(summary);
   const { tone } = ORDER_STATUS_APPEARANCE[status];
+  // Holds the order in memory, so that it opens without a read.
+  useOrders([id]);
   const openOrder = (): void => navigate('OrderDetail', { orderId: id });
 
   return (

@@ -1,33 +1,20 @@
 import { useMemo } from 'react';
 
-import { addDays } from '@suindara/shared/formats/calendar-date';
 import {
   buildUsageDefaults,
   type UsageDefaults,
 } from '@suindara/shared/rules/execution/usage-defaults';
 
-import { useOrders } from '../../hooks/useOrders';
-import { useOrderSummaries } from '../../hooks/useOrderSummaries';
-import { useToday } from '../../hooks/useToday';
+import { useRecentOrders } from '../../hooks/useRecentOrders';
 import { useExecution } from './execution-context';
-
-const HISTORY_DAYS = 90;
-const HISTORY_ORDER_COUNT = 50;
 
 /** Derived from the technician's synced orders, so the defaults follow them to a new device. */
 export function useUsageDefaults(): UsageDefaults & { isLoading: boolean } {
   const { technicianId, productApplications, previousVisit } = useExecution().order;
-  const index = useOrderSummaries({
-    technicianId,
-    statuses: ['completed'],
-    fromDate: addDays(useToday(), -HISTORY_DAYS),
-    newestFirst: true,
-    limit: HISTORY_ORDER_COUNT,
-  });
-  const { orders, isLoading } = useOrders(index.summaries.map(({ id }) => id));
+  const { orders, isLoading } = useRecentOrders(technicianId);
   const defaults = useMemo(
     () => buildUsageDefaults({ productApplications, previousVisit }, orders),
     [productApplications, previousVisit, orders],
   );
-  return { ...defaults, isLoading: index.isLoading || isLoading };
+  return { ...defaults, isLoading };
 }

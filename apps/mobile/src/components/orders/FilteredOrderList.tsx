@@ -7,7 +7,6 @@ import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { LoadingState } from '../common/LoadingState';
@@ -25,11 +24,7 @@ interface FilteredOrderListProps {
   onChangeFilters: (changes: Partial<OrderFilters>) => void;
 }
 
-export function FilteredOrderList({ filters, ...props }: FilteredOrderListProps): ReactElement {
-  return <OrderResults {...props} filters={useValueAfterPaint(filters)} />;
-}
-
-const OrderResults = memo(function OrderResults({
+export const FilteredOrderList = memo(function FilteredOrderList({
   filters,
   selectedOrderId,
   onChangeFilters,

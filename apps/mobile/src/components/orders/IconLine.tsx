@@ -18,9 +18,7 @@ export const IconLine = memo(function IconLine({
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={SIZES.smallIcon} />
-      </View>
+      <Icon name={icon} size={SIZES.smallIcon} style={styles.icon} />
       <Text variant="small" color="secondary" numberOfLines={2} style={styles.text}>
         {text}
       </Text>
@@ -30,6 +28,6 @@ export const IconLine = memo(function IconLine({
 
 const useStyles = createStyles(({ spacing }) => ({
   line: { flexDirection: 'row', gap: spacing.sm },
-  icon: { paddingTop: spacing.xxs },
+  icon: { marginTop: spacing.xxs },
   text: { flex: 1 },
 }));

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
 
+import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useLocale } from '../../hooks/useLocale';
 import type { OrderSummary } from '../../storage/order-summary';
+import { prefetchOrder } from '../../store/order-thunks';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { useTheme } from '../../theme/theme';
@@ -32,15 +34,18 @@ export const OrderCard = memo(function OrderCard({
 }: OrderCardProps): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
+  const dispatch = useAppDispatch();
   const { status, scheduledDate, scheduledTime, address } = summary;
-  const statusColor = useTheme().tones[ORDER_STATUS_APPEARANCE[status].tone].color;
   const { numberLabel, clientName, technicianName, serviceNames } = useOrderLabels(summary);
   const titleColor = status === 'cancelled' ? 'secondary' : 'text';
 
   return (
-    <Card onPress={() => onPress(summary.id)} style={[styles.card, isSelected && styles.selected]}>
-      <View style={[styles.statusBar, { backgroundColor: statusColor }]} />
-      {status === 'in_progress' && <View style={styles.activeBorder} />}
+    <Card
+      onPress={() => onPress(summary.id)}
+      onPressIn={() => dispatch(prefetchOrder(summary.id))}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <StatusEdge status={status} />
       <View style={styles.header}>
         <Text variant="small" color="secondary" style={styles.schedule}>
           <Text variant="heading" color={titleColor}>
@@ -62,6 +67,17 @@ export const OrderCard = memo(function OrderCard({
       {showTechnician && <IconLine icon="account-outline" text={technicianName} />}
       <OrderFlags summary={summary} />
     </Card>
+  );
+});
+
+const StatusEdge = memo(function StatusEdge({ status }: Pick<OrderSummary, 'status'>) {
+  const styles = useStyles();
+  const { color } = useTheme().tones[ORDER_STATUS_APPEARANCE[status].tone];
+  return (
+    <>
+      <View style={[styles.statusBar, { backgroundColor: color }]} />
+      {status === 'in_progress' && <View style={styles.activeBorder} />}
+    </>
   );
 });
 

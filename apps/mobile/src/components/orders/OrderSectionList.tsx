@@ -6,7 +6,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import type { OrderSummary } from '../../storage/order-summary';
 import { createStyles } from '../../theme/create-styles';
-import { SHORT_DRAW_DISTANCE } from '../common/draw-distance';
 import { List } from '../common/List';
 import { Text } from '../common/Text';
 import { OrderCard, type OrderCardProps } from './OrderCard';
@@ -71,7 +70,6 @@ export function OrderSectionList({
       {...listProps}
       ref={listRef}
       variant="cards"
-      drawDistance={SHORT_DRAW_DISTANCE}
       data={items}
       keyExtractor={({ section, summary }) => `${section.key}:${summary?.id ?? ''}`}
       getItemType={({ summary }) => (summary ? 'order' : 'heading')}

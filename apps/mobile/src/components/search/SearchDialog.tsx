@@ -10,7 +10,6 @@ import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { usePermission } from '../../hooks/usePermission';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
@@ -39,8 +38,7 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation('orders');
   const { navigate } = useAppNavigation();
   const [text, setText] = useState('');
-  const typedQuery = removeOrderNumberPrefix(text.trim());
-  const query = useValueAfterPaint(typedQuery);
+  const query = removeOrderNumberPrefix(text.trim());
   const { results, isLoading } = useSearchResults(query);
   const { listRef, highlightedIndex, moveHighlight, resetHighlight } =
     useKeyboardHighlight(results);
@@ -89,7 +87,7 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
           value={text}
           onChangeText={changeText}
           onKeyPress={moveHighlight}
-          onSubmitEditing={() => query === typedQuery && openResult(results[highlightedIndex])}
+          onSubmitEditing={() => openResult(results[highlightedIndex])}
         />
       }
     >

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +32,7 @@ export function StatusBanners({ children }: PropsWithChildren): ReactElement {
   const [isReadOnlyHelpOpen, setIsReadOnlyHelpOpen] = useState(false);
 
   const status = useSyncStatus();
-  const { phase, tone, icon, summary } = describeSyncStatus(status, t);
+  const { phase, tone, icon, summary } = useMemo(() => describeSyncStatus(status, t), [status, t]);
   const isSlowTransfer = useDelayedFlag(phase !== 'synced', TRANSFER_BANNER_DELAY_MS);
   const isTransferring = phase === 'sending' || phase === 'downloading';
   const isPauseExplained =

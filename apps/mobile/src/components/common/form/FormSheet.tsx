@@ -11,7 +11,15 @@ export function FormSheet<Input extends FieldValues, Output>(
 ): ReactElement {
   return (
     <Form form={props.form} isDisabled={!!props.disabledReason}>
-      <GuardedSheet {...props} />
+      <GuardedSheet
+        {...props}
+        footer={
+          <>
+            <SubmitAction {...props} />
+            {props.footer}
+          </>
+        }
+      />
     </Form>
   );
 }
@@ -20,18 +28,6 @@ export function FormSheet<Input extends FieldValues, Output>(
 function GuardedSheet<Input extends FieldValues, Output>(
   props: SheetProps & SubmitActionProps<Input, Output>,
 ): ReactElement {
-  const { form, footer } = props;
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  return (
-    <Sheet
-      hasUnsavedChanges={isDirty && !isSubmitting}
-      {...props}
-      footer={
-        <>
-          <SubmitAction {...props} />
-          {footer}
-        </>
-      }
-    />
-  );
+  const { isDirty, isSubmitting } = useFormState({ control: props.form.control });
+  return <Sheet hasUnsavedChanges={isDirty && !isSubmitting} {...props} />;
 }

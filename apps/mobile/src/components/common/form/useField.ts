@@ -1,5 +1,5 @@
-import { use } from 'react';
-import { type FieldValues, type RefCallBack, useController } from 'react-hook-form';
+import { use, useCallback, useSyncExternalStore } from 'react';
+import { type FieldValues, type RefCallBack, useController, useFormContext } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
 
 import type { FieldProps } from './field-props';
@@ -18,6 +18,16 @@ interface Field<Value> {
   submitProps: Pick<TextInputProps, 'onSubmitEditing' | 'blurOnSubmit'>;
 }
 
+/** Unlike `fieldState.error`, it does not render every field again at each submission. */
+function useFieldError(name: string): string | undefined {
+  const { subscribe, getFieldState } = useFormContext();
+  const subscribeToErrors = useCallback(
+    (callback: () => void) => subscribe({ formState: { errors: true }, callback }),
+    [subscribe],
+  );
+  return useSyncExternalStore(subscribeToErrors, () => getFieldState(name).error?.message);
+}
+
 /** Connects a field component to its form. */
 export function useField<Value, Values extends FieldValues, Output>({
   control,
@@ -28,7 +38,8 @@ export function useField<Value, Values extends FieldValues, Output>({
   hint,
   warning,
 }: FieldProps<Values, Output>): Field<Value> {
-  const { field, fieldState } = useController({ control, name });
+  const { field } = useController({ control, name });
+  const error = useFieldError(name);
   const { submit, isDisabled } = use(FormBehaviorContext);
   return {
     value: field.value ?? null,
@@ -36,7 +47,7 @@ export function useField<Value, Values extends FieldValues, Output>({
     onBlur: field.onBlur,
     ref: field.ref,
     disabled: disabled ?? isDisabled,
-    frameProps: { label, isOptional, hint, warning, error: fieldState.error?.message },
+    frameProps: { label, isOptional, hint, warning, error },
     submitProps: Platform.OS === 'web' ? { onSubmitEditing: submit, blurOnSubmit: false } : {},
   };
 }

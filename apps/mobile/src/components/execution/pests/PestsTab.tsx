@@ -16,12 +16,15 @@ import { useUsageDefaults } from '../useUsageDefaults';
 import { listPestChoices } from './pest-choices';
 import { PestRow } from './PestRow';
 
+/** What a small phone shows. The other rows mount in a later, interruptible render. */
+const INITIAL_ROW_COUNT = 5;
+
 /** As the first tab, it opens with the order's overview, which scrolls away with the pests. */
 export function PestsTab(): ReactElement {
   return (
     <TabScrollView>
       <OrderOverview />
-      {useExecution().isEditable ? <PestChecklist /> : <RecordedPests />}
+      {useExecution().isEditable ? <PestChecklistLoader /> : <RecordedPests />}
     </TabScrollView>
   );
 }
@@ -41,20 +44,24 @@ function PestSection({
   );
 }
 
-function PestChecklist(): ReactElement | null {
+function PestChecklistLoader(): ReactElement | null {
+  const { likelyPestIds, isLoading } = useUsageDefaults();
+  // Rows shown before the usage counts arrive would move under the finger.
+  return isLoading ? null : <PestChecklist likelyPestIds={likelyPestIds} />;
+}
+
+function PestChecklist({ likelyPestIds }: { likelyPestIds: string[] }): ReactElement {
   const { t } = useTranslation('execution');
   const { order } = useExecution();
-  const { likelyPestIds, isLoading } = useUsageDefaults();
   const [initiallyMarkedIds] = useState(order.orderPests.map(({ pestId }) => pestId));
   const pests = sortPestsByUse(useRows('pests'), [...initiallyMarkedIds, ...likelyPestIds]);
-  // Rows shown before the usage counts arrive would move under the finger. The deferral mounts
-  // them in an interruptible render.
-  if (useDeferredValue(isLoading, true)) return null;
+  const choices = listPestChoices(pests, order.orderPests);
+  const rowCount = useDeferredValue(choices.length, INITIAL_ROW_COUNT);
   return (
     <>
       <RepeatVisitCard />
       <PestSection emptyText={t('catalog.emptyForMember')}>
-        {listPestChoices(pests, order.orderPests).map((choice) => (
+        {choices.slice(0, rowCount).map((choice) => (
           <PestRow key={choice.pestId} orderId={order.id} {...choice} />
         ))}
       </PestSection>

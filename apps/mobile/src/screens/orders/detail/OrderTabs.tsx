@@ -6,8 +6,9 @@ import {
   useNavigationContainerRef,
   useTheme,
 } from '@react-navigation/native';
-import { type ComponentType, Fragment, memo, use, useLayoutEffect } from 'react';
+import { type ComponentType, Fragment, memo, use, useLayoutEffect, useState } from 'react';
 
+import { TabPanel } from '../../../components/common/TabPanel';
 import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
 import { PestsTab } from '../../../components/execution/pests/PestsTab';
 import { PhotosTab } from '../../../components/execution/photos/PhotosTab';
@@ -41,6 +42,7 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
   const theme = useTheme();
   const isDesktop = useIsDesktop();
   const styles = useStyles();
+  const [initialTab] = useState(selectedTab);
   const TabBarFrame = isDesktop ? Fragment : OrderBottomBar;
   const screenNavigation = use(NavigationContext);
   const tabNavigation = useNavigationContainerRef<TabParams>();
@@ -55,12 +57,14 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
       <NavigationIndependentTree>
         <BaseNavigationContainer ref={tabNavigation} theme={theme}>
           <Tab.Navigator
-            initialRouteName={selectedTab}
+            initialRouteName={initialTab}
             screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'top' : 'bottom' }}
-            screenLayout={({ children }) => (
-              <OrderTabScene>
-                <NavigationContext value={screenNavigation}>{children}</NavigationContext>
-              </OrderTabScene>
+            screenLayout={({ route, children }) => (
+              <TabPanel routeName={route.name}>
+                <OrderTabScene isDeferred={route.name !== initialTab}>
+                  <NavigationContext value={screenNavigation}>{children}</NavigationContext>
+                </OrderTabScene>
+              </TabPanel>
             )}
             tabBar={({ state }) => (
               <NavigationContext value={screenNavigation}>
