@@ -2,12 +2,26 @@ export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
+const replacementsByCharacter = new Map<string, string>();
+
+/** Cached, because Unicode normalization of whole texts dominates the indexing of a history. */
+function normalizeCharacter(character: string): string {
+  let replacement = replacementsByCharacter.get(character);
+  if (replacement === undefined) {
+    replacement = /\s/.test(character)
+      ? ' '
+      : removeAccents(character).replace(/[^\p{L}\p{N}]/gu, '');
+    replacementsByCharacter.set(character, replacement);
+  }
+  return replacement;
+}
+
 /** Lower case, without accents or punctuation: "João-Ltda." becomes "joaoltda". */
 export function normalizeSearchText(text: string): string {
-  return removeAccents(text)
+  return text
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}\s]/gu, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[^a-z\d ]/gu, normalizeCharacter)
+    .replace(/ {2,}/g, ' ')
     .trim();
 }
 
