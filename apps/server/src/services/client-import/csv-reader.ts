@@ -6,18 +6,21 @@ import { AppError } from '../../errors/app-error';
 import { findHeader } from './header-detection';
 import { createRowLimitError, MAX_SHEET_ROWS } from './sheet-limits';
 
-/** Short Portuguese texts can otherwise be taken for ISO-8859-2. */
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
+/** Any match of these wins: chardet ranks UTF-8 with few accents below single-byte encodings. */
+const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 const DELIMITERS = [';', ',', '\t', '|'];
-/** How much of the file the delimiter is detected from. */
+/** How much of the file the encoding and the delimiter are detected from. */
 const SAMPLE_LENGTH = 32 * 1024;
 const MAX_LINE_LENGTH = 100_000;
 /** Excel writes one for each formatted row, up to a million. */
 const DELIMITER_ONLY_LINE = /^[;,\t| ]+$/gm;
 
 function decodeText(bytes: Buffer): string {
-  const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name));
-  return iconv.decode(bytes, encoding?.name ?? 'UTF-8');
+  // Encodings differ only outside ASCII, so the sample surrounds the first such byte.
+  const offset = bytes.findIndex((byte) => byte > 0x7f);
+  const sample = bytes.subarray(Math.max(0, offset - SAMPLE_LENGTH), offset + SAMPLE_LENGTH);
+  const encoding = chardet.analyse(sample).find(({ name }) => UNICODE_ENCODINGS.includes(name));
+  return iconv.decode(bytes, encoding?.name ?? 'windows-1252');
 }
 
 /**

@@ -80,6 +80,19 @@ describe('file formats', () => {
     },
   );
 
+  test.each(['utf8', 'win1252', 'utf16'])(
+    'reads %s whose only accent is in row 3,002',
+    async (encoding) => {
+      const asciiRows = Array.from({ length: 3000 }, (_, index) => [
+        `Cliente ${index}`,
+        'Rua das Flores, 10',
+      ]);
+      const text = formatCsv([['Nome', 'Endereco'], ...asciiRows, ['José', 'Rua A']]);
+      const { rows } = await previewFile(iconv.encode(text, encoding));
+      expect(rows.at(-1).client.name).toBe('José');
+    },
+  );
+
   test('reads the XLSX sheet that has a header, with a CPF stored as a number', async () => {
     const data = [['Clientes'], [], TABLE[0], TABLE[1].with(1, 1234567890), TABLE[2]];
     const bytes = await writeWorkbook([
