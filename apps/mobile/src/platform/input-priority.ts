@@ -1,5 +1,5 @@
 /** Long enough for a press to end, and for its result to be saved and rendered. */
-export const INPUT_PRIORITY_MS = 150;
+export const INPUT_PRIORITY_MS = 250;
 /** Under continuous input, background work still advances one step per interval of this length. */
 export const MAX_YIELD_MS = 600;
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -39,21 +39,24 @@ function getSurfaceStyle({ colors, tones }: Theme, variant: ButtonVariant, tone:
   }
 }
 
-export function Button({
+export function Button({ isLoading = false, onPress, ...viewProps }: ButtonProps): ReactElement {
+  const { run, isRunning } = useAsyncAction(() => (isLoading ? undefined : onPress()));
+  return <ButtonView {...viewProps} isBusy={isLoading || isRunning} onPress={run} />;
+}
+
+/** Memoized, so that a new `onPress` function alone does not render the button again. */
+const ButtonView = memo(function ButtonView({
   label,
   icon,
   variant = 'outlined',
   tone = 'primary',
-  isLoading = false,
-  onPress,
+  isBusy,
   disabled,
   style,
   ...touchableProps
-}: ButtonProps): ReactElement {
+}: Omit<ButtonProps, 'isLoading'> & { isBusy: boolean }): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
-  const { run, isRunning } = useAsyncAction(() => (isLoading ? undefined : onPress()));
-  const isBusy = isLoading || isRunning;
   const hasSpinner = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
 
   const displayedVariant = disabled && variant === 'filled' ? 'tonal' : variant;
@@ -68,7 +71,6 @@ export function Button({
       {...touchableProps}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={run}
       style={[
         styles.button,
         variant === 'text' && styles.textButton,
@@ -89,7 +91,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing, radii }) => ({
   button: {

@@ -1,4 +1,4 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createSearchMatcher, normalizeSearchText } from '@suindara/shared/formats/search-text';
 import { ORDER_STATUSES, type OrderStatus } from '@suindara/shared/schemas/service-order';
@@ -64,15 +64,17 @@ function compareWithinDay(left: OrderSummary, right: OrderSummary): number {
 
 interface Day {
   date: string;
-  shards: { shardId: string; group: string }[];
+  shardIds: string[];
 }
 
-const listIndexDays = lruMemoize((shardIds: ReadonlySet<string>) => {
+/** `groupList` is a string, so that the queries of the same groups share one result. */
+const listIndexDays = weakMapMemoize((shardIds: ReadonlySet<string>, groupList: string) => {
   const daysByDate = new Map<string, Day>();
   for (const shardId of [...shardIds].sort()) {
     const { date, group } = parseIndexShardId(shardId);
-    const day = daysByDate.get(date) ?? { date, shards: [] };
-    day.shards.push({ shardId, group });
+    if (!groupList.includes(group)) continue;
+    const day = daysByDate.get(date) ?? { date, shardIds: [] };
+    day.shardIds.push(shardId);
     daysByDate.set(date, day);
   }
   return { days: [...daysByDate.values()], daysByDate };
@@ -86,14 +88,16 @@ const groupSummariesByDate = lruMemoize((summaries: ReadonlyMap<string, OrderSum
   return groups;
 });
 
-/** The days within the query's dates that have a shard or a local order, in ascending order. */
-function listDays(source: OrderSource, { fromDate, toDate }: OrderQuery): Day[] {
+/** The days that can hold a match of the query's dates and statuses, in ascending order. */
+function listDays(source: OrderSource, query: OrderQuery): Day[] {
+  const { fromDate, toDate, statuses = ORDER_STATUSES } = query;
+  const groups = new Set(statuses.map((status) => getIndexGroup({ status, deletedAt: null })));
   const isInRange = ({ date }: Day): boolean =>
     (!fromDate || date >= fromDate) && (!toDate || date <= toDate);
-  const { days, daysByDate } = listIndexDays(source.indexShardIds);
+  const { days, daysByDate } = listIndexDays(source.indexShardIds, [...groups].join());
   const indexDays = days.filter(isInRange);
   const localDays = [...groupSummariesByDate(source.localSummaries).keys()]
-    .map((date) => ({ date, shards: [] }))
+    .map((date) => ({ date, shardIds: [] }))
     .filter((day) => isInRange(day) && !daysByDate.has(day.date));
   return localDays.length === 0
     ? indexDays
@@ -106,8 +110,7 @@ export function runOrderQuery(
   query: OrderQuery,
   clients?: ClientsById,
 ): OrderQueryResult {
-  const { limit = Infinity, newestFirst = limit < Infinity, statuses = ORDER_STATUSES } = query;
-  const groups = statuses.map((status) => getIndexGroup({ status, deletedAt: null }));
+  const { limit = Infinity, newestFirst = limit < Infinity } = query;
   const { isMatch, mayHoldMatch } = createFilter(query, clients);
   const days = listDays(source, query);
   const localSummariesByDate = groupSummariesByDate(source.localSummaries);
@@ -115,14 +118,13 @@ export function runOrderQuery(
   const missingShardIds: string[] = [];
   let searchedNumber = Number(normalizeSearchText(query.search ?? '')) || undefined;
 
-  for (const { date, shards } of newestFirst ? days.reverse() : days) {
+  for (const { date, shardIds } of newestFirst ? days.reverse() : days) {
     const isFull = summaries.length >= limit;
     if (isFull && !searchedNumber) break;
     if (limit < Infinity && missingShardIds.length >= SHARDS_PER_LIMITED_LOAD) break;
 
     const matches = localSummariesByDate.get(date)?.filter(isMatch) ?? [];
-    for (const { shardId, group } of shards) {
-      if (!groups.includes(group)) continue;
+    for (const shardId of shardIds) {
       const shard = source.indexShards.get(shardId);
       if (shard === undefined) missingShardIds.push(shardId);
       if (!shard || missingShardIds.length > 0 || !mayHoldMatch(shard)) continue;

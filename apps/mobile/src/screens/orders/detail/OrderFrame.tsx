@@ -5,6 +5,7 @@ import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
 import type { CompletionSnapshot } from '@suindara/shared/schemas/order-snapshots';
 
+import { DeferredMount } from '../../../components/common/DeferredMount';
 import { Screen } from '../../../components/common/Screen';
 import { DetailPaneContext } from '../../../components/common/SplitView';
 import { useEditorActions } from '../../../components/execution/editors/editor-context';
@@ -68,7 +69,10 @@ export const OrderFrame = memo(function OrderFrame({
       }
     >
       {!isShortWindow && <OrderHeader order={{ ...summary, address: snapshot.address }} isFixed />}
-      <OrderTabs selectedTab={selectedTab} />
+      {/* Beside a list, deferred tabs would blink at each change of order. */}
+      <DeferredMount isDeferred={!isPane}>
+        <OrderTabs selectedTab={selectedTab} />
+      </DeferredMount>
     </Screen>
   );
 }, isDeepEqual);

@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { type ComponentType, Fragment, memo, use, useLayoutEffect, useState } from 'react';
 
+import { DeferredMount } from '../../../components/common/DeferredMount';
 import { TabPanel } from '../../../components/common/TabPanel';
 import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
 import { PestsTab } from '../../../components/execution/pests/PestsTab';
@@ -61,8 +62,10 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
             screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'top' : 'bottom' }}
             screenLayout={({ route, children }) => (
               <TabPanel routeName={route.name}>
-                <OrderTabScene isDeferred={route.name !== initialTab}>
-                  <NavigationContext value={screenNavigation}>{children}</NavigationContext>
+                <OrderTabScene>
+                  <NavigationContext value={screenNavigation}>
+                    <DeferredMount isDeferred={route.name !== initialTab}>{children}</DeferredMount>
+                  </NavigationContext>
                 </OrderTabScene>
               </TabPanel>
             )}
