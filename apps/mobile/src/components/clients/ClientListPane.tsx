@@ -14,6 +14,7 @@ import { ListRow } from '../common/ListRow';
 import { NoResultsState } from '../common/NoResultsState';
 import { Screen } from '../common/Screen';
 import { SearchBar } from '../common/SearchBar';
+import { Toolbar } from '../common/Toolbar';
 
 interface SelectionProps {
   selectedId: string | undefined;
@@ -27,7 +28,6 @@ export function ClientListPane({
   const { t } = useTranslation('clients');
   const { navigate } = useAppNavigation();
   const clientCount = useRows('clients').length;
-  const [query, setQuery] = useState('');
   const screenProps = {
     title: t('title'),
     addAction: { label: t('newClient'), onPress: onCreate },
@@ -56,28 +56,31 @@ export function ClientListPane({
       {...screenProps}
       subtitle={t('clientCount', { count: clientCount })}
       actions={<IconButton {...importAction} />}
-      toolbar={<SearchBar value={query} onChangeText={setQuery} placeholder={t('search')} />}
       isScrollable={false}
     >
-      <ClientList {...selectionProps} query={query} />
+      <ClientSearch {...selectionProps} />
     </Screen>
   );
 }
 
-function ClientList({
-  query,
-  selectedId,
-  onSelect,
-}: SelectionProps & { query: string }): ReactElement {
+/** Holds the query below the Screen, so that a keystroke does not render the screen's frame. */
+function ClientSearch({ selectedId, onSelect }: SelectionProps): ReactElement {
+  const { t } = useTranslation('clients');
+  const [query, setQuery] = useState('');
   return (
-    <List
-      data={useClientSearch(query)}
-      keyExtractor={(client) => client.id}
-      renderItem={({ item }) => (
-        <ClientRow client={item} isSelected={item.id === selectedId} onSelect={onSelect} />
-      )}
-      emptyState={<NoResultsState />}
-    />
+    <>
+      <Toolbar>
+        <SearchBar value={query} onChangeText={setQuery} placeholder={t('search')} />
+      </Toolbar>
+      <List
+        data={useClientSearch(query)}
+        keyExtractor={(client) => client.id}
+        renderItem={({ item }) => (
+          <ClientRow client={item} isSelected={item.id === selectedId} onSelect={onSelect} />
+        )}
+        emptyState={<NoResultsState />}
+      />
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createStyles } from '../../theme/create-styles';
 import { TYPOGRAPHY } from '../../theme/typography';
@@ -24,20 +25,30 @@ export const Avatar = memo(function Avatar({
   size = DEFAULT_SIZE,
 }: AvatarProps): ReactElement {
   const styles = useStyles();
-  const fontSize = Math.max(TYPOGRAPHY.captionStrong.fontSize, size * FONT_RATIO);
+  const sizeStyles = getSizeStyles(size);
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.circle, sizeStyles.circle]}>
       <Text
         variant="captionStrong"
         color="primary"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: size }}
+        style={sizeStyles.initials}
       >
         {getInitials(name)}
       </Text>
     </View>
   );
 });
+
+const getSizeStyles = weakMapMemoize((size: number) =>
+  StyleSheet.create({
+    circle: { width: size, height: size },
+    initials: {
+      fontSize: Math.max(TYPOGRAPHY.captionStrong.fontSize, size * FONT_RATIO),
+      lineHeight: size,
+    },
+  }),
+);
 
 const useStyles = createStyles(({ tones, radii }) => ({
   circle: { alignItems: 'center', borderRadius: radii.round, backgroundColor: tones.primary.tint },

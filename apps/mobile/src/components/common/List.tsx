@@ -18,9 +18,10 @@ import { SuspendWhileCovered } from './SuspendWhileCovered';
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
 /**
  * FlashList renders twice the distance off screen. A search or a change of day replaces every item
- * and happens at the top of the list, so little is rendered ahead there.
+ * and happens at the top of the list, so little is rendered ahead there. Each scroll event then
+ * adds a step, which spreads the mounting of the further cells over several frames.
  */
-const DRAW_DISTANCES = { atTop: 25, scrolled: 250 };
+const DRAW_DISTANCES = { atTop: 25, step: 25, maximum: 150 };
 /** Cells in the pool stay mounted, and render again with every change of the data. */
 const MAX_POOLED_CELLS = 2;
 
@@ -52,7 +53,7 @@ export function List<Item>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const itemProps = useListTabOrder();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCES.atTop);
   const contentStyle = {
     ...use(ListColumnContext),
     paddingHorizontal: usePagePadding(),
@@ -84,12 +85,15 @@ export function List<Item>({
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={headerView}
-        drawDistance={isScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.atTop}
+        drawDistance={drawDistance}
         maxItemsInRecyclePool={MAX_POOLED_CELLS}
         {...listProps}
         onScroll={({ nativeEvent }) => {
           recordInput();
-          setIsScrolled(nativeEvent.contentOffset.y > 0);
+          const { atTop, step, maximum } = DRAW_DISTANCES;
+          setDrawDistance(
+            nativeEvent.contentOffset.y > 0 ? Math.min(drawDistance + step, maximum) : atTop,
+          );
         }}
         renderItem={(info) => (
           <View

@@ -35,7 +35,7 @@ export function ListRow({
   onPress,
   actions,
   leading = icon && <IconTile icon={icon} tone={tone} />,
-  trailing = onPress && !actions && <Icon name="chevron-right" />,
+  trailing,
   children,
   isSelected,
   ...accessibilityProps
@@ -55,6 +55,7 @@ export function ListRow({
         {children}
       </View>
       {trailing && <View>{trailing}</View>}
+      {trailing === undefined && onPress && !actions && <Icon name="chevron-right" />}
     </>
   );
 

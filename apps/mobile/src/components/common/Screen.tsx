@@ -16,6 +16,7 @@ import { Fab, type FabProps } from './Fab';
 import { ListColumnContext } from './List';
 import { ScreenHeader } from './ScreenHeader';
 import { DetailPaneContext } from './SplitView';
+import { Toolbar } from './Toolbar';
 
 const FULL_COLUMN = { width: '100%', alignSelf: 'center' } as const;
 const COLUMN_STYLES = StyleSheet.create({
@@ -90,7 +91,7 @@ export function Screen({
           </ScreenHeader>
         )}
       </View>
-      {toolbar && <View style={[styles.toolbar, column, padding]}>{toolbar}</View>}
+      {toolbar && <Toolbar style={column}>{toolbar}</Toolbar>}
       <View style={isFooterInline ? styles.fittedBody : styles.body}>
         {isScrollable ? (
           <ScrollView
@@ -136,7 +137,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   surfaceInset: { backgroundColor: colors.surface },
   brandInset: { backgroundColor: BRAND_COLORS.color },
-  toolbar: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
   body: { flex: 1 },
   fittedBody: { flexShrink: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg },

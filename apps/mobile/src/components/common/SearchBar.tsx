@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { MAX_SHORT_TEXT_LENGTH } from '@suindara/shared/schemas/limits';
 
+import { useActionHandler } from '../../hooks/useActionHandler';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
 import { Icon } from './Icon';
@@ -20,6 +20,7 @@ export function SearchBar({ placeholder, ...inputProps }: SearchBarProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const label = placeholder ?? t('actions.search');
+  const clearText = useActionHandler(() => inputProps.onChangeText(''));
   return (
     <InputBox
       role="searchbox"
@@ -29,18 +30,10 @@ export function SearchBar({ placeholder, ...inputProps }: SearchBarProps): React
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={MAX_SHORT_TEXT_LENGTH}
-      leading={
-        <View style={styles.icon}>
-          <Icon name="magnify" />
-        </View>
-      }
+      leading={<Icon name="magnify" style={styles.icon} />}
       trailing={
         inputProps.value !== '' && (
-          <IconButton
-            icon="close"
-            label={t('fields.clearSearch')}
-            onPress={() => inputProps.onChangeText('')}
-          />
+          <IconButton icon="close" label={t('fields.clearSearch')} onPress={clearText} />
         )
       }
       {...inputProps}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { useTheme } from '../../theme/theme';
 import { CoveredInset } from '../common/CoveredInset';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { describeSyncStatus } from './describe-sync-status';
+import { describeSyncStatus, getSyncPhase } from './describe-sync-status';
 import { StatusBanner, type StatusBannerProps } from './StatusBanner';
 
 /** An ordinary save syncs sooner than this, and must not shift the screen under the user's finger. */
@@ -32,7 +32,7 @@ export function StatusBanners({ children }: PropsWithChildren): ReactElement {
   const [isReadOnlyHelpOpen, setIsReadOnlyHelpOpen] = useState(false);
 
   const status = useSyncStatus();
-  const { phase, tone, icon, summary } = useMemo(() => describeSyncStatus(status, t), [status, t]);
+  const phase = getSyncPhase(status);
   const isSlowTransfer = useDelayedFlag(phase !== 'synced', TRANSFER_BANNER_DELAY_MS);
   const isTransferring = phase === 'sending' || phase === 'downloading';
   const isPauseExplained =
@@ -43,6 +43,11 @@ export function StatusBanners({ children }: PropsWithChildren): ReactElement {
     ? isSlowTransfer
     : phase !== 'synced' && !isPauseExplained;
   const openSyncStatus = (): void => navigate('SyncStatus');
+
+  function buildConnectionBanner(): StatusBannerProps {
+    const { tone, icon, summary } = describeSyncStatus(status, t);
+    return { tone, icon, message: summary, onPress: openSyncStatus };
+  }
 
   const candidates: (StatusBannerProps | false)[] = [
     !!status.storageErrorCode && {
@@ -83,7 +88,7 @@ export function StatusBanners({ children }: PropsWithChildren): ReactElement {
       message: t('banners.clockWrong'),
       onPress: openSyncStatus,
     },
-    hasConnectionBanner && { tone, icon, message: summary, onPress: openSyncStatus },
+    hasConnectionBanner && buildConnectionBanner(),
   ];
   const banners = candidates.filter((banner) => banner !== false);
   const [firstBanner] = banners;

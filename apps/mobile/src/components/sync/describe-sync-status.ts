@@ -30,7 +30,7 @@ function countFailures(status: SyncStatus): number {
 }
 
 /** The condition that matters most to the user, when several hold at once. */
-function getSyncPhase(status: SyncStatus): SyncPhase {
+export function getSyncPhase(status: SyncStatus): SyncPhase {
   if (countFailures(status) > 0) return 'failed';
   if (!status.isOnline || status.errorCode === 'unreachable') return 'offline';
   if (status.errorCode || status.storageErrorCode || status.deferredCount > 0) return 'paused';
