@@ -2,12 +2,18 @@
 export const INPUT_PRIORITY_MS = 250;
 /** Under continuous input, background work still advances one step per interval of this length. */
 export const MAX_YIELD_MS = 600;
+/** After this long without input, the user is reading or has put the phone away. */
+const INACTIVITY_MS = 5000;
 
-let priorityEndMs = 0;
+let lastInputMs = -Infinity;
 
 /** Call it for each touch, key and scroll event. */
 export function recordInput(): void {
-  priorityEndMs = performance.now() + INPUT_PRIORITY_MS;
+  lastInputMs = performance.now();
+}
+
+export function isUserActive(): boolean {
+  return performance.now() < lastInputMs + INACTIVITY_MS;
 }
 
 /**
@@ -17,7 +23,7 @@ export function recordInput(): void {
 export async function yieldToInput(): Promise<void> {
   const deadlineMs = performance.now() + MAX_YIELD_MS;
   for (;;) {
-    const delayMs = Math.min(priorityEndMs, deadlineMs) - performance.now();
+    const delayMs = Math.min(lastInputMs + INPUT_PRIORITY_MS, deadlineMs) - performance.now();
     if (delayMs <= 0) return;
     await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
   }

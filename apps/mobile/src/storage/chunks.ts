@@ -1,7 +1,7 @@
-import { yieldToInput } from '../platform/input-priority';
+import { isUserActive, yieldToInput } from '../platform/input-priority';
 
-/** Orders or shards per step of background work: about as many as fit in one frame. */
-const BACKGROUND_CHUNK_SIZE = 20;
+/** Orders or shards per step. A small step fits in one frame, but each costs a flush to disk. */
+const BACKGROUND_CHUNK_SIZES = { active: 20, inactive: 50 };
 
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
@@ -14,7 +14,8 @@ export async function processInBackground<Item>(
   items: readonly Item[],
   processChunk: (chunk: Item[]) => Promise<void>,
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(items, BACKGROUND_CHUNK_SIZE)) {
+  const chunkSize = BACKGROUND_CHUNK_SIZES[isUserActive() ? 'active' : 'inactive'];
+  for (const chunk of splitIntoChunks(items, chunkSize)) {
     await yieldToInput();
     await processChunk(chunk);
   }
