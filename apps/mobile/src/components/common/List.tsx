@@ -13,6 +13,7 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
+import { ListCell } from './ListCell';
 import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
@@ -78,6 +79,7 @@ export function List<Item>({
   return (
     <SuspendWhileCovered>
       <FlashList
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         // Anchoring would keep the previous first item in view when a search or filter changes.
         maintainVisibleContentPosition={{ disabled: true }}

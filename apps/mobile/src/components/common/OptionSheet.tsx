@@ -6,6 +6,7 @@ import { useKeyboardHighlight } from '../../hooks/useKeyboardHighlight';
 import { useOptionSearch } from '../../hooks/useOptionSearch';
 import type { Option } from '../../types/option';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { NoResultsState } from './NoResultsState';
 import { OptionRow } from './OptionRow';
 import { SearchBar } from './SearchBar';
@@ -104,6 +105,7 @@ export function OptionSheet<Value>({
         matches.map((option, index) => renderOption(option, index, String(option.value)))}
       {isSearchable && matches.length > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={matches}
           keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
+import { ListCell } from '../common/ListCell';
 import { ListRow } from '../common/ListRow';
 import { LoadingState } from '../common/LoadingState';
 import { NoResultsState } from '../common/NoResultsState';
@@ -97,6 +98,7 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
       {!!query && results.length === 0 && (isLoading ? <LoadingState /> : <NoResultsState />)}
       {results.length > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={results}
           keyboardShouldPersistTaps="handled"
