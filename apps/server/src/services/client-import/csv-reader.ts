@@ -8,6 +8,8 @@ import { createRowLimitError, MAX_SHEET_ROWS } from './sheet-limits';
 
 /** Any match of these wins: chardet ranks UTF-8 with few accents below single-byte encodings. */
 const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
+/** What chardet gives UTF-8 for a text without one complete multibyte character. */
+const ASCII_CONFIDENCE = 10;
 const DELIMITERS = [';', ',', '\t', '|'];
 /** How much of the file the encoding and the delimiter are detected from. */
 const SAMPLE_LENGTH = 32 * 1024;
@@ -19,7 +21,11 @@ function decodeText(bytes: Buffer): string {
   // Encodings differ only outside ASCII, so the sample surrounds the first such byte.
   const offset = bytes.findIndex((byte) => byte > 0x7f);
   const sample = bytes.subarray(Math.max(0, offset - SAMPLE_LENGTH), offset + SAMPLE_LENGTH);
-  const encoding = chardet.analyse(sample).find(({ name }) => UNICODE_ENCODINGS.includes(name));
+  const encoding = chardet
+    .analyse(sample)
+    .find(
+      ({ name, confidence }) => UNICODE_ENCODINGS.includes(name) && confidence > ASCII_CONFIDENCE,
+    );
   return iconv.decode(bytes, encoding?.name ?? 'windows-1252');
 }
 

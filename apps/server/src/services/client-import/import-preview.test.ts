@@ -81,15 +81,15 @@ describe('file formats', () => {
   );
 
   test.each(['utf8', 'win1252', 'utf16'])(
-    'reads %s whose only accent is in row 3,002',
+    'reads %s whose only accent is the last character of row 3,002',
     async (encoding) => {
       const asciiRows = Array.from({ length: 3000 }, (_, index) => [
         `Cliente ${index}`,
         'Rua das Flores, 10',
       ]);
-      const text = formatCsv([['Nome', 'Endereco'], ...asciiRows, ['José', 'Rua A']]);
+      const text = formatCsv([['Nome', 'Endereco'], ...asciiRows, ['Ana', 'Santo André']]);
       const { rows } = await previewFile(iconv.encode(text, encoding));
-      expect(rows.at(-1).client.name).toBe('José');
+      expect(rows.at(-1).client.address).toBe('Santo André');
     },
   );
 

@@ -38,8 +38,9 @@ export function createPushQueue(executeBatch: ExecuteBatch): EnqueuePush {
       responses.forEach((response, index) => batch[index]?.resolve(response));
     } catch (error) {
       if (batch.length === 1) return batch[0]?.reject(error);
-      // One push must not fail the others. Receipts make the repetition harmless.
-      for (const queuedPush of batch) await settleBatch(companyId, [queuedPush]);
+      // One push must not fail the others. Receipts make the repetition harmless, and running
+      // them concurrently keeps the timeouts of an unreachable database from adding up.
+      await Promise.all(batch.map((queuedPush) => settleBatch(companyId, [queuedPush])));
     }
   }
 

@@ -17,7 +17,8 @@ export interface Push {
 
 /**
  * Evaluates pushes to one company in order, and returns one response for each. They share their
- * reads and their write, so the number of queries does not depend on the number of pushes.
+ * reads and their write, so the number of queries does not depend on the number of pushes. The
+ * rows that the server derives, such as a plan's visits, change only after the last push.
  */
 export async function applyPushes(
   pushes: readonly Push[],
@@ -43,6 +44,7 @@ export async function applyPushes(
     responses.push({ results, serverTime: now });
   }
 
+  unitOfWork.actorId = null;
   await propagateAddresses(state.addressChanges, unitOfWork, store);
   await reconcileAffectedPlans(unitOfWork, transaction);
   await refreshPreviousVisits(unitOfWork, store);
