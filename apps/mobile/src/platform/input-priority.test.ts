@@ -19,7 +19,7 @@ it('resumes without a timer when there has been no input', async () => {
 it('resumes INPUT_PRIORITY_MS after the last input', async () => {
   recordInput();
   const onResume = startYielding();
-  await vi.advanceTimersByTimeAsync(INPUT_PRIORITY_MS - 1);
+  await vi.advanceTimersByTimeAsync(100);
   recordInput();
   await vi.advanceTimersByTimeAsync(INPUT_PRIORITY_MS - 1);
   expect(onResume).not.toHaveBeenCalled();

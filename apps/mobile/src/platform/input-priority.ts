@@ -1,13 +1,13 @@
 /** Long enough for a press to end, and for its result to be saved and rendered. */
 export const INPUT_PRIORITY_MS = 250;
 /** Under continuous input, background work still advances one step per interval of this length. */
-export const MAX_YIELD_MS = 600;
+export const MAX_YIELD_MS = 400;
 /** After this long without input, the user is reading or has put the phone away. */
 const INACTIVITY_MS = 5000;
 
 let lastInputMs = -Infinity;
 
-/** Call it for each touch, key and scroll event. */
+/** Called for each press, keystroke, signature point and scroll event of a List. */
 export function recordInput(): void {
   lastInputMs = performance.now();
 }

@@ -9,6 +9,11 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   );
 }
 
+/** A job of a single step runs at once, so that input never delays an ordinary sync. */
+export async function yieldIfLarge(itemCount: number): Promise<void> {
+  if (itemCount > BACKGROUND_CHUNK_SIZES.active) await yieldToInput();
+}
+
 /** Processes `items` in small chunks, each once the user's input has been answered. */
 export async function processInBackground<Item>(
   items: readonly Item[],
@@ -16,7 +21,7 @@ export async function processInBackground<Item>(
 ): Promise<void> {
   const chunkSize = BACKGROUND_CHUNK_SIZES[isUserActive() ? 'active' : 'inactive'];
   for (const chunk of splitIntoChunks(items, chunkSize)) {
-    await yieldToInput();
+    await yieldIfLarge(items.length);
     await processChunk(chunk);
   }
 }

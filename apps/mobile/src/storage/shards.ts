@@ -1,5 +1,4 @@
-import { yieldToInput } from '../platform/input-priority';
-import { processInBackground } from './chunks';
+import { processInBackground, yieldIfLarge } from './chunks';
 import type { Collection } from './collection';
 import type { RecordEntry } from './json-store';
 
@@ -40,8 +39,8 @@ export async function updateShards<Row extends { id: string }>(
       entries.push([shardId, shard.length > 0 ? shard : null]);
     }
   });
+  await yieldIfLarge(rowIds.length);
   // One write, so that the screens never show a row that moves between shards twice or not at all.
-  if (entries.length > 0) await yieldToInput();
   await collection.writeRecords(entries);
 }
 

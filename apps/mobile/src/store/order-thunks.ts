@@ -34,20 +34,3 @@ export function loadIndexShards(shardIds: readonly string[]): AppThunk<void> {
       .catch((error) => dispatch(reportStorageError(error)));
   };
 }
-
-/** The returned function cancels it. */
-export function preloadOrderIndex(shardIds: ReadonlySet<string>): AppThunk<() => void> {
-  return (_dispatch, _getState, { engine }) => {
-    const controller = new AbortController();
-    // An unreadable shard must not block today's work. The query that needs it reports the error.
-    void Promise.allSettled([
-      engine?.context.orderLoader.preloadIndex(shardIds, controller.signal),
-    ]);
-    return () => controller.abort();
-  };
-}
-
-/** Starts to read an order that is about to be opened. */
-export function prefetchOrder(orderId: string): AppThunk<void> {
-  return (dispatch) => dispatch(watchOrders([orderId]))?.();
-}

@@ -1,6 +1,5 @@
 import { hasErrorCode } from '@suindara/shared/api/api-error';
 
-import { yieldToInput } from '../platform/input-priority';
 import { StorageError } from '../storage/storage-error';
 import { downloadCompanyMedia } from './steps/download-company-media';
 import { dropAppliedOperations } from './steps/drop-applied-operations';
@@ -46,8 +45,7 @@ async function runSteps(context: SyncContext): Promise<boolean> {
  * Pushes the queue, pulls one page and uploads one file. Returns whether another pass has work.
  * It rejects with `member_removed` only after the unsent work has been sent.
  */
-export async function runSyncPass(context: SyncContext): Promise<boolean> {
-  await yieldToInput();
+export function runSyncPass(context: SyncContext): Promise<boolean> {
   return context.database.runExclusive('sync', async () => {
     try {
       return await runSteps(context);

@@ -22,7 +22,7 @@ const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
  * and happens at the top of the list, so little is rendered ahead there. Each scroll event then
  * adds a step, which spreads the mounting of the further cells over several frames.
  */
-const DRAW_DISTANCES = { atTop: 25, step: 25, maximum: 150 };
+const DRAW_DISTANCES = { atTop: 25, step: 25, maximum: 250 };
 /** Cells in the pool stay mounted, and render again with every change of the data. */
 const MAX_POOLED_CELLS = 2;
 

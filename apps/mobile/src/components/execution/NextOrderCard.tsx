@@ -1,18 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { addDays } from '@suindara/shared/formats/calendar-date';
 import { findNextOrder } from '@suindara/shared/rules/execution/next-order';
 import { OPEN_ORDER_STATUSES } from '@suindara/shared/rules/order-status';
 
+import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMember } from '../../hooks/useMember';
-import { useOrders } from '../../hooks/useOrders';
 import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useReadOnlyReason } from '../../hooks/useReadOnlyReason';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
+import { preloadOrder } from '../../store/preload-thunks';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { useTheme } from '../../theme/theme';
@@ -53,8 +54,8 @@ function NextOrderContent({ summary }: { summary: OrderSummary }): ReactElement 
   const { id, address, scheduledTime, startedAt, status } = summary;
   const startOrder = useStartOrder(summary);
   const { tone } = ORDER_STATUS_APPEARANCE[status];
-  // Holds the order in memory, so that it opens without a read.
-  useOrders([id]);
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(preloadOrder(id)), [dispatch, id]);
   const openOrder = (): void => navigate('OrderDetail', { orderId: id });
 
   return (

@@ -6,7 +6,7 @@ import { formatDate } from '@suindara/shared/formats/calendar-date';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useLocale } from '../../hooks/useLocale';
 import type { OrderSummary } from '../../storage/order-summary';
-import { prefetchOrder } from '../../store/order-thunks';
+import { preloadOrder } from '../../store/preload-thunks';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { useTheme } from '../../theme/theme';
@@ -42,7 +42,7 @@ export const OrderCard = memo(function OrderCard({
   return (
     <Card
       onPress={() => onPress(summary.id)}
-      onPressIn={() => dispatch(prefetchOrder(summary.id))}
+      onPressIn={() => dispatch(preloadOrder(summary.id))}
       style={[styles.card, isSelected && styles.selected]}
     >
       <StatusEdge status={status} />

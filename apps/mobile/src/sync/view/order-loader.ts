@@ -55,6 +55,12 @@ export class OrderLoader {
     }
   }
 
+  /** The orders stay loaded until MAX_LOADED_ORDERS is next exceeded. */
+  preloadOrders(orderIds: readonly string[]): Promise<void> {
+    const unpinOrders = this.pinOrders(orderIds);
+    return this.database.orders.loadRecords(orderIds).finally(unpinOrders);
+  }
+
   /** Loads the index in the background, newest day first, so that a search finds it in memory. */
   async preloadIndex(shardIds: ReadonlySet<string>, signal: AbortSignal): Promise<void> {
     const { orderIndex } = this.database;
