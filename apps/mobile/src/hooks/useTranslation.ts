@@ -1,7 +1,5 @@
 import type { FlatNamespace, KeyPrefix, TFunction } from 'i18next';
 
-import type { Locale } from '@suindara/shared/schemas/company';
-
 import { i18n } from '../i18n/i18n';
 import { useLocale } from './useLocale';
 
