@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
 import { WindowProvider } from '../../providers/WindowProvider';
 import { createStyles } from '../../theme/create-styles';
 import { ErrorBoundary } from './ErrorBoundary';
 import { FeedbackHost } from './FeedbackHost';
+import { WebPressableStyles } from './WebPressable';
 
 /**
  * The root view. It avoids the keyboard for every screen, because KeyboardAvoidingView needs no
@@ -14,6 +15,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return (
     <WindowProvider>
+      {Platform.OS === 'web' && <WebPressableStyles />}
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View style={styles.frame}>
           <FeedbackHost>
