@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { reportError } from '../i18n/translate-error';
 import { translateIssue } from '../i18n/translate-issue';
-import { useActionHandler } from './useActionHandler';
+import { useAsyncAction } from './useAsyncAction';
 
 interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -19,6 +19,7 @@ export interface AppForm<Input extends FieldValues, Output = Input> extends UseF
   Output
 > {
   submit: () => void;
+  isSubmissionSlow: boolean;
 }
 
 /** react-hook-form with a zod schema, translated messages and a `submit` that saves once. */
@@ -40,8 +41,8 @@ export function useAppForm<Input extends FieldValues, Output>({
     }
   }
 
-  const submit = useActionHandler(() => form.handleSubmit(submitValues)());
+  const { run, isSlow } = useAsyncAction(() => form.handleSubmit(submitValues)());
 
   // Extending the object in place keeps its identity stable for dependency arrays.
-  return Object.assign(form, { submit });
+  return Object.assign(form, { submit: run, isSubmissionSlow: isSlow });
 }

@@ -2,21 +2,28 @@ import { useState } from 'react';
 
 import { useActionHandler } from './useActionHandler';
 
+/** A spinner shown for a shorter action would only flicker. */
+const SLOW_ACTION_MS = 200;
+
 interface AsyncAction<Parameters extends unknown[]> {
   run: (...parameters: Parameters) => void;
-  isRunning: boolean;
+  /** True while the action is pending past SLOW_ACTION_MS. A faster action causes no render. */
+  isSlow: boolean;
 }
 
-/** `useActionHandler` for a component that displays the pending state, and so renders with it. */
+/** `useActionHandler` for a component that displays a spinner. */
 export function useAsyncAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => unknown,
 ): AsyncAction<Parameters> {
-  const [isRunning, setIsRunning] = useState(false);
+  const [isSlow, setIsSlow] = useState(false);
   const run = useActionHandler((...parameters: Parameters) => {
     const result = action(...parameters);
     if (!(result instanceof Promise)) return;
-    setIsRunning(true);
-    return result.finally(() => setIsRunning(false));
+    const timer = setTimeout(() => setIsSlow(true), SLOW_ACTION_MS);
+    return result.finally(() => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    });
   });
-  return { run, isRunning };
+  return { run, isSlow };
 }

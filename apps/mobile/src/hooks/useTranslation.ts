@@ -5,16 +5,18 @@ import { useLocale } from './useLocale';
 
 /** In a list, the first is the default, and a key names any other one as `namespace:key`. */
 type Namespaces = FlatNamespace | readonly [FlatNamespace, ...FlatNamespace[]];
-type Translate = (key: string, options?: object) => string;
+type Translate = (key: string, options?: { count?: number }) => string;
 
 const translatorsById: Record<string, { t: Translate }> = {};
 
-/** Looks up each key without options only once. */
+/** Translates only once each key that has no options, or only a `count`. */
 function createTranslator(translateKey: Translate): { t: Translate } {
-  const textsByKey: Record<string, string> = {};
+  const textsById: Record<string, string> = {};
   return {
-    t: (key, options) =>
-      options ? translateKey(key, options) : (textsByKey[key] ??= translateKey(key)),
+    t: (key, options = {}) =>
+      Object.keys(options).every((name) => name === 'count')
+        ? (textsById[`${key}:${options.count}`] ??= translateKey(key, options))
+        : translateKey(key, options),
   };
 }
 

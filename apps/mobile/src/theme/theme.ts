@@ -8,14 +8,29 @@ import { TYPOGRAPHY } from './typography';
 /** The color of text or an icon. `onFill` is for content on a fill of any tone's color. */
 export type ContentColor = Tone | 'text' | 'secondary' | 'onFill';
 
+type BackgroundStyles = Record<Tone, { backgroundColor: string }>;
+
 export interface Theme extends Palette {
   colorScheme: ColorScheme;
-  /** A style sheet, because react-native-web converts an inline style again at each render. */
+  /** Style sheets, because react-native-web converts an inline style again at each render. */
   contentStyles: Record<ContentColor, { color: string }>;
+  fillStyles: BackgroundStyles;
+  tintStyles: BackgroundStyles;
   spacing: typeof SPACING;
   radii: typeof RADII;
   sizes: typeof SIZES;
   typography: typeof TYPOGRAPHY;
+}
+
+function createBackgroundStyles(
+  tones: Palette['tones'],
+  shade: 'color' | 'tint',
+): BackgroundStyles {
+  const entries = Object.entries(tones).map(([tone, shades]) => [
+    tone,
+    { backgroundColor: shades[shade] },
+  ]);
+  return StyleSheet.create(Object.fromEntries(entries) as BackgroundStyles);
 }
 
 function createTheme(colorScheme: ColorScheme): Theme {
@@ -35,6 +50,8 @@ function createTheme(colorScheme: ColorScheme): Theme {
       error: { color: tones.error.color },
       neutral: { color: tones.neutral.color },
     }),
+    fillStyles: createBackgroundStyles(tones, 'color'),
+    tintStyles: createBackgroundStyles(tones, 'tint'),
     spacing: SPACING,
     radii: RADII,
     sizes: SIZES,

@@ -18,7 +18,7 @@ const NARROW_WINDOW_WIDTH = 1280;
 export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const styles = useStyles();
-  const { tones, sizes } = useTheme();
+  const { fillStyles, tintStyles, sizes } = useTheme();
   const { status, clientId, scheduledTime } = summary;
   const client = useRow('clients', clientId);
   const { tone, icon } = flag ? ORDER_FLAG_APPEARANCE[flag] : ORDER_STATUS_APPEARANCE[status];
@@ -27,8 +27,8 @@ export function BoardCardContent({ summary, flag }: BoardEntry): ReactElement {
   const isExceptional = !!flag || status === 'in_progress' || status === 'cancelled';
 
   return (
-    <View style={[styles.card, { backgroundColor: tones[tone].tint }]}>
-      <View style={[styles.statusBar, { backgroundColor: tones[tone].color }]} />
+    <View style={[styles.card, tintStyles[tone]]}>
+      <View style={[styles.statusBar, fillStyles[tone]]} />
       <Text
         variant="small"
         numberOfLines={lineCount}

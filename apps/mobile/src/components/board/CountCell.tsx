@@ -23,7 +23,7 @@ interface CountCellProps {
 export function CountCell({ cell, isExpanded, onExpand }: CountCellProps): ReactElement {
   const { t } = useTranslation('orders');
   const styles = useStyles();
-  const { tones, sizes } = useTheme();
+  const { fillStyles, tintStyles, sizes } = useTheme();
   const { label, scheduleLabel, scheduleOrder } = useCellActions(cell);
   const count = countWorkload(cell.entries.map(({ summary }) => summary));
   const flag = cell.entries.find((entry) => entry.flag)?.flag;
@@ -45,9 +45,7 @@ export function CountCell({ cell, isExpanded, onExpand }: CountCellProps): React
           onPress={onExpand}
           style={styles.target}
         >
-          <View
-            style={[styles.tile, { backgroundColor: tones[tone][isExpanded ? 'color' : 'tint'] }]}
-          >
+          <View style={[styles.tile, (isExpanded ? fillStyles : tintStyles)[tone]]}>
             <Text variant="button" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {count}
             </Text>

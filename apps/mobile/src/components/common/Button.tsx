@@ -1,18 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import type { ViewStyle } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import type { Tone } from '../../theme/colors';
 import { createStyles } from '../../theme/create-styles';
-import { type Theme, useTheme } from '../../theme/theme';
+import { useTheme } from '../../theme/theme';
 import type { IconName } from '../../types/icon';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const SPINNER_DELAY_MS = 200;
 const ICON_SIZE = 20;
 
 type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text';
@@ -26,22 +23,9 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isLoading?: boolean;
 }
 
-function getSurfaceStyle({ colors, tones }: Theme, variant: ButtonVariant, tone: Tone): ViewStyle {
-  switch (variant) {
-    case 'filled':
-      return { backgroundColor: tones[tone].color };
-    case 'tonal':
-      return { backgroundColor: tones[tone].tint };
-    case 'outlined':
-      return { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 };
-    case 'text':
-      return {};
-  }
-}
-
 export function Button({ isLoading = false, onPress, ...viewProps }: ButtonProps): ReactElement {
-  const { run, isRunning } = useAsyncAction(() => (isLoading ? undefined : onPress()));
-  return <ButtonView {...viewProps} isBusy={isLoading || isRunning} onPress={run} />;
+  const { run, isSlow } = useAsyncAction(() => (isLoading ? undefined : onPress()));
+  return <ButtonView {...viewProps} isBusy={isLoading || isSlow} onPress={run} />;
 }
 
 /** Memoized, so that a new `onPress` function alone does not render the button again. */
@@ -55,15 +39,20 @@ const ButtonView = memo(function ButtonView({
   style,
   ...touchableProps
 }: Omit<ButtonProps, 'isLoading'> & { isBusy: boolean }): ReactElement {
-  const theme = useTheme();
+  const { fillStyles, tintStyles } = useTheme();
   const styles = useStyles();
-  const hasSpinner = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
 
   const displayedVariant = disabled && variant === 'filled' ? 'tonal' : variant;
   const displayedTone = disabled ? 'neutral' : tone;
   // Gray text is reserved for the disabled state.
   const unfilledColor = tone === 'neutral' && !disabled ? 'text' : displayedTone;
   const contentColor = displayedVariant === 'filled' ? 'onFill' : unfilledColor;
+  const variantStyles = {
+    filled: fillStyles[displayedTone],
+    tonal: tintStyles[displayedTone],
+    outlined: styles.outlinedButton,
+    text: styles.textButton,
+  };
 
   return (
     <Touchable
@@ -71,16 +60,10 @@ const ButtonView = memo(function ButtonView({
       {...touchableProps}
       aria-busy={isBusy}
       disabled={disabled}
-      style={[
-        styles.button,
-        variant === 'text' && styles.textButton,
-        getSurfaceStyle(theme, displayedVariant, displayedTone),
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, variantStyles[displayedVariant], disabled && styles.disabled, style]}
     >
-      {hasSpinner && <Spinner size={ICON_SIZE} color={contentColor} />}
-      {!hasSpinner && icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />}
+      {isBusy && <Spinner size={ICON_SIZE} color={contentColor} />}
+      {!isBusy && icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />}
       <Text
         variant={variant === 'filled' ? 'button' : 'bodyStrong'}
         color={contentColor}
@@ -93,7 +76,7 @@ const ButtonView = memo(function ButtonView({
   );
 });
 
-const useStyles = createStyles(({ spacing, radii }) => ({
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -105,6 +88,7 @@ const useStyles = createStyles(({ spacing, radii }) => ({
     borderRadius: radii.control,
     outlineOffset: spacing.xxs,
   },
+  outlinedButton: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
   textButton: { paddingHorizontal: spacing.md },
   disabled: { opacity: 0.7 },
   label: { flexShrink: 1 },

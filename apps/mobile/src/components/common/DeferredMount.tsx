@@ -1,4 +1,6 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { runAfterPaint } from '../../platform/run-after-paint';
 
 interface DeferredMountProps {
   /** When false, the children mount with their parent. */
@@ -6,7 +8,12 @@ interface DeferredMountProps {
   children: ReactNode;
 }
 
-/** Mounts `children` in an interruptible render, after their parent has answered the tap. */
+/**
+ * Mounts `children` once their parent has answered the tap. It starts no transition, which
+ * background work would interrupt and in which `useDeferredValue` would skip its initial value.
+ */
 export function DeferredMount({ isDeferred, children }: DeferredMountProps): ReactNode {
-  return useDeferredValue(true, isDeferred ? false : undefined) && children;
+  const [isMounted, setIsMounted] = useState(!isDeferred);
+  useEffect(() => (isMounted ? undefined : runAfterPaint(() => setIsMounted(true))), [isMounted]);
+  return isMounted && children;
 }

@@ -41,35 +41,38 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const contentStyle = [styles.content, !!actions && styles.contentBeforeActions];
-  const content = (
-    <>
-      {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
-        {!!description && (
-          <Text variant="small" color="secondary">
-            {description}
-          </Text>
-        )}
-        {children}
-      </View>
-      {trailing && <View>{trailing}</View>}
-      {trailing === undefined && onPress && !actions && <Icon name="chevron-right" />}
-    </>
+  const selectionStyle = isSelected && styles.selectedRow;
+  const hasActionSlot = actions !== undefined;
+  const contentProps = {
+    ...accessibilityProps,
+    style: [styles.content, hasActionSlot ? styles.contentBeforeActions : selectionStyle],
+    children: (
+      <>
+        {leading}
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{title}</Text>
+          {!!description && (
+            <Text variant="small" color="secondary">
+              {description}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing && <View>{trailing}</View>}
+        {trailing === undefined && onPress && !actions && <Icon name="chevron-right" />}
+      </>
+    ),
+  };
+  const content = onPress ? (
+    <Touchable {...contentProps} onPress={onPress} />
+  ) : (
+    <View {...contentProps} />
   );
+  if (!hasActionSlot) return content;
 
   return (
-    <View style={[styles.row, isSelected && styles.selectedRow]}>
-      {onPress ? (
-        <Touchable {...accessibilityProps} onPress={onPress} style={contentStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View {...accessibilityProps} style={contentStyle}>
-          {content}
-        </View>
-      )}
+    <View style={[styles.row, selectionStyle]}>
+      {content}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
@@ -79,7 +82,6 @@ const useStyles = createStyles(({ tones, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   selectedRow: { backgroundColor: tones.primary.tint },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -87,7 +89,7 @@ const useStyles = createStyles(({ tones, spacing }) => ({
     paddingVertical: spacing.md,
     outlineOffset: -spacing.xxs,
   },
-  contentBeforeActions: { paddingRight: spacing.xs },
+  contentBeforeActions: { flex: 1, paddingRight: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
   actions: {
     flexDirection: 'row',

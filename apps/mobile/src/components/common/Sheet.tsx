@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,42 +40,34 @@ export interface SheetProps {
 }
 
 /** A bottom sheet on phones and a centered dialog on desktop. It is open while it is mounted. */
-export function Sheet({ hasUnsavedChanges = false, ...sheetProps }: SheetProps): ReactElement {
+export function Sheet({
+  hasUnsavedChanges = false,
+  onClose,
+  ...panelProps
+}: SheetProps): ReactElement {
   const isInsideRoute = !!use(NavigationRouteContext);
+  const placement = useIsDesktop() ? 'center' : 'bottom';
   const [isVisible, setIsVisible] = useState(true);
   const dismiss = useGuardedClose(hasUnsavedChanges, () => setIsVisible(false));
   useUnloadWarning(hasUnsavedChanges);
 
   return (
     <>
-      <SheetOverlay {...sheetProps} isVisible={isVisible} onDismiss={dismiss} />
+      <Overlay
+        label={panelProps.title}
+        placement={placement}
+        isVisible={isVisible}
+        onDismiss={dismiss}
+        onHidden={onClose}
+      >
+        <FeedbackHost>
+          <SheetPanel {...panelProps} onClose={dismiss} />
+        </FeedbackHost>
+      </Overlay>
       {isInsideRoute && hasUnsavedChanges && <RouteRemovalGuard />}
     </>
   );
 }
-
-/** Memoized, because each submission of a form toggles `hasUnsavedChanges`. */
-const SheetOverlay = memo(function SheetOverlay({
-  isVisible,
-  onDismiss,
-  onClose,
-  ...panelProps
-}: SheetProps & { isVisible: boolean; onDismiss: () => void }) {
-  const placement = useIsDesktop() ? 'center' : 'bottom';
-  return (
-    <Overlay
-      label={panelProps.title}
-      placement={placement}
-      isVisible={isVisible}
-      onDismiss={onDismiss}
-      onHidden={onClose}
-    >
-      <FeedbackHost>
-        <SheetPanel {...panelProps} onClose={onDismiss} />
-      </FeedbackHost>
-    </Overlay>
-  );
-});
 
 /** A browser's Back button removes the screen below the sheet, and the sheet with it. */
 function RouteRemovalGuard(): null {

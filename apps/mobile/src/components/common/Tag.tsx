@@ -17,9 +17,9 @@ interface TagProps {
 /** A passive label on a tint. */
 export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const styles = useStyles();
-  const { tones, sizes } = useTheme();
+  const { tintStyles, sizes } = useTheme();
   return (
-    <View style={[styles.tag, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.tag, tintStyles[tone]]}>
       {icon && <Icon name={icon} color={tone} size={sizes.smallIcon} />}
       <Text variant="captionStrong" color={tone} style={styles.label}>
         {label}

@@ -72,10 +72,10 @@ export const OrderCard = memo(function OrderCard({
 
 const StatusEdge = memo(function StatusEdge({ status }: Pick<OrderSummary, 'status'>) {
   const styles = useStyles();
-  const { color } = useTheme().tones[ORDER_STATUS_APPEARANCE[status].tone];
+  const fillStyle = useTheme().fillStyles[ORDER_STATUS_APPEARANCE[status].tone];
   return (
     <>
-      <View style={[styles.statusBar, { backgroundColor: color }]} />
+      <View style={[styles.statusBar, fillStyle]} />
       {status === 'in_progress' && <View style={styles.activeBorder} />}
     </>
   );

@@ -18,10 +18,10 @@ export interface OrderSection extends Pick<OrderCardProps, 'showDate' | 'showTec
   trailing?: ReactNode;
 }
 
-/** A section's heading is the item without a summary. */
+/** A section's first item includes its heading, so that any cell can be recycled for any item. */
 interface ListItem {
   section: OrderSection;
-  summary?: OrderSummary;
+  summary: OrderSummary;
 }
 
 interface OrderSectionListProps {
@@ -48,12 +48,9 @@ export function OrderSectionList({
   const isDesktop = useIsDesktop();
   const { navigate, setParams } = useAppNavigation<'Agenda' | 'Orders'>();
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const items = sections
-    .filter((section) => section.summaries.length > 0)
-    .flatMap((section): ListItem[] => [
-      { section },
-      ...section.summaries.map((summary) => ({ section, summary })),
-    ]);
+  const items = sections.flatMap((section): ListItem[] =>
+    section.summaries.map((summary) => ({ section, summary })),
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -71,8 +68,7 @@ export function OrderSectionList({
       ref={listRef}
       variant="cards"
       data={items}
-      keyExtractor={({ section, summary }) => `${section.key}:${summary?.id ?? ''}`}
-      getItemType={({ summary }) => (summary ? 'order' : 'heading')}
+      keyExtractor={({ section, summary }) => `${section.key}:${summary.id}`}
       ListFooterComponent={footer}
       emptyState={
         <>
@@ -80,8 +76,9 @@ export function OrderSectionList({
           {footer}
         </>
       }
-      renderItem={({ item: { section, summary } }) =>
-        summary ? (
+      renderItem={({ item: { section, summary } }) => (
+        <>
+          {summary === section.summaries[0] && <SectionHeading section={section} />}
           <OrderCard
             summary={summary}
             isSelected={isDesktop && summary.id === selectedOrderId}
@@ -89,10 +86,8 @@ export function OrderSectionList({
             showTechnician={section.showTechnician}
             onPress={openOrder}
           />
-        ) : (
-          <SectionHeading section={section} />
-        )
-      }
+        </>
+      )}
     />
   );
 }
@@ -111,7 +106,13 @@ function SectionHeading({ section }: { section: OrderSection }): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   title: { flex: 1 },
   trailing: { marginVertical: -spacing.md },
 }));

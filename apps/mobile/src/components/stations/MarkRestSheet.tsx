@@ -26,7 +26,7 @@ interface MarkRestSheetProps {
 export function MarkRestSheet({ entries, onMark, onClose }: MarkRestSheetProps): ReactElement {
   const { t } = useTranslation('stations');
   const { documentLocale } = useCompany();
-  const { run: markStations, isRunning } = useAsyncAction(onMark);
+  const { run: markStations, isSlow } = useAsyncAction(onMark);
   const equipmentTypes = [...new Set(entries.map((entry) => entry.equipmentType))];
 
   function markInactive(): void {
@@ -46,7 +46,7 @@ export function MarkRestSheet({ entries, onMark, onClose }: MarkRestSheetProps):
         <PrimaryAction
           icon="check-all"
           label={t('markRest.noActivity')}
-          isLoading={isRunning}
+          isLoading={isSlow}
           onPress={markInactive}
         />
       }

@@ -41,7 +41,7 @@ export const StationCard = memo(function StationCard({
 }: StationCardProps) {
   const { t } = useTranslation('stations');
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { fillStyles } = useTheme();
   const { openEditor } = useEditorActions();
   const { number, location } = station;
   const editStation = (): void => openEditor('station', station.id);
@@ -49,12 +49,7 @@ export const StationCard = memo(function StationCard({
   return (
     <Card role="group" aria-label={t('station', { number })} style={styles.card}>
       <View style={styles.header}>
-        <View
-          style={[
-            styles.number,
-            reading && { backgroundColor: tones[getReadingTone(reading)].color },
-          ]}
-        >
+        <View style={[styles.number, reading && fillStyles[getReadingTone(reading)]]}>
           <Text variant="heading" color={reading ? 'onFill' : 'text'}>
             {number}
           </Text>

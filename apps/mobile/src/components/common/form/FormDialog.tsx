@@ -27,7 +27,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   ...dialogProps
 }: FormDialogProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
   return (
     <Form form={form}>
       <FullScreenDialog
@@ -43,7 +43,7 @@ export function FormDialog<Input extends FieldValues, Output>({
                 variant="filled"
                 icon="check"
                 label={t('actions.save')}
-                isLoading={isSubmitting}
+                isLoading={form.isSubmissionSlow}
                 onPress={form.submit}
               />
             </ButtonRow>

@@ -28,6 +28,6 @@ export function FormSheet<Input extends FieldValues, Output>(
 function GuardedSheet<Input extends FieldValues, Output>(
   props: SheetProps & SubmitActionProps<Input, Output>,
 ): ReactElement {
-  const { isDirty, isSubmitting } = useFormState({ control: props.form.control });
-  return <Sheet hasUnsavedChanges={isDirty && !isSubmitting} {...props} />;
+  const { isDirty } = useFormState({ control: props.form.control });
+  return <Sheet hasUnsavedChanges={isDirty} {...props} />;
 }

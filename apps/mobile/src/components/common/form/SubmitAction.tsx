@@ -26,7 +26,7 @@ export function SubmitAction<Input extends FieldValues, Output>({
   disabledReason,
 }: SubmitActionProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   return (
     <>
       {errors.root && <Banner tone="error" message={errors.root.message} />}
@@ -45,7 +45,7 @@ export function SubmitAction<Input extends FieldValues, Output>({
         label={submitLabel ?? t('actions.save')}
         tone={submitTone}
         disabledReason={disabledReason}
-        isLoading={isSubmitting}
+        isLoading={form.isSubmissionSlow}
         onPress={form.submit}
       />
     </>
