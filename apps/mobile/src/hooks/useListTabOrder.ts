@@ -1,10 +1,13 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-function sortCells(listId: string): void {
-  const cells = [...document.querySelectorAll(`[data-list-id="${listId}"]`)]
-    .flatMap((item) => item.parentElement ?? [])
-    .sort((left, right) => left.offsetTop - right.offsetTop);
+/** Marks a view as a cell of a list. */
+export const TAB_ORDER_CELL_PROPS = { dataSet: { listCell: '' } };
+
+function sortCells(container: Element): void {
+  const cells = ([...container.children] as HTMLElement[]).sort(
+    (left, right) => left.offsetTop - right.offsetTop,
+  );
   // Moving an element blurs it, so the other cells move around the focused one.
   const anchorIndex = Math.max(
     0,
@@ -14,21 +17,21 @@ function sortCells(listId: string): void {
   cells[anchorIndex]?.after(...cells.slice(anchorIndex + 1));
 }
 
+function handleKeyDown({ key }: KeyboardEvent): void {
+  if (key !== 'Tab') return;
+  for (const { parentElement } of document.querySelectorAll('[data-list-cell]:first-child')) {
+    if (parentElement) sortCells(parentElement);
+  }
+}
+
 /**
  * FlashList positions recycled cells without reordering the DOM, which is what the Tab key
- * follows. This restores the order at each Tab. Returns the props for each item's outermost view.
+ * follows. This restores the order of every list at each Tab.
  */
-export function useListTabOrder(): object {
-  const listId = useId();
-
+export function useListTabOrder(): void {
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    function handleKeyDown({ key }: KeyboardEvent): void {
-      if (key === 'Tab') sortCells(listId);
-    }
     window.addEventListener('keydown', handleKeyDown, { capture: true });
     return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
-  }, [listId]);
-
-  return { dataSet: { listId } };
+  }, []);
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
+import { useListTabOrder } from '../../hooks/useListTabOrder';
 import { WindowProvider } from '../../providers/WindowProvider';
 import { createStyles } from '../../theme/create-styles';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -13,6 +14,7 @@ import { WebPressableStyles } from './WebPressable';
  */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
+  useListTabOrder();
   return (
     <WindowProvider>
       {Platform.OS === 'web' && <WebPressableStyles />}

@@ -1,7 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { runAfterPaint } from '../../platform/run-after-paint';
-
 interface DeferredMountProps {
   /** When false, the children mount with their parent. */
   isDeferred: boolean;
@@ -14,6 +12,10 @@ interface DeferredMountProps {
  */
 export function DeferredMount({ isDeferred, children }: DeferredMountProps): ReactNode {
   const [isMounted, setIsMounted] = useState(!isDeferred);
-  useEffect(() => (isMounted ? undefined : runAfterPaint(() => setIsMounted(true))), [isMounted]);
+  useEffect(() => {
+    if (isMounted) return;
+    const frameId = requestAnimationFrame(() => setIsMounted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, [isMounted]);
   return isMounted && children;
 }

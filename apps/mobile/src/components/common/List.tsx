@@ -4,16 +4,15 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { createContext, type ReactElement, type Ref, use, useState } from 'react';
+import { createContext, type ReactElement, type Ref, use, useCallback, useState } from 'react';
 import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useListTabOrder } from '../../hooks/useListTabOrder';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
-import { ListCell } from './ListCell';
+import { CellStyleContext, ListCell } from './ListCell';
 import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
@@ -46,14 +45,12 @@ interface ListProps<Item> extends Omit<
 /** A virtualized list that fills a Screen that does not scroll itself, with the page's padding. */
 export function List<Item>({
   variant = 'rows',
-  renderItem,
   header,
   emptyState,
   ...listProps
 }: ListProps<Item>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const itemProps = useListTabOrder();
   const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCES.atTop);
   const contentStyle = {
     ...use(ListColumnContext),
@@ -63,6 +60,15 @@ export function List<Item>({
   };
   const headerView = header && <View style={styles.header}>{header}</View>;
   const lastIndex = listProps.data.length - 1;
+  const getCardStyle = useCallback(() => styles.cardItem, [styles]);
+  const getRowStyle = useCallback(
+    (index: number) => [
+      styles.rowItem,
+      index === 0 && styles.firstRowItem,
+      index === lastIndex && styles.lastRowItem,
+    ],
+    [styles, lastIndex],
+  );
 
   if (lastIndex < 0) {
     return (
@@ -78,42 +84,28 @@ export function List<Item>({
 
   return (
     <SuspendWhileCovered>
-      <FlashList
-        CellRendererComponent={ListCell}
-        keyboardShouldPersistTaps="handled"
-        // Anchoring would keep the previous first item in view when a search or filter changes.
-        maintainVisibleContentPosition={{ disabled: true }}
-        // A list without an enabled control could not otherwise be scrolled from the keyboard.
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={headerView}
-        drawDistance={drawDistance}
-        maxItemsInRecyclePool={MAX_POOLED_CELLS}
-        {...listProps}
-        onScroll={({ nativeEvent }) => {
-          recordInput();
-          const { atTop, step, maximum } = DRAW_DISTANCES;
-          setDrawDistance(
-            nativeEvent.contentOffset.y > 0 ? Math.min(drawDistance + step, maximum) : atTop,
-          );
-        }}
-        renderItem={(info) => (
-          <View
-            {...itemProps}
-            style={
-              variant === 'cards'
-                ? styles.cardItem
-                : [
-                    styles.rowItem,
-                    info.index === 0 && styles.firstRowItem,
-                    info.index === lastIndex && styles.lastRowItem,
-                  ]
-            }
-          >
-            {renderItem(info)}
-          </View>
-        )}
-      />
+      <CellStyleContext value={variant === 'cards' ? getCardStyle : getRowStyle}>
+        <FlashList
+          CellRendererComponent={ListCell}
+          keyboardShouldPersistTaps="handled"
+          // Anchoring would keep the previous first item in view when a search or filter changes.
+          maintainVisibleContentPosition={{ disabled: true }}
+          // A list without an enabled control could not otherwise be scrolled from the keyboard.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          contentContainerStyle={contentStyle}
+          ListHeaderComponent={headerView}
+          drawDistance={drawDistance}
+          maxItemsInRecyclePool={MAX_POOLED_CELLS}
+          {...listProps}
+          onScroll={({ nativeEvent }) => {
+            recordInput();
+            const { atTop, step, maximum } = DRAW_DISTANCES;
+            setDrawDistance(
+              nativeEvent.contentOffset.y > 0 ? Math.min(drawDistance + step, maximum) : atTop,
+            );
+          }}
+        />
+      </CellStyleContext>
     </SuspendWhileCovered>
   );
 }
