@@ -55,7 +55,7 @@ export class LocalDatabase {
   constructor(services: DatabaseServices, owner: DatabaseOwner) {
     this.services = services;
     this.namespace = getDatabaseNamespace(owner);
-    this.operations = this.addCollection(ResidentCollection<QueuedOperation>, 'operations', 500);
+    this.operations = this.addCollection(ResidentCollection<QueuedOperation>, 'operations', 100);
     this.saveJournals = this.addCollection(ResidentCollection<string[]>, 'saves');
     this.uploads = this.addCollection(ResidentCollection<QueuedUpload>, 'uploads');
     this.retainedOrders = this.addCollection(ResidentCollection<RetainedOrder>, 'retained');

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { SyncOperation } from '@suindara/shared/schemas/sync';
 
@@ -24,7 +24,7 @@ function createUploadItem(upload: QueuedUpload): SyncItem {
   return { ...upload, kind: 'upload', id: upload.mediaKey, isHeld: false };
 }
 
-function listOperationItems(item: QueuedOperation): SyncItem[] {
+const listOperationItems = weakMapMemoize((item: QueuedOperation): SyncItem[] => {
   const { operation, state, createdAt, subject, attempts, lastError, isHeld } = item;
   if (state === 'applied') return [];
   const origin = { createdAt, subject };
@@ -43,14 +43,14 @@ function listOperationItems(item: QueuedOperation): SyncItem[] {
       createUploadItem({ ...origin, mediaKey, state: 'pending', attempts: 0, lastError: null }),
     ),
   ];
-}
+});
 
 export const selectSyncItems = createSelector(
   [(state: RootState) => state.workingSet?.queue, (state: RootState) => state.workingSet?.uploads],
   (queue = [], uploads): SyncItem[] => {
     const items = [
       ...[...(uploads?.values() ?? [])].map(createUploadItem),
-      ...queue.flatMap(listOperationItems),
+      ...queue.flatMap((item) => listOperationItems(item)),
     ];
     // A file is in both lists while its operation's outcome is being stored.
     return [...new Map(items.map((item) => [item.id, item])).values()];

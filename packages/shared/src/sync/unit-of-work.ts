@@ -1,7 +1,7 @@
 import { listMediaReferences, type MediaOwner } from '../rules/media-access';
 import type { RootRowChange, RowChange } from '../rules/operations/effects';
 import { listOrderKeys } from '../rules/order-keys';
-import { RowSet } from '../rules/row-set';
+import { IndexedRowSet } from '../rules/row-set';
 import type { Company } from '../schemas/company';
 import {
   ROOT_TABLES,
@@ -19,7 +19,7 @@ export interface ChangedRow<Row> {
 }
 
 /** The rows that a transaction has loaded, with its unwritten changes applied. */
-export class UnitOfWork extends RowSet {
+export class UnitOfWork extends IndexedRowSet {
   company: Company;
   /** The author of the next changes; null for those that the server makes on its own. */
   actorId: string | null = null;

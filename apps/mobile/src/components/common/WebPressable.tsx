@@ -38,12 +38,26 @@ export function WebPressable({
 /** The style sheet of every WebPressable. */
 export function WebPressableStyles(): ReactElement {
   const { hoverOverlay, pressOverlay } = useTheme().colors;
-  const overlay = "content: ''; position: absolute; inset: 0; pointer-events: none";
   return (
     <style>{`
-      [data-pressable] { cursor: pointer; touch-action: manipulation; -webkit-user-select: none; user-select: none }
-      [data-pressable]:active::after { ${overlay}; background: ${pressOverlay} }
-      @media (hover: hover) { [data-pressable]:hover::before { ${overlay}; background: ${hoverOverlay} } }
+      [data-pressable] {
+        cursor: pointer;
+        touch-action: manipulation;
+        -webkit-user-select: none;
+        user-select: none;
+      }
+      [data-pressable]:active::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        pointer-events: none;
+        background: ${pressOverlay};
+      }
+      @media (hover: hover) {
+        [data-pressable]:hover {
+          background-image: linear-gradient(${hoverOverlay}, ${hoverOverlay});
+        }
+      }
     `}</style>
   );
 }

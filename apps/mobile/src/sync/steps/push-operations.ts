@@ -3,6 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { MAX_OPERATIONS_PER_PUSH } from '@suindara/shared/schemas/limits';
 import type { OperationResult, SyncOperation } from '@suindara/shared/schemas/sync';
 
+import { splitIntoChunks } from '../../storage/chunks';
 import type { QueuedOperation, QueuedUpload } from '../../storage/records';
 import { addNestedMediaKeys } from '../nested-media';
 import { isWaiting } from '../queue';
@@ -11,6 +12,8 @@ import type { WorkingSet } from '../view/working-set';
 
 /** Far below the server's limit, so that a batch fits the request timeout on a weak connection. */
 const MAX_BATCH_CHARACTERS = 500_000;
+/** A save waits for the same lock as the storing of a push's results. */
+const RESULTS_PER_LOCK = 100;
 
 /** While the company is read-only, deferred operations are sent only along with new ones. */
 export function listPushableItems({ queue, company }: WorkingSet): QueuedOperation[] {
@@ -92,7 +95,9 @@ export async function sendOperations(
   const operations = items.map((item) => item.operation);
   while (operations.length > 0) {
     const { results } = await api.sync.pushOperations(takeBatch(operations));
-    await database.runExclusive('queue', () => storeResults(context, results));
+    for (const chunk of splitIntoChunks(results, RESULTS_PER_LOCK)) {
+      await database.runExclusive('queue', () => storeResults(context, chunk));
+    }
   }
 }
 

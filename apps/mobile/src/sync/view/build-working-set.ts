@@ -9,11 +9,11 @@ import type { RootRow } from '@suindara/shared/schemas/tables';
 
 import type { LocalDatabase } from '../../storage/local-database';
 import { type OrderSummary, summarizeOrder } from '../../storage/order-summary';
-import { type QueuedOperation, RESIDENT_TABLES, type ResidentTable } from '../../storage/records';
+import { RESIDENT_TABLES, type ResidentTable } from '../../storage/records';
 import type { Shard } from '../../storage/shards';
-import { isRefused, listUnsettledItems } from '../queue';
-import { RowOverlay } from './row-overlay';
-import { createRowLookup, type Tables, type WorkingSet } from './working-set';
+import { listUnsettledItems } from '../queue';
+import { createQueueReplayer } from './queue-replayer';
+import { type Tables, type WorkingSet } from './working-set';
 
 type Entries<Value> = (readonly [id: string, value: Value])[];
 
@@ -44,26 +44,12 @@ function createMapMerger<Value>(): (
   return (entries, base = EMPTY_MAP) => mergeEntries(stabilizeEntries(entries), base);
 }
 
-function replayQueue(
-  database: LocalDatabase,
-  confirmed: { tables: Tables; company: Company; member: Member },
-  queue: readonly QueuedOperation[],
-): RowOverlay {
-  const confirmedOrders = database.orders.records;
-  const rows = createRowLookup(confirmed.tables, { confirmedOrders, localOrders: EMPTY_MAP });
-  const overlay = new RowOverlay(rows, confirmed.company, confirmed.member);
-  for (const { order, clientRows } of database.retainedOrders.records.values()) {
-    overlay.applyChanges([
-      { table: 'serviceOrders', row: order },
-      ...clientRows.filter(({ table, row }) => !rows.getRow(table, row.id)),
-    ]);
-  }
-  for (const item of queue) {
-    const { orderId } = item.subject;
-    const isOrderLoading = orderId !== null && !confirmedOrders.has(orderId);
-    if (!isRefused(item) && !isOrderLoading) overlay.replayOperation(item.operation);
-  }
-  return overlay;
+/** The function returns its previous argument while that holds the same maps. */
+function createTablesStabilizer(): (tables: Tables) => Tables {
+  return lruMemoize(
+    (tables: Tables) => tables,
+    (left: Tables, right: Tables) => RESIDENT_TABLES.every((table) => left[table] === right[table]),
+  );
 }
 
 /** `signInMember` stands for the member until the members table has been pulled. */
@@ -77,20 +63,22 @@ export function createWorkingSetBuilder(
   const mergeOrders = createMapMerger<ServiceOrder>();
   const mergeSummaries = createMapMerger<OrderSummary>();
   const stabilizeCompany = lruMemoize((company: Company | null) => company, isDeepEqual);
-  const stabilizeTables = lruMemoize(
-    (tables: Tables) => tables,
-    (left: Tables, right: Tables) => RESIDENT_TABLES.every((table) => left[table] === right[table]),
-  );
+  const stabilizeConfirmedTables = createTablesStabilizer();
+  const stabilizeTables = createTablesStabilizer();
+  const replayQueue = createQueueReplayer();
 
   return () => {
     const checkpoint = database.getCheckpoint();
     const queue = getQueue(database.operations.records, checkpoint?.settlementCount ?? 0);
-    const tables = mapTables((table) =>
-      shardJoiners[table](database.tables[table].records),
-    ) as Tables;
+    const tables = stabilizeConfirmedTables(
+      mapTables((table) => shardJoiners[table](database.tables[table].records)) as Tables,
+    );
+    const confirmedOrders = database.orders.records;
+    const retainedOrders = database.retainedOrders.records;
     const member = tables.members.get(signInMember.id) ?? signInMember;
     const company = stabilizeCompany(checkpoint?.company ?? null);
-    const overlay = company ? replayQueue(database, { tables, company, member }, queue) : null;
+    const overlay =
+      company && replayQueue({ company, member, tables, confirmedOrders, retainedOrders }, queue);
     const changedRows = overlay?.changedRows ?? new RowSet();
     const localOrders = changedRows.listRows('serviceOrders');
     return {
@@ -107,12 +95,12 @@ export function createWorkingSetBuilder(
           ),
         ) as Tables,
       ),
-      confirmedOrders: database.orders.records,
+      confirmedOrders,
       localOrders: mergeOrders(localOrders.map((order) => [order.id, order])),
       localSummaries: mergeSummaries(localOrders.map((order) => [order.id, getSummary(order)])),
       indexShardIds: database.orderIndex.shardIds,
       indexShards: database.orderIndex.records,
-      retainedOrders: database.retainedOrders.records,
+      retainedOrders,
       queue,
       uploads: database.uploads.records,
       values: database.values.records,

@@ -13,8 +13,8 @@ interface Evaluation {
   reads: [table: RootTable, id: string, row: RootRow | undefined][];
 }
 
-// The queue is replayed at every change. Reusing the effect of an operation whose inputs are the
-// same objects makes that cheap, and keeps the references of the rows that it produces.
+// The queue is replayed whenever a confirmed row changes. Reusing the effect of an operation whose
+// inputs are the same objects makes that cheap, and keeps the references of its rows.
 const evaluationsByOperation = new WeakMap<SyncOperation, Evaluation>();
 
 /** The result of applying operations on top of rows that stay unchanged. */

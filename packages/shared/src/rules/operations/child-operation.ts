@@ -28,24 +28,21 @@ export function applyChildOperation(
   assertNotCompleted(order);
 
   const currentRow = findChildRow(order, table, rowId);
-  const tombstones = new Map(Object.entries(order.childTombstones));
-  const { stamp, isStale } = resolveStamp(
-    payload,
-    currentRow?.updatedAt ?? tombstones.get(rowId),
-    context.now,
-  );
+  const tombstones = order.childTombstones;
+  const deletedAt = Object.hasOwn(tombstones, rowId) ? tombstones[rowId] : undefined;
+  const { stamp, isStale } = resolveStamp(payload, currentRow?.updatedAt ?? deletedAt, context.now);
 
   if (operation.op === 'delete') {
     if (!currentRow) return createAppliedEffect();
     if (isStale) return SUPERSEDED_EFFECT;
-    const childTombstones = Object.fromEntries(tombstones.set(rowId, stamp));
+    const childTombstones = { ...tombstones, [rowId]: stamp };
     return createAppliedEffect(
       createOrderChange({ ...removeChildRow(order, table, rowId), childTombstones }, stamp),
     );
   }
 
   // A pest has one id per order, so marking it again must restore the deleted row.
-  const isPermanentlyDeleted = tombstones.has(rowId) && table !== 'orderPests';
+  const isPermanentlyDeleted = deletedAt !== undefined && table !== 'orderPests';
   if (isStale || isPermanentlyDeleted) return SUPERSEDED_EFFECT;
   const row = parseChildRow(
     table,
