@@ -1,5 +1,5 @@
 import type { MediaOwner } from '@suindara/shared/rules/media-access';
-import { RowSet } from '@suindara/shared/rules/row-set';
+import { IndexedRowSet } from '@suindara/shared/rules/row-set';
 import { getSubscriptionStatus } from '@suindara/shared/rules/subscription';
 import type { Invite } from '@suindara/shared/schemas/account';
 import type { Company } from '@suindara/shared/schemas/company';
@@ -36,7 +36,7 @@ export class MemoryDatabase {
   >();
   readonly invitesByCode = new Map<string, StoredInvite>();
   readonly companies = new Map<string, StoredCompany>();
-  readonly rows = new RowSet();
+  readonly rows = new IndexedRowSet();
   /** By `<memberId>:<operationId>`. */
   readonly operationReceipts = new Map<string, OperationReceipt>();
   /** By `<technicianId>:<clientId>`. */
