@@ -5,14 +5,14 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import { createContext, type ReactElement, type Ref, use, useCallback, useState } from 'react';
-import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
-import { CellStyleContext, ListCell } from './ListCell';
+import { ListCell } from './ListCell';
 import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
@@ -45,6 +45,7 @@ interface ListProps<Item> extends Omit<
 /** A virtualized list that fills a Screen that does not scroll itself, with the page's padding. */
 export function List<Item>({
   variant = 'rows',
+  renderItem,
   header,
   emptyState,
   ...listProps
@@ -60,14 +61,20 @@ export function List<Item>({
   };
   const headerView = header && <View style={styles.header}>{header}</View>;
   const lastIndex = listProps.data.length - 1;
-  const getCardStyle = useCallback(() => styles.cardItem, [styles]);
-  const getRowStyle = useCallback(
-    (index: number) => [
-      styles.rowItem,
-      index === 0 && styles.firstRowItem,
-      index === lastIndex && styles.lastRowItem,
-    ],
-    [styles, lastIndex],
+  // The border is not on the cell, because FlashList leaves borders out of a cell's height.
+  const renderRow = useCallback(
+    (info: ListRenderItemInfo<Item>) => (
+      <View
+        style={[
+          styles.rowItem,
+          info.index === 0 && styles.firstRowItem,
+          info.index === lastIndex && styles.lastRowItem,
+        ]}
+      >
+        {renderItem(info)}
+      </View>
+    ),
+    [styles, lastIndex, renderItem],
   );
 
   if (lastIndex < 0) {
@@ -84,30 +91,33 @@ export function List<Item>({
 
   return (
     <SuspendWhileCovered>
-      <CellStyleContext value={variant === 'cards' ? getCardStyle : getRowStyle}>
-        <FlashList
-          CellRendererComponent={ListCell}
-          keyboardShouldPersistTaps="handled"
-          // Anchoring would keep the previous first item in view when a search or filter changes.
-          maintainVisibleContentPosition={{ disabled: true }}
-          // A list without an enabled control could not otherwise be scrolled from the keyboard.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          contentContainerStyle={contentStyle}
-          ListHeaderComponent={headerView}
-          drawDistance={drawDistance}
-          maxItemsInRecyclePool={MAX_POOLED_CELLS}
-          {...listProps}
-          onScroll={({ nativeEvent }) => {
-            recordInput();
-            const { atTop, step, maximum } = DRAW_DISTANCES;
-            setDrawDistance(
-              nativeEvent.contentOffset.y > 0 ? Math.min(drawDistance + step, maximum) : atTop,
-            );
-          }}
-        />
-      </CellStyleContext>
+      <FlashList
+        CellRendererComponent={variant === 'cards' ? CardCell : ListCell}
+        renderItem={variant === 'cards' ? renderItem : renderRow}
+        keyboardShouldPersistTaps="handled"
+        // Anchoring would keep the previous first item in view when a search or filter changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        // A list without an enabled control could not otherwise be scrolled from the keyboard.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={headerView}
+        drawDistance={drawDistance}
+        maxItemsInRecyclePool={MAX_POOLED_CELLS}
+        {...listProps}
+        onScroll={({ nativeEvent }) => {
+          recordInput();
+          const { atTop, step, maximum } = DRAW_DISTANCES;
+          setDrawDistance(
+            nativeEvent.contentOffset.y > 0 ? Math.min(drawDistance + step, maximum) : atTop,
+          );
+        }}
+      />
     </SuspendWhileCovered>
   );
+}
+
+function CardCell({ style, ...cellProps }: ViewProps): ReactElement {
+  return <ListCell {...cellProps} style={[style, useStyles().cardItem]} />;
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({

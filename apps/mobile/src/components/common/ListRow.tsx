@@ -45,7 +45,11 @@ export function ListRow({
   const hasActionSlot = actions !== undefined;
   const contentProps = {
     ...accessibilityProps,
-    style: [styles.content, hasActionSlot ? styles.contentBeforeActions : selectionStyle],
+    style: [
+      styles.content,
+      hasActionSlot ? styles.flexible : selectionStyle,
+      !!actions && styles.contentBeforeActions,
+    ],
     children: (
       <>
         {leading}
@@ -89,7 +93,8 @@ const useStyles = createStyles(({ tones, spacing }) => ({
     paddingVertical: spacing.md,
     outlineOffset: -spacing.xxs,
   },
-  contentBeforeActions: { flex: 1, paddingRight: spacing.xs },
+  flexible: { flex: 1 },
+  contentBeforeActions: { paddingRight: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
   actions: {
     flexDirection: 'row',

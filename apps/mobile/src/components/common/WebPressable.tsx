@@ -28,6 +28,7 @@ export function WebPressable({
     onKeyDown(event: KeyboardEvent): void {
       // The role button is a <button>, for which the browser dispatches a click.
       if (viewProps.role === 'button' || !ACTIVATION_KEYS.includes(event.key)) return;
+      if (event.target !== event.currentTarget) return;
       event.preventDefault();
       if (!event.repeat) onPress();
     },

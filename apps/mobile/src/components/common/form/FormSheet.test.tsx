@@ -57,6 +57,19 @@ it('submits the parsed values once while a save is pending', async () => {
   expect(onSubmit.mock.calls).toEqual([[{ name: 'Ana' }]]);
 });
 
+it('shows a slow save as busy, and then closes without offering to discard it', async () => {
+  const onClose = jest.fn();
+  await renderFilledForm({ onSubmit: jest.fn(() => new Promise(() => {})), onClose });
+
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+
+  await pressButton('Close');
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
 it('keeps the typed text after a failed save, and clears the error on retry', async () => {
   const onSubmit = jest.fn().mockRejectedValueOnce({ code: 'storage_full' });
   await renderFilledForm({ onSubmit });

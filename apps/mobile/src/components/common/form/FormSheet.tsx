@@ -29,5 +29,5 @@ function GuardedSheet<Input extends FieldValues, Output>(
   props: SheetProps & SubmitActionProps<Input, Output>,
 ): ReactElement {
   const { isDirty } = useFormState({ control: props.form.control });
-  return <Sheet hasUnsavedChanges={isDirty} {...props} />;
+  return <Sheet hasUnsavedChanges={isDirty && !props.form.isSubmissionSlow} {...props} />;
 }
