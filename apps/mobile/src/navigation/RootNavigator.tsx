@@ -1,13 +1,13 @@
 import { NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { CoveredInset } from '../components/common/CoveredInset';
+import { Scene } from '../components/common/Scene';
 import { OrderPreloader } from '../components/orders/OrderPreloader';
 import { StatusBanners } from '../components/sync/StatusBanners';
 import { useIsDesktop } from '../hooks/useIsDesktop';
-import { CoverageProvider } from '../providers/CoverageProvider';
 import { createNavigationTheme } from '../theme/library-themes';
 import { useTheme } from '../theme/theme';
 import { TABS_ROUTE_NAME } from '../types/routes';
@@ -18,6 +18,11 @@ import { ROUTES, STACK_ROUTE_NAMES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // In a browser, the screens below a card get `display: none`. Scene hides them at less cost.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 const HOME_STATE = { routes: [{ name: TABS_ROUTE_NAME }] };
 
 interface RootNavigatorProps {
@@ -46,12 +51,12 @@ export function RootNavigator({ ignoresInitialUrl, onReady }: RootNavigatorProps
 const RootStack = memo(function RootStack(): ReactElement {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
       screenLayout={({ route, children }) => (
-        <CoverageProvider>
+        <Scene>
           <RouteGuard routeName={route.name}>{children}</RouteGuard>
-        </CoverageProvider>
+        </Scene>
       )}
     >
       <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />

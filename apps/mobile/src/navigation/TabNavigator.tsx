@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoveredInset } from '../components/common/CoveredInset';
-import { TabPanel } from '../components/common/TabPanel';
+import { Scene } from '../components/common/Scene';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { isOverflowTab, TAB_ROUTE_NAMES } from '../types/routes';
 import { RouteGuard } from './RouteGuard';
@@ -43,8 +43,8 @@ function TabScreen({ name, children }: { name: string; children: ReactNode }): R
     ({ routes, index }) => !isOverflowTab(name) || routes[index]?.name === name,
   );
   return isMounted ? (
-    <TabPanel routeName={name}>
+    <Scene role="tabpanel">
       <RouteGuard routeName={name}>{children}</RouteGuard>
-    </TabPanel>
+    </Scene>
   ) : null;
 }

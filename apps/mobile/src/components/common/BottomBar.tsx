@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, use, useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { IsCoveredContext } from '../../providers/CoverageProvider';
+import { IsCoveredContext } from './Scene';
 
 /** Adds `height` to the offset of the enclosing FeedbackHost's snackbar. */
 export const SnackbarOffsetContext = createContext<((height: number) => void) | null>(null);

@@ -2,7 +2,7 @@ import { use, useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { useTranslation } from '../../hooks/useTranslation';
-import { IsCoveredContext } from '../../providers/CoverageProvider';
+import { IsCoveredContext } from './Scene';
 
 /** Names the browser tab while its screen is on top. The `title` option would render the navigator. */
 export function DocumentTitle({ title }: { title: string }): null {

@@ -12,8 +12,8 @@ import { usePagePadding } from '../../hooks/usePagePadding';
 import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
+import { FreezeWhileCovered } from './FreezeWhileCovered';
 import { ListCell } from './ListCell';
-import { SuspendWhileCovered } from './SuspendWhileCovered';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
 /**
@@ -90,7 +90,7 @@ export function List<Item>({
   }
 
   return (
-    <SuspendWhileCovered>
+    <FreezeWhileCovered>
       <FlashList
         CellRendererComponent={variant === 'cards' ? CardCell : ListCell}
         renderItem={variant === 'cards' ? renderItem : renderRow}
@@ -112,7 +112,7 @@ export function List<Item>({
           );
         }}
       />
-    </SuspendWhileCovered>
+    </FreezeWhileCovered>
   );
 }
 

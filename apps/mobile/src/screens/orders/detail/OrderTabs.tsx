@@ -9,7 +9,7 @@ import {
 import { type ComponentType, Fragment, memo, use, useLayoutEffect, useState } from 'react';
 
 import { DeferredMount } from '../../../components/common/DeferredMount';
-import { TabPanel } from '../../../components/common/TabPanel';
+import { Scene } from '../../../components/common/Scene';
 import { EquipmentTab } from '../../../components/execution/equipment/EquipmentTab';
 import { PestsTab } from '../../../components/execution/pests/PestsTab';
 import { PhotosTab } from '../../../components/execution/photos/PhotosTab';
@@ -61,13 +61,13 @@ export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab:
             initialRouteName={initialTab}
             screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'top' : 'bottom' }}
             screenLayout={({ route, children }) => (
-              <TabPanel routeName={route.name}>
+              <Scene role="tabpanel">
                 <OrderTabScene>
                   <NavigationContext value={screenNavigation}>
                     <DeferredMount isDeferred={route.name !== initialTab}>{children}</DeferredMount>
                   </NavigationContext>
                 </OrderTabScene>
-              </TabPanel>
+              </Scene>
             )}
             tabBar={({ state }) => (
               <NavigationContext value={screenNavigation}>
