@@ -10,6 +10,7 @@ import { useRow } from '../../hooks/useRow';
 import { useRowWriter } from '../../hooks/useRowWriter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme/create-styles';
+import { DeferredMount } from '../common/DeferredMount';
 import { EmptyState } from '../common/EmptyState';
 import { PrimaryAction } from '../common/PrimaryAction';
 import { Screen } from '../common/Screen';
@@ -74,7 +75,9 @@ export function ClientPane({ clientId, onDeleted }: ClientPaneProps): ReactEleme
       }
     >
       <ClientDetailsCard client={client} onEdit={() => setIsEditing(true)} />
-      <ClientSections client={client} />
+      <DeferredMount isDeferred={!isDesktop}>
+        <ClientSections client={client} />
+      </DeferredMount>
       {isEditing && <ClientSheet client={client} onClose={() => setIsEditing(false)} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { type FollowUp, listFollowUps } from '@suindara/shared/rules/follow-up';
 
@@ -14,8 +14,10 @@ export function useFollowUps(): FollowUp<OrderSummary>[] | null {
   const { timeZone } = useCompany();
   const rows = useRowReader();
   const { summaries, isLoading } = useOrderSummaries({});
+  // The screen answers the tap before the whole history is searched.
+  const history = useDeferredValue(isLoading ? null : summaries, null);
   return useMemo(
-    () => (isLoading ? null : listFollowUps(summaries, { today, timeZone, rows })),
-    [isLoading, summaries, today, timeZone, rows],
+    () => history && listFollowUps(history, { today, timeZone, rows }),
+    [history, today, timeZone, rows],
   );
 }

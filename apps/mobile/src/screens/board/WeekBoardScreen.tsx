@@ -9,6 +9,7 @@ import { buildBoardLayout } from '../../components/board/board-layout';
 import { BoardGrid } from '../../components/board/BoardGrid';
 import { CompactBoard } from '../../components/board/CompactBoard';
 import { Button } from '../../components/common/Button';
+import { DeferredMount } from '../../components/common/DeferredMount';
 import { IconButton } from '../../components/common/IconButton';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
@@ -55,7 +56,9 @@ export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactEleme
       }
       addAction={isDesktop ? addAction : undefined}
     >
-      {isLoading ? <LoadingState /> : <Board {...layout} />}
+      <DeferredMount isDeferred={!isDesktop}>
+        {isLoading ? <LoadingState /> : <Board {...layout} />}
+      </DeferredMount>
     </Screen>
   );
 }

@@ -1,12 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   BaseNavigationContainer,
+  type NavigationContainerRefWithCurrent,
   NavigationContext,
   NavigationIndependentTree,
   useNavigationContainerRef,
   useTheme,
 } from '@react-navigation/native';
-import { type ComponentType, Fragment, memo, use, useLayoutEffect, useState } from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  memo,
+  type ReactElement,
+  use,
+  useLayoutEffect,
+  useState,
+} from 'react';
 
 import { DeferredMount } from '../../../components/common/DeferredMount';
 import { Scene } from '../../../components/common/Scene';
@@ -35,23 +44,36 @@ const TAB_COMPONENTS: Record<OrderTab, ComponentType> = {
   signatures: SignaturesTab,
 };
 
-/**
- * The tabs have a navigation tree of their own, because beside a list they sit inside another
- * screen's route. Their content gets that screen's navigation back, to open other screens.
- */
-export const OrderTabs = memo(function OrderTabs({ selectedTab }: { selectedTab: OrderTab }) {
-  const theme = useTheme();
-  const isDesktop = useIsDesktop();
-  const styles = useStyles();
+export function OrderTabs({ selectedTab }: { selectedTab: OrderTab }): ReactElement {
   const [initialTab] = useState(selectedTab);
-  const TabBarFrame = isDesktop ? Fragment : OrderBottomBar;
-  const screenNavigation = use(NavigationContext);
   const tabNavigation = useNavigationContainerRef<TabParams>();
 
   useLayoutEffect(() => {
     if (tabNavigation.isReady() && tabNavigation.getCurrentRoute()?.name !== selectedTab)
       tabNavigation.navigate(selectedTab);
   }, [tabNavigation, selectedTab]);
+
+  return <OrderTabNavigator initialTab={initialTab} tabNavigation={tabNavigation} />;
+}
+
+interface OrderTabNavigatorProps {
+  initialTab: OrderTab;
+  tabNavigation: NavigationContainerRefWithCurrent<TabParams>;
+}
+
+/**
+ * The tabs have a navigation tree of their own, because beside a list they sit inside another
+ * screen's route. Their content gets that screen's navigation back, to open other screens.
+ */
+const OrderTabNavigator = memo(function OrderTabNavigator({
+  initialTab,
+  tabNavigation,
+}: OrderTabNavigatorProps) {
+  const theme = useTheme();
+  const isDesktop = useIsDesktop();
+  const styles = useStyles();
+  const TabBarFrame = isDesktop ? Fragment : OrderBottomBar;
+  const screenNavigation = use(NavigationContext);
 
   return (
     <>
