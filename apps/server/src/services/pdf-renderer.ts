@@ -31,6 +31,8 @@ async function launchBrowser(chromiumPath: string | undefined): Promise<Browser>
       // The sandbox fails to start in most containers. Pages have neither scripts nor network.
       '--no-sandbox',
       '--disable-component-update',
+      // Even without a window, Chromium loads the address bar's pop-ups in a process of their own.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       // Hinting snaps glyphs to the pixel grid, which makes letter spacing uneven in print.
       '--font-render-hinting=none',
     ],

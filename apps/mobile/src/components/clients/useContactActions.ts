@@ -14,17 +14,17 @@ export function useContactActions({
   const { t } = useTranslation('clients');
   const { links } = useServices();
 
-  function createAction(label: string, icon: IconName, url: string): MenuItem {
-    return { label, icon, onPress: () => links.openUrl(url) };
+  function createAction(label: string, icon: IconName, buildUrl: () => string): MenuItem {
+    return { label, icon, onPress: () => links.openUrl(buildUrl()) };
   }
 
   return [
     ...(phone
       ? [
-          createAction(t('call'), 'phone-outline', buildCallUrl(phone)),
-          createAction('WhatsApp', 'whatsapp', buildWhatsAppUrl(phone, '')),
+          createAction(t('call'), 'phone-outline', () => buildCallUrl(phone)),
+          createAction('WhatsApp', 'whatsapp', () => buildWhatsAppUrl(phone, '')),
         ]
       : []),
-    ...(email ? [createAction(t('fields.email'), 'email-outline', `mailto:${email}`)] : []),
+    ...(email ? [createAction(t('fields.email'), 'email-outline', () => `mailto:${email}`)] : []),
   ];
 }
