@@ -89,7 +89,7 @@ test('4. work done offline is saved, then syncs and reaches the office', async (
   demo,
 }) => {
   const path = `/orders/${demo.orderIds.scheduled}`;
-  const page = await signInAs('technicianA', { path });
+  const page = await signInAs('technicianA', { path, serviceWorkers: 'allow' });
   const shell = new AppShellPage(page);
   const order = new OrderDetailPage(page);
   await waitForServiceWorker(page);

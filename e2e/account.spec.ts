@@ -6,7 +6,6 @@ import { SignInPage } from './pages/sign-in-page';
 import { SubscriptionPage } from './pages/subscription-page';
 import { captureDownload } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { waitForServiceWorker } from './support/service-worker';
 
 test('an account keeps its unsent work from the first sign-in until it is deleted', async ({
   openDevice,
@@ -22,7 +21,6 @@ test('an account keeps its unsent work from the first sign-in until it is delete
 
   await test.step('sign-in explains an unreachable server and a wrong code', async () => {
     await signInPage.emailField.waitFor();
-    await waitForServiceWorker(page);
     await page.context().route('/auth/request-code', (route) => route.abort(), { times: 1 });
     await signInPage.requestCode(` ${email.toUpperCase()}`);
     await expect(page.getByRole('alert')).toContainText('Check your connection and try again');

@@ -4,12 +4,10 @@ import { unzipSync } from 'fflate';
 import { ExportPage } from './pages/export-page';
 import { SignInPage } from './pages/sign-in-page';
 import { expect, test } from './support/fixtures';
-import { waitForServiceWorker } from './support/service-worker';
 
 /** Makes the first pull announce a further page, which cannot be fetched. */
 async function interruptFirstPull(page: Page) {
   const progress = { pulledOrderCount: 1, totalOrderCount: 2 };
-  await waitForServiceWorker(page);
   await page.route('/sync/pull*', (route) => route.abort());
   await page.route(
     '/sync/pull*',
