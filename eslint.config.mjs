@@ -94,6 +94,11 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         { name: 'react-i18next', message: 'Use hooks/useTranslation.' },
+        {
+          name: 'react-hook-form',
+          importNames: ['useFormContext'],
+          message: 'Use useAppFormContext.',
+        },
       ],
     },
   },

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { createFormControl, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { reportError } from '../i18n/translate-error';
@@ -13,10 +14,10 @@ interface AppFormOptions<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => unknown;
 }
 
-export interface AppForm<Input extends FieldValues, Output = Input> extends UseFormReturn<
-  Input,
-  unknown,
-  Output
+/** It has no `watch` or `formState`: a component subscribes with `useWatch` or `useFormState`. */
+export interface AppForm<Input extends FieldValues, Output = Input> extends Omit<
+  ReturnType<typeof createFormControl<Input, unknown, Output>>,
+  'watch'
 > {
   submit: () => void;
   isSubmissionSlow: boolean;
@@ -28,10 +29,19 @@ export function useAppForm<Input extends FieldValues, Output>({
   defaultValues,
   onSubmit,
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
-  const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: (issue) => translateIssue(issue) }),
-    defaultValues,
+  const latestSchema = useRef(schema);
+  useLayoutEffect(() => {
+    latestSchema.current = schema;
   });
+  const [form] = useState(() =>
+    createFormControl<Input, unknown, Output>({
+      resolver: (...parameters) =>
+        zodResolver(latestSchema.current, { error: (issue) => translateIssue(issue) })(
+          ...parameters,
+        ),
+      defaultValues,
+    }),
+  );
 
   async function submitValues(values: Output): Promise<void> {
     try {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { useTranslation } from '../../hooks/useTranslation';
 import { ChoiceChips } from '../common/ChoiceChips';
+import { useAppFormContext } from '../common/form/form-context';
 
 type Suggestion = string | number;
 
@@ -20,7 +21,7 @@ export function SuggestionChips({
   onChange,
 }: SuggestionChipsProps): ReactElement | null {
   const { t } = useTranslation('execution');
-  const { control, setValue } = useFormContext<Record<string, Suggestion>>();
+  const { control, setValue } = useAppFormContext<Record<string, Suggestion>>();
   const currentValue = useWatch({ control, name });
   if (options.length === 0) return null;
   return (

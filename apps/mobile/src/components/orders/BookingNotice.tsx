@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { type Booking, findDoubleBooking } from '@suindara/shared/rules/double-booking';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
@@ -9,12 +9,13 @@ import { useOrderSummaries } from '../../hooks/useOrderSummaries';
 import { useRow } from '../../hooks/useRow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../common/Banner';
+import { useAppFormContext } from '../common/form/form-context';
 import { IconLine } from './IconLine';
 import { useDescribeDoubleBooking } from './useDescribeDoubleBooking';
 
 /** Lists the other visits of the form's technician on the form's date, and warns of a collision. */
 export function BookingNotice({ orderId = '' }: { orderId?: string }): ReactElement | null {
-  const { control } = useFormContext<Booking>();
+  const { control } = useAppFormContext<Booking>();
   const [technicianId, assistantIds, scheduledDate, scheduledTime] = useWatch({
     control,
     name: ['technicianId', 'assistantIds', 'scheduledDate', 'scheduledTime'],

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import type { Client } from '@suindara/shared/schemas/client';
 
@@ -9,13 +9,14 @@ import { useRows } from '../../hooks/useRows';
 import { useTranslation } from '../../hooks/useTranslation';
 import { ClientSheet } from '../clients/ClientSheet';
 import { EmptyState } from '../common/EmptyState';
+import { useAppFormContext } from '../common/form/form-context';
 import { SelectField } from '../common/form/SelectField';
 import type { VisitFormValues } from './visit-form';
 
 /** Picks or creates the client of a visit, and fills in that client's main address. */
 export function ClientField(): ReactElement {
   const { t } = useTranslation('orders');
-  const { control, setValue } = useFormContext<VisitFormValues>();
+  const { control, setValue } = useAppFormContext<VisitFormValues>();
   const rows = useRowReader();
   const clients = useRows('clients');
   const selectedClient = useRow('clients', useWatch({ control, name: 'clientId' }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { addMonths, formatDate } from '@suindara/shared/formats/calendar-date';
 
@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { OrderSummary } from '../../storage/order-summary';
 import { Banner } from '../common/Banner';
+import { useAppFormContext } from '../common/form/form-context';
 import { useOrderLabels } from './useOrderLabels';
 import { buildRepeatParams, useVisitDefaults, type VisitFormValues } from './visit-form';
 
@@ -17,7 +18,7 @@ const MAX_AGE_MONTHS = 18;
 
 /** Offers to copy the last visit to the form's address. */
 export function LastVisitSuggestion(): ReactElement | null {
-  const { control } = useFormContext<VisitFormValues>();
+  const { control } = useAppFormContext<VisitFormValues>();
   const [clientId, clientSiteId] = useWatch({
     control,
     name: ['clientId', 'clientSiteId'],
@@ -35,7 +36,7 @@ export function LastVisitSuggestion(): ReactElement | null {
 
 function LastVisitBanner({ summary }: { summary: OrderSummary }): ReactElement {
   const { t } = useTranslation('orders');
-  const { getValues, setValue } = useFormContext<VisitFormValues>();
+  const { getValues, setValue } = useAppFormContext<VisitFormValues>();
   const { serviceNames, technicianName } = useOrderLabels(summary);
   const values = useVisitDefaults(buildRepeatParams(summary));
 

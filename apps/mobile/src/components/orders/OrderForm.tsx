@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { formatDate } from '@suindara/shared/formats/calendar-date';
@@ -73,9 +74,8 @@ export function OrderForm({ order, params }: OrderFormProps): ReactElement {
     },
     onSubmit: (values) => (order ? updateOrder(order.id, values) : createOrder(values)),
   });
-  const isPastDate = dateSchema
-    .refine((date) => date < today)
-    .safeParse(form.watch('scheduledDate')).success;
+  const scheduledDate = useWatch({ control: form.control, name: 'scheduledDate' });
+  const isPastDate = dateSchema.safeParse(scheduledDate).success && scheduledDate < today;
 
   return (
     <FormScreen

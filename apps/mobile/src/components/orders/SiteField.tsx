@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { useClientRows } from '../../hooks/useClientRows';
 import { useRow } from '../../hooks/useRow';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useAppFormContext } from '../common/form/form-context';
 import { SelectField } from '../common/form/SelectField';
 import type { VisitFormValues } from './visit-form';
 
 /** Picks among the client's addresses. Renders nothing for a client that has only one. */
 export function SiteField(): ReactElement | null {
   const { t } = useTranslation('orders');
-  const { control, setValue } = useFormContext<VisitFormValues>();
+  const { control, setValue } = useAppFormContext<VisitFormValues>();
   const clientId = useWatch({ control, name: 'clientId' });
   const client = useRow('clients', clientId);
   const sites = useClientRows('clientSites', clientId);

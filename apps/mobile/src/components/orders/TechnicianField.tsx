@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import { useAppFormContext } from '../common/form/form-context';
 import { SelectField } from '../common/form/SelectField';
 import { useMemberOptions } from './useMemberOptions';
 import type { VisitFormValues } from './visit-form';
@@ -9,7 +10,7 @@ import type { VisitFormValues } from './visit-form';
 export function TechnicianField(): ReactElement {
   const { t } = useTranslation('orders');
   const { control, getValues, setValue } =
-    useFormContext<Pick<VisitFormValues, 'technicianId' | 'assistantIds'>>();
+    useAppFormContext<Pick<VisitFormValues, 'technicianId' | 'assistantIds'>>();
   const options = useMemberOptions([useWatch({ control, name: 'technicianId' })]);
 
   function removeAssistant(memberId: string): void {

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { listOrderServices } from '@suindara/shared/rules/completion-snapshot';
 
@@ -7,6 +7,7 @@ import { useRowReader } from '../../hooks/useRowReader';
 import { useRows } from '../../hooks/useRows';
 import { useTranslation } from '../../hooks/useTranslation';
 import { FieldRow } from '../common/form/FieldRow';
+import { useAppFormContext } from '../common/form/form-context';
 import { MultiSelectField } from '../common/form/MultiSelectField';
 import { TextField } from '../common/form/TextField';
 import { TimeField } from '../common/form/TimeField';
@@ -33,16 +34,14 @@ export function VisitFields({
   children,
 }: VisitFieldsProps): ReactElement {
   const { t } = useTranslation('orders');
-  const {
-    control,
-    formState: { defaultValues },
-  } = useFormContext<VisitFormValues>();
+  const { control, getValues } = useAppFormContext<VisitFormValues>();
+  const [hasInitialServices] = useState(() => getValues('serviceTypeIds').length > 0);
   return (
     <>
       {!isClientFixed && <ClientField />}
       <SiteField />
       <TextField control={control} name="address" label={t('fields.address')} />
-      {!defaultValues?.serviceTypeIds?.length && <LastVisitSuggestion />}
+      {!hasInitialServices && <LastVisitSuggestion />}
       <TechnicianField />
       <FieldRow>
         {dateField}
@@ -58,7 +57,7 @@ export function VisitFields({
 
 function ServicesField(): ReactElement {
   const { t } = useTranslation('orders');
-  const { control } = useFormContext<VisitFormValues>();
+  const { control } = useAppFormContext<VisitFormValues>();
   const serviceTypeIds = useWatch({ control, name: 'serviceTypeIds' });
   const selectedServices = listOrderServices({ serviceTypeIds }, useRowReader());
   const services = [
@@ -78,7 +77,7 @@ function ServicesField(): ReactElement {
 
 function AssistantsField(): ReactElement | null {
   const { t } = useTranslation('orders');
-  const { control } = useFormContext<VisitFormValues>();
+  const { control } = useAppFormContext<VisitFormValues>();
   const [technicianId, assistantIds] = useWatch({
     control,
     name: ['technicianId', 'assistantIds'],

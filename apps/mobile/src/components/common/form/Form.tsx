@@ -1,11 +1,8 @@
-import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
-import { type FieldValues, FormProvider } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, FormProvider, useForm } from 'react-hook-form';
 
 import type { AppForm } from '../../../hooks/useAppForm';
-
-export const FormBehaviorContext = createContext<{ submit?: () => void; isDisabled: boolean }>({
-  isDisabled: false,
-});
+import { AppFormContext, IsFormDisabledContext } from './form-context';
 
 interface FormProps<Input extends FieldValues, Output> {
   form: AppForm<Input, Output>;
@@ -20,11 +17,13 @@ export function Form<Input extends FieldValues, Output>({
   isDisabled = false,
   children,
 }: FormProps<Input, Output>): ReactElement {
-  const { submit } = form;
-  const behavior = useMemo(() => ({ submit, isDisabled }), [submit, isDisabled]);
+  // useForm renders its caller again after mounting. Here that render skips `children`.
+  const methods = useForm({ formControl: form.formControl });
   return (
-    <FormProvider {...form}>
-      <FormBehaviorContext value={behavior}>{children}</FormBehaviorContext>
+    <FormProvider {...methods}>
+      <AppFormContext value={form}>
+        <IsFormDisabledContext value={isDisabled}>{children}</IsFormDisabledContext>
+      </AppFormContext>
     </FormProvider>
   );
 }

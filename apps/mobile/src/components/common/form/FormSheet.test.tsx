@@ -9,23 +9,25 @@ import { FeedbackProvider } from '../../../providers/FeedbackProvider';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
-function NameForm({ onSubmit, onClose }) {
-  const form = useAppForm({ schema: updateAccountSchema, defaultValues: { name: '' }, onSubmit });
+const NameForm = jest.fn(function NameForm({ schema = updateAccountSchema, onSubmit, onClose }) {
+  const form = useAppForm({ schema, defaultValues: { name: '' }, onSubmit });
   return (
     <FormSheet form={form} title="Edit name" onClose={onClose}>
       <TextField name="name" label="Name" />
     </FormSheet>
   );
+});
+
+function Providers({ children }) {
+  return (
+    <SafeAreaProvider initialSafeAreaInsets={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      <FeedbackProvider>{children}</FeedbackProvider>
+    </SafeAreaProvider>
+  );
 }
 
 async function renderFilledForm({ text = ' Ana ', onSubmit = jest.fn(), onClose = jest.fn() }) {
-  render(
-    <SafeAreaProvider initialSafeAreaInsets={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-      <FeedbackProvider>
-        <NameForm onSubmit={onSubmit} onClose={onClose} />
-      </FeedbackProvider>
-    </SafeAreaProvider>,
-  );
+  render(<NameForm onSubmit={onSubmit} onClose={onClose} />, { wrapper: Providers });
   const nameField = await screen.findByLabelText('Name');
   await act(async () => fireEvent.changeText(nameField, text));
 }
@@ -45,6 +47,23 @@ it('shows the error beside a blank field and does not submit', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('This field is required');
   expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it('renders the component that owns the form once, through mounting and typing', async () => {
+  NameForm.mockClear();
+  await renderFilledForm({});
+
+  expect(NameForm).toHaveBeenCalledTimes(1);
+});
+
+it('validates with the schema of the latest render', async () => {
+  await renderFilledForm({});
+  const schema = updateAccountSchema.refine(() => false, { path: ['name'], error: 'Name in use' });
+  screen.rerender(<NameForm schema={schema} />);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Name in use');
 });
 
 it('submits the parsed values once while a save is pending', async () => {

@@ -1,10 +1,10 @@
 import { use, useCallback, useSyncExternalStore } from 'react';
-import { type FieldValues, type RefCallBack, useController, useFormContext } from 'react-hook-form';
+import { type FieldValues, type RefCallBack, useController } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
 
 import type { FieldProps } from './field-props';
 import type { FieldFrameProps } from './FieldFrame';
-import { FormBehaviorContext } from './Form';
+import { IsFormDisabledContext, useAppFormContext } from './form-context';
 
 interface Field<Value> {
   value: Value | null;
@@ -20,7 +20,7 @@ interface Field<Value> {
 
 /** Unlike `fieldState.error`, it does not render every field again at each submission. */
 function useFieldError(name: string): string | undefined {
-  const { subscribe, getFieldState } = useFormContext();
+  const { subscribe, getFieldState } = useAppFormContext();
   const subscribeToErrors = useCallback(
     (callback: () => void) => subscribe({ formState: { errors: true }, callback }),
     [subscribe],
@@ -40,13 +40,14 @@ export function useField<Value, Values extends FieldValues, Output>({
 }: FieldProps<Values, Output>): Field<Value> {
   const { field } = useController({ control, name });
   const error = useFieldError(name);
-  const { submit, isDisabled } = use(FormBehaviorContext);
+  const { submit } = useAppFormContext();
+  const isFormDisabled = use(IsFormDisabledContext);
   return {
     value: field.value ?? null,
     onChange: field.onChange,
     onBlur: field.onBlur,
     ref: field.ref,
-    disabled: disabled ?? isDisabled,
+    disabled: disabled ?? isFormDisabled,
     frameProps: { label, isOptional, hint, warning, error },
     submitProps: Platform.OS === 'web' ? { onSubmitEditing: submit, blurOnSubmit: false } : {},
   };

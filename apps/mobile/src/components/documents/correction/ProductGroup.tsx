@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 
 import { computeAppliedConcentration } from '@suindara/shared/formats/concentration';
 import type { CorrectionDraft } from '@suindara/shared/rules/correction-draft';
@@ -8,6 +7,7 @@ import type { CompletedOrder } from '@suindara/shared/schemas/service-order';
 
 import { useTranslation } from '../../../hooks/useTranslation';
 import { FieldRow } from '../../common/form/FieldRow';
+import { useAppFormContext } from '../../common/form/form-context';
 import { TextField } from '../../common/form/TextField';
 import { BatchExpiryField } from '../../execution/products/BatchExpiryField';
 import { QuantityFields } from '../../execution/products/QuantityFields';
@@ -30,7 +30,7 @@ interface ProductGroupProps {
 export function ProductGroup({ index, order }: ProductGroupProps): ReactElement {
   const { t } = useTranslation('execution');
   const { fields } = useDocumentLanguage().texts;
-  const { getValues, setValue } = useFormContext<CorrectionDraft>();
+  const { getValues, setValue } = useAppFormContext<CorrectionDraft>();
   const path = `productApplications.${index}` as const;
   const { productSnapshot, batch, batchExpiry } = useDraftValue(path);
 
