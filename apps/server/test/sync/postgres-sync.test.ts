@@ -242,6 +242,28 @@ describe('a restored database', () => {
   });
 });
 
+describe('one write of several rows', () => {
+  it('keeps each JSON value with its row, whatever text it holds', async () => {
+    const { admin, productId, buildOrder } = await createSyncCompany(server);
+    const clientNames = ['Bloco A\nBloco B', null, 'null', '\\n "{$1}" \' 🦉\r\n\u2028ç'];
+    const orders = clientNames.map(() => buildOrder());
+    const finishes = orders.flatMap(({ rowId }, index) => {
+      const clientName = clientNames[index];
+      return clientName
+        ? buildFinish(rowId, productId, { completionSnapshot: { clientName } })
+        : [];
+    });
+
+    await admin.applyOperations(...orders, ...finishes);
+
+    for (const [index, clientName] of clientNames.entries()) {
+      expect(await admin.pullOrder(orders[index]!.rowId)).toMatchObject({
+        completionSnapshot: clientName && { clientName },
+      });
+    }
+  });
+});
+
 describe('image verification', () => {
   const createTruncatedImage = async (mediaKey: string) =>
     (await createImage(mediaKey, 800)).subarray(0, -1000);

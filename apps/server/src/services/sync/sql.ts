@@ -43,6 +43,12 @@ export function listColumnNames(database: Database, table: keyof Models): string
   return listAttributes(database, table).map(([name]) => name);
 }
 
+export function listJsonColumnNames(database: Database, table: keyof Models): string[] {
+  return listAttributes(database, table)
+    .filter(([, { type }]) => typeof type !== 'string' && type.key === DataTypes.JSON.key)
+    .map(([name]) => name);
+}
+
 function buildRowJson(database: Database, table: keyof Models): string {
   const expressions = listAttributes(database, table)
     .filter(([name]) => name !== 'syncVersion')

@@ -10,6 +10,7 @@ import type { CompanyRecord } from '../../models/company.model';
 import type { Database } from '../../models/database';
 import type { Models } from '../../models/model-registry';
 import { markAsPrepared } from '../../models/prepared-statements';
+import { selectBoundRows } from './select-bound-rows';
 import { type BindValue, listColumnNames, runSql, type SqlContext } from './sql';
 
 interface TableWrite {
@@ -51,20 +52,10 @@ function buildInsert(
   write: TableWrite,
   bindValue: BindValue,
 ): string {
-  const stampedValues: Record<string, unknown> = {
-    companyId: company.id,
-    syncVersion: company.syncVersion,
-  };
-  const names = listColumnNames(database, write.table);
-  const columns = names.map((name) => `"${name}"`);
-  const values = names.map((name) =>
-    name in stampedValues ? bindValue(stampedValues[name]) : `"${name}"`,
-  );
-  // Sequelize and pg each scan a string parameter, but pass bytes through.
-  const rowsJson = Buffer.from(JSON.stringify(write.rows));
+  const stampedValues = { companyId: company.id, syncVersion: company.syncVersion };
+  const columns = listColumnNames(database, write.table).map((name) => `"${name}"`);
   return `INSERT INTO "${write.table}" (${columns.join(', ')})
-    SELECT ${values.join(', ')}
-    FROM json_populate_recordset(NULL::"${write.table}", ${bindValue(rowsJson)})
+    ${selectBoundRows(database, { ...write, stampedValues }, bindValue)}
     ${buildConflictClause(write, columns)}`;
 }
 

@@ -55,8 +55,8 @@ function isSameValue(value: unknown, otherValue: unknown): boolean {
 
 /** A payload may repeat a protected field's current value, as it does when it is a whole row. */
 export function assertProtectedFields(payload: Payload, protectedValues: Payload): void {
-  for (const [field, value] of Object.entries(protectedValues)) {
-    if (field in payload && !isSameValue(value, payload[field])) {
+  for (const field in protectedValues) {
+    if (field in payload && !isSameValue(protectedValues[field], payload[field])) {
       throw new OperationRejection('protected_field', `payload cannot change ${field}`);
     }
   }
