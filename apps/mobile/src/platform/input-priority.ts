@@ -7,7 +7,7 @@ const INACTIVITY_MS = 5000;
 
 let lastInputMs = -Infinity;
 
-/** Called for each press, keystroke, signature point and scroll event of a List. */
+/** Called for each press, keystroke, signature point and scroll event of a list. */
 export function recordInput(): void {
   lastInputMs = performance.now();
 }

@@ -60,6 +60,7 @@ export function Catalog<Table extends CatalogTable>({
       <Screen
         title={t('title')}
         hasList={!isEmpty}
+        isContentDeferred
         addAction={isEmpty ? undefined : addAction}
         toolbar={
           !isEmpty && <SearchBar placeholder={t('search')} value={query} onChangeText={setQuery} />

@@ -57,6 +57,7 @@ export function ClientListPane({
       subtitle={t('clientCount', { count: clientCount })}
       actions={<IconButton {...importAction} />}
       isScrollable={false}
+      isContentDeferred
     >
       <ClientSearch {...selectionProps} />
     </Screen>

@@ -11,10 +11,15 @@ import { Sheet } from './Sheet';
 
 /** The month header, the weekday names and six weeks. */
 const CALENDAR_HEIGHT = 432;
+/** Around today and the value. The calendar mounts its hidden list of years, 400 by default. */
+const YEAR_MARGIN = 6;
 
 /** A month calendar in a sheet; one tap picks a YYYY-MM-DD value. */
 export function DatePicker({ title, value, onChange, onClose }: PickerProps): ReactElement {
   const locale = useLocale();
+  const selectedDate = value ? dayjs(value).toDate() : undefined;
+  // The calendar counts its months from the device's date, so the range must include that.
+  const years = [dayjs().year(), dayjs(selectedDate).year()];
   return (
     <Sheet title={title} isPadded={false} onClose={onClose}>
       <View style={styles.calendar}>
@@ -22,7 +27,9 @@ export function DatePicker({ title, value, onChange, onClose }: PickerProps): Re
           mode="single"
           startWeekOnMonday
           locale={locale}
-          date={value ? dayjs(value).toDate() : undefined}
+          startYear={Math.min(...years) - YEAR_MARGIN}
+          endYear={Math.max(...years) + YEAR_MARGIN}
+          date={selectedDate}
           onChange={({ date }) => {
             onChange(dayjs(date).format('YYYY-MM-DD'));
             onClose();

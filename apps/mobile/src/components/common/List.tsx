@@ -1,38 +1,24 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
-import { createContext, type ReactElement, type Ref, use, useCallback, useState } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { createContext, type ReactElement, use, useCallback } from 'react';
 import { Platform, ScrollView, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePagePadding } from '../../hooks/usePagePadding';
-import { recordInput } from '../../platform/input-priority';
 import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { FreezeWhileCovered } from './FreezeWhileCovered';
 import { ListCell } from './ListCell';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
 const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg;
-/**
- * FlashList renders twice the distance off screen. A search or a change of day replaces every item
- * and happens at the top of the list, so little is rendered ahead there. Each scroll event then
- * adds a step, which spreads the mounting of the further cells over several frames.
- */
-const DRAW_DISTANCES = { atTop: 25, step: 25, maximum: 250 };
-/** Cells in the pool stay mounted, and render again with every change of the data. */
-const MAX_POOLED_CELLS = 2;
 
 /** The width and alignment of the enclosing Screen's content. */
 export const ListColumnContext = createContext<ViewStyle>({});
 
 interface ListProps<Item> extends Omit<
-  FlashListProps<Item>,
-  'ListEmptyComponent' | 'ListHeaderComponent' | 'onScroll'
+  VirtualListProps<Item>,
+  'ListEmptyComponent' | 'ListHeaderComponent'
 > {
-  ref?: Ref<FlashListRef<Item>>;
   data: readonly Item[];
   renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
   /** `rows` joins ListRow items into one card; `cards` puts a gap between the items. */
@@ -52,7 +38,6 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCES.atTop);
   const contentStyle = {
     ...use(ListColumnContext),
     paddingHorizontal: usePagePadding(),
@@ -91,26 +76,14 @@ export function List<Item>({
 
   return (
     <FreezeWhileCovered>
-      <FlashList
+      <VirtualList
         CellRendererComponent={variant === 'cards' ? CardCell : ListCell}
         renderItem={variant === 'cards' ? renderItem : renderRow}
-        keyboardShouldPersistTaps="handled"
-        // Anchoring would keep the previous first item in view when a search or filter changes.
-        maintainVisibleContentPosition={{ disabled: true }}
         // A list without an enabled control could not otherwise be scrolled from the keyboard.
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={headerView}
-        drawDistance={drawDistance}
-        maxItemsInRecyclePool={MAX_POOLED_CELLS}
         {...listProps}
-        onScroll={({ nativeEvent }) => {
-          recordInput();
-          const { atTop, step, maximum } = DRAW_DISTANCES;
-          setDrawDistance(
-            nativeEvent.contentOffset.y > 0 ? Math.min(drawDistance + step, maximum) : atTop,
-          );
-        }}
       />
     </FreezeWhileCovered>
   );

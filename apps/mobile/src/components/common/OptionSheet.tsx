@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
@@ -6,11 +5,11 @@ import { useKeyboardHighlight } from '../../hooks/useKeyboardHighlight';
 import { useOptionSearch } from '../../hooks/useOptionSearch';
 import type { Option } from '../../types/option';
 import { Button } from './Button';
-import { ListCell } from './ListCell';
 import { NoResultsState } from './NoResultsState';
 import { OptionRow } from './OptionRow';
 import { SearchBar } from './SearchBar';
 import { Sheet, type SheetProps } from './Sheet';
+import { VirtualList } from './VirtualList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -104,12 +103,9 @@ export function OptionSheet<Value>({
       {!isSearchable &&
         matches.map((option, index) => renderOption(option, index, String(option.value)))}
       {isSearchable && matches.length > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           ref={listRef}
           data={matches}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item, index }) => renderOption(item, index)}
         />
       )}

@@ -11,6 +11,7 @@ import { createStyles } from '../../theme/create-styles';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
+import { DeferredMount } from './DeferredMount';
 import { DocumentTitle } from './DocumentTitle';
 import { Fab, type FabProps } from './Fab';
 import { ListColumnContext } from './List';
@@ -44,6 +45,8 @@ export interface ScreenProps {
   isScrollable?: boolean;
   /** For a List child, which then spans the window, so that it scrolls from the page margins too. */
   hasList?: boolean;
+  /** For costly children. On a phone, they mount a frame after the bars have answered the tap. */
+  isContentDeferred?: boolean;
   scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -60,6 +63,7 @@ export function Screen({
   width = 'form',
   hasList = false,
   isScrollable = !hasList,
+  isContentDeferred = false,
   scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
@@ -72,6 +76,9 @@ export function Screen({
   const isFooterInline = isDesktop && isScrollable && !!footer;
   const padding: ViewStyle = { paddingHorizontal: usePagePadding() };
   const column = COLUMN_STYLES[width];
+  const content = (
+    <DeferredMount isDeferred={isContentDeferred && !isDesktop}>{children}</DeferredMount>
+  );
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -111,11 +118,11 @@ export function Screen({
               },
             ]}
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
           <View style={[styles.body, !hasList && column]}>
-            <ListColumnContext value={column}>{children}</ListColumnContext>
+            <ListColumnContext value={column}>{content}</ListColumnContext>
           </View>
         )}
         {addAction && !isAddActionInHeader && <Fab {...addAction} />}

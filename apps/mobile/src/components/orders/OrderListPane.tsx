@@ -18,6 +18,7 @@ export function OrderListPane({ selectedOrderId }: { selectedOrderId?: string })
     <Screen
       title={t('title')}
       isScrollable={false}
+      isContentDeferred
       addAction={canSchedule ? { label: t('newOrder'), onPress: openOrderForm } : undefined}
     >
       <OrderSearch selectedOrderId={selectedOrderId} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { removeOrderNumberPrefix } from '@suindara/shared/formats/order-number';
@@ -12,12 +11,12 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
-import { ListCell } from '../common/ListCell';
 import { ListRow } from '../common/ListRow';
 import { LoadingState } from '../common/LoadingState';
 import { NoResultsState } from '../common/NoResultsState';
 import { SearchBar } from '../common/SearchBar';
 import { Sheet } from '../common/Sheet';
+import { VirtualList } from '../common/VirtualList';
 import { OrderResultRow } from './OrderResultRow';
 import { isClient, rankResults, type SearchResult } from './search-results';
 
@@ -97,12 +96,9 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactElement
       )}
       {!!query && results.length === 0 && (isLoading ? <LoadingState /> : <NoResultsState />)}
       {results.length > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           ref={listRef}
           data={results}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           getItemType={(result) => (isClient(result) ? 'client' : 'order')}
           renderItem={({ item, index }) => renderResult(item, index)}
         />

@@ -36,7 +36,7 @@ export function MoreScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('titles.More')}>
+    <Screen title={t('titles.More')} isContentDeferred>
       <RowGroup>
         <ListRow
           leading={<Avatar name={memberName} />}

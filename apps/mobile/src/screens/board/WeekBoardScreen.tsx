@@ -9,7 +9,6 @@ import { buildBoardLayout } from '../../components/board/board-layout';
 import { BoardGrid } from '../../components/board/BoardGrid';
 import { CompactBoard } from '../../components/board/CompactBoard';
 import { Button } from '../../components/common/Button';
-import { DeferredMount } from '../../components/common/DeferredMount';
 import { IconButton } from '../../components/common/IconButton';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
@@ -45,6 +44,7 @@ export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactEleme
       subtitle={[fromDate, toDate].map((day) => formatDate(day, locale, 'dayMonth')).join(' – ')}
       width="full"
       isScrollable={false}
+      isContentDeferred
       actions={
         <WeekStepper date={date} onChangeDate={setDate}>
           {isDesktop ? (
@@ -56,9 +56,7 @@ export function WeekBoardScreen({ route }: ScreenProps<'WeekBoard'>): ReactEleme
       }
       addAction={isDesktop ? addAction : undefined}
     >
-      <DeferredMount isDeferred={!isDesktop}>
-        {isLoading ? <LoadingState /> : <Board {...layout} />}
-      </DeferredMount>
+      {isLoading ? <LoadingState /> : <Board {...layout} />}
     </Screen>
   );
 }

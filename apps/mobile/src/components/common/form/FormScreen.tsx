@@ -30,6 +30,7 @@ function GuardedScreen<Input extends FieldValues, Output>(
 
   return (
     <Screen
+      isContentDeferred
       {...props}
       footer={
         <>
