@@ -92,6 +92,29 @@ test('an attendant schedules, finds, cancels and follows up orders on a phone', 
     await shell.goBack();
   });
 
+  await test.step('picks a day of another year in the calendar', async () => {
+    await page.getByRole('button', { name: 'Pick a day' }).click();
+    const monthButton = dialog.getByRole('button', { name: /^\w+ \d{4}$/ });
+    const [monthName, year] = (await monthButton.getAttribute('aria-label'))!.split(' ');
+    const earlierYear = String(Number(year) - 5);
+    await monthButton.click();
+    await dialog.getByRole('button', { name: earlierYear }).click();
+    await dialog.getByRole('button', { name: '15', exact: true }).click();
+    await expect(page.getByRole('heading', { name: `${monthName} 15` })).toBeVisible();
+    await expect(page).toHaveURL(new RegExp(`date=${earlierYear}-`));
+  });
+
+  await test.step('returns from a client to the same scroll position', async () => {
+    await shell.openTab('Clients');
+    const lastRow = page.getByRole('button', { name: 'Supermercado Boa Safra' });
+    await page.getByRole('button', { name: 'Academia Ritmo Forte' }).hover();
+    await expect(lastRow).toBeHidden();
+    await page.mouse.wheel(0, 5000);
+    await lastRow.click();
+    await shell.goBack();
+    await expect(lastRow).toBeInViewport();
+  });
+
   await test.step('searches and filters the order list', async () => {
     await shell.openTab('Orders');
     await page.getByRole('searchbox').fill('conceicao');

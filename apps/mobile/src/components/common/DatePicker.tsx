@@ -12,7 +12,7 @@ import { Sheet } from './Sheet';
 /** The month header, the weekday names and six weeks. */
 const CALENDAR_HEIGHT = 432;
 /** Around today and the value. The calendar mounts its hidden list of years, 400 by default. */
-const YEAR_MARGIN = 6;
+const YEAR_MARGIN = 7;
 
 /** A month calendar in a sheet; one tap picks a YYYY-MM-DD value. */
 export function DatePicker({ title, value, onChange, onClose }: PickerProps): ReactElement {
