@@ -12,7 +12,7 @@ import { Sheet } from './Sheet';
 /** The month header, the weekday names and six weeks. */
 const CALENDAR_HEIGHT = 432;
 /** Around today and the value. The calendar mounts its hidden list of years, 400 by default. */
-const YEAR_MARGIN = 7;
+const YEAR_MARGINS = { before: 11, after: 6 };
 
 /** A month calendar in a sheet; one tap picks a YYYY-MM-DD value. */
 export function DatePicker({ title, value, onChange, onClose }: PickerProps): ReactElement {
@@ -27,8 +27,8 @@ export function DatePicker({ title, value, onChange, onClose }: PickerProps): Re
           mode="single"
           startWeekOnMonday
           locale={locale}
-          startYear={Math.min(...years) - YEAR_MARGIN}
-          endYear={Math.max(...years) + YEAR_MARGIN}
+          startYear={Math.min(...years) - YEAR_MARGINS.before}
+          endYear={Math.max(...years) + YEAR_MARGINS.after}
           date={selectedDate}
           onChange={({ date }) => {
             onChange(dayjs(date).format('YYYY-MM-DD'));
