@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { createFormControl, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { reportError } from '../i18n/translate-error';
 import { translateIssue } from '../i18n/translate-issue';
 import { useAsyncAction } from './useAsyncAction';
+import { useSnackbar } from './useSnackbar';
 
 interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -43,11 +44,21 @@ export function useAppForm<Input extends FieldValues, Output>({
     }),
   );
 
+  const showSnackbar = useSnackbar();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
   async function submitValues(values: Output): Promise<void> {
     try {
       await onSubmit(values);
     } catch (error) {
-      form.setError('root', { message: reportError(error) });
+      const message = reportError(error);
+      // The user may have closed the form during a slow submission.
+      if (isMounted.current) form.setError('root', { message });
+      else showSnackbar(message, { isError: true });
     }
   }
 

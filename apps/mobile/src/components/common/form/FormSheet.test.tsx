@@ -6,6 +6,7 @@ import { updateAccountSchema } from '@suindara/shared/schemas/account';
 
 import { useAppForm } from '../../../hooks/useAppForm';
 import { FeedbackProvider } from '../../../providers/FeedbackProvider';
+import { FeedbackHost } from '../FeedbackHost';
 import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
@@ -21,7 +22,9 @@ const NameForm = jest.fn(function NameForm({ schema = updateAccountSchema, onSub
 function Providers({ children }) {
   return (
     <SafeAreaProvider initialSafeAreaInsets={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-      <FeedbackProvider>{children}</FeedbackProvider>
+      <FeedbackProvider>
+        <FeedbackHost>{children}</FeedbackHost>
+      </FeedbackProvider>
     </SafeAreaProvider>
   );
 }
@@ -87,6 +90,19 @@ it('shows a slow save as busy, and then closes without offering to discard it', 
 
   await pressButton('Close');
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+it('shows the error of a save that fails after the form was closed', async () => {
+  let rejectSave;
+  await renderFilledForm({
+    onSubmit: jest.fn(() => new Promise((_resolve, reject) => (rejectSave = reject))),
+  });
+  await pressButton('Save');
+  screen.rerender(<></>);
+
+  await act(async () => rejectSave({ code: 'storage_full' }));
+
+  expect(await screen.findByText(/this device is out of space/)).toBeOnTheScreen();
 });
 
 it('keeps the typed text after a failed save, and clears the error on retry', async () => {
