@@ -1,12 +1,13 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
-import { ORDER_STATUSES } from '@suindara/shared/schemas/service-order';
+import { ORDER_STATUSES, type OrderStatus } from '@suindara/shared/schemas/service-order';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompany } from '../../hooks/useCompany';
 import { useRow } from '../../hooks/useRow';
 import { useTranslation } from '../../hooks/useTranslation';
+import { splitIntoChunks } from '../../storage/chunks';
 import { createStyles } from '../../theme/create-styles';
 import { ORDER_STATUS_APPEARANCE } from '../../theme/order-status';
 import { Avatar } from '../common/Avatar';
@@ -23,7 +24,9 @@ import { TodayNotices } from './TodayNotices';
 import type { AgendaDay } from './useAgendaDay';
 import { WeekChart } from './WeekChart';
 
-const MIN_TILE_WIDTH = 200;
+/** The tiles wrap in pairs, so that no row holds a single tile. */
+const STATUS_PAIRS = splitIntoChunks(ORDER_STATUSES, 2);
+const MIN_TILE_PAIR_WIDTH = 380;
 const PROGRESS_WIDTH = 160;
 
 /** The desktop pane while no order is selected: totals by status, and where each technician is. */
@@ -32,7 +35,7 @@ export function DayOverview({ day }: { day: AgendaDay }): ReactElement {
 }
 
 const OverviewContent = memo(function OverviewContent({ day }: { day: AgendaDay }): ReactElement {
-  const { t } = useTranslation(['agenda', 'common']);
+  const { t } = useTranslation('agenda');
   const styles = useStyles();
   const company = useCompany();
 
@@ -40,20 +43,16 @@ const OverviewContent = memo(function OverviewContent({ day }: { day: AgendaDay 
     <Screen title={t('overview.title')} subtitle={company.name} width="wide">
       {day.isToday && <TodayNotices />}
       <View style={styles.tiles}>
-        {ORDER_STATUSES.map((status) => (
-          <Card key={status} style={styles.tile}>
-            <IconTile {...ORDER_STATUS_APPEARANCE[status]} />
-            <View>
-              <Text variant="display">{countByStatus(day.daySummaries, status)}</Text>
-              <Text variant="small" color="secondary">
-                {t(
-                  countByStatus(day.daySummaries, status) === 1
-                    ? `common:statuses.${status}`
-                    : `overview.totals.${status}`,
-                )}
-              </Text>
-            </View>
-          </Card>
+        {STATUS_PAIRS.map((statuses) => (
+          <View key={statuses[0]} style={styles.tilePair}>
+            {statuses.map((status) => (
+              <StatusTile
+                key={status}
+                status={status}
+                orderCount={countByStatus(day.daySummaries, status)}
+              />
+            ))}
+          </View>
         ))}
       </View>
       <Section title={t('overview.team')}>
@@ -67,6 +66,29 @@ const OverviewContent = memo(function OverviewContent({ day }: { day: AgendaDay 
     </Screen>
   );
 });
+
+function StatusTile({
+  status,
+  orderCount,
+}: {
+  status: OrderStatus;
+  orderCount: number;
+}): ReactElement {
+  const { t } = useTranslation(['agenda', 'common']);
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.tile}>
+      <IconTile {...ORDER_STATUS_APPEARANCE[status]} />
+      <View>
+        <Text variant="display">{orderCount}</Text>
+        <Text variant="small" color="secondary">
+          {t(orderCount === 1 ? `common:statuses.${status}` : `overview.totals.${status}`)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
 
 function TechnicianRow({ name, summaries }: TechnicianGroup): ReactElement {
   const { t } = useTranslation('agenda');
@@ -98,6 +120,7 @@ function TechnicianRow({ name, summaries }: TechnicianGroup): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: MIN_TILE_WIDTH, flexDirection: 'row', alignItems: 'center' },
+  tilePair: { flexGrow: 1, flexBasis: MIN_TILE_PAIR_WIDTH, flexDirection: 'row', gap: spacing.md },
+  tile: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   progress: { width: PROGRESS_WIDTH },
 }));
