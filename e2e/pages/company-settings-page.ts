@@ -20,6 +20,10 @@ export class CompanySettingsPage {
       await this.getField(label).fill(value);
     await this.page.getByRole('button', { name: 'Save' }).click();
     await expect(this.page.getByText('Saved', { exact: true })).toBeVisible();
+    await expect(this.page.getByRole('button', { name: 'Save' })).toHaveAttribute(
+      'aria-busy',
+      'false',
+    );
   }
 
   /** Adds or replaces the signature. */
