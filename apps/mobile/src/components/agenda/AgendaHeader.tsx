@@ -107,7 +107,11 @@ interface TodayPillProps {
   onSelect: (date: string) => void;
 }
 
-const TodayPill = memo(function TodayPill({ today, isToday, onSelect }: TodayPillProps) {
+const TodayPill = memo(function TodayPill({
+  today,
+  isToday,
+  onSelect,
+}: TodayPillProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsDesktop } from '../../hooks/useIsDesktop';
@@ -29,7 +29,7 @@ export const DocumentActions = memo(function DocumentActions({
   revision,
   document,
   lacksSignature,
-}: DocumentActionsProps) {
+}: DocumentActionsProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const styles = useStyles();
   const isDesktop = useIsDesktop();

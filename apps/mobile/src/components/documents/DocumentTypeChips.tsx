@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { DOCUMENT_TYPES, type DocumentType } from '@suindara/shared/schemas/document';
 
@@ -10,7 +10,7 @@ export const DocumentTypeChips = memo(function DocumentTypeChips({
   selectedType,
 }: {
   selectedType: DocumentType;
-}) {
+}): ReactElement {
   const { t } = useTranslation('documents');
   const { setParams } = useAppNavigation<'Documents'>();
   return (

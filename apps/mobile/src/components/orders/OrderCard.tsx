@@ -70,7 +70,9 @@ export const OrderCard = memo(function OrderCard({
   );
 });
 
-const StatusEdge = memo(function StatusEdge({ status }: Pick<OrderSummary, 'status'>) {
+const StatusEdge = memo(function StatusEdge({
+  status,
+}: Pick<OrderSummary, 'status'>): ReactElement {
   const styles = useStyles();
   const fillStyle = useTheme().fillStyles[ORDER_STATUS_APPEARANCE[status].tone];
   return (

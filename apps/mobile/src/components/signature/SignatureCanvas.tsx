@@ -38,7 +38,7 @@ const Ink = memo(function Ink({
 }: {
   strokes: readonly Stroke[];
   penWidth: number;
-}) {
+}): ReactElement {
   const { colors } = useTheme();
   return (
     <Path
@@ -55,7 +55,7 @@ const Ink = memo(function Ink({
 const SignatureImage = memo(function SignatureImage({
   strokes,
   imageRef,
-}: Pick<SignatureCanvasProps, 'strokes' | 'imageRef'>) {
+}: Pick<SignatureCanvasProps, 'strokes' | 'imageRef'>): ReactElement {
   const { x, y, width, height } = getInkFrame(strokes, IMAGE_SIZE);
   return (
     <Svg ref={imageRef} {...IMAGE_SIZE} viewBox={`${x} ${y} ${width} ${height}`}>

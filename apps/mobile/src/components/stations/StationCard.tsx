@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -38,7 +38,7 @@ export const StationCard = memo(function StationCard({
   isEditable,
   isExpanded,
   onRead,
-}: StationCardProps) {
+}: StationCardProps): ReactElement {
   const { t } = useTranslation('stations');
   const styles = useStyles();
   const { fillStyles } = useTheme();

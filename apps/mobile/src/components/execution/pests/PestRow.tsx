@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { buildOrderPestId } from '@suindara/shared/schemas/order-children';
@@ -19,7 +19,7 @@ export const PestRow = memo(function PestRow({
   orderId,
   isMarked,
   ...fields
-}: PestChoice & { orderId: string }) {
+}: PestChoice & { orderId: string }): ReactElement {
   const { t } = useTranslation('execution');
   const { openEditor } = useEditorActions();
   const { saveRows } = useOrderWriter(orderId);

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { isBatchExpired } from '@suindara/shared/formats/batch-expiry';
 import type { ProductApplication } from '@suindara/shared/schemas/order-children';
@@ -20,7 +20,7 @@ export const ProductRow = memo(function ProductRow({
   application,
   applicationDate,
   isEditable,
-}: ProductRowProps) {
+}: ProductRowProps): ReactElement {
   const { t } = useTranslation('execution');
   const formatApplication = useFormatApplication();
   const { productSnapshot, batch, batchExpiry } = application;

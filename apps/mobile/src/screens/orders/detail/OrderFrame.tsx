@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo, use } from 'react';
+import { memo, type ReactElement, use } from 'react';
 
 import { formatOrderNumber } from '@suindara/shared/formats/order-number';
 import { isOpenOrder } from '@suindara/shared/rules/order-status';
@@ -32,7 +32,7 @@ export const OrderFrame = memo(function OrderFrame({
   summary,
   snapshot,
   selectedTab,
-}: OrderFrameProps) {
+}: OrderFrameProps): ReactElement {
   const { t } = useTranslation(['execution', 'common']);
   const { goBack, navigate } = useAppNavigation();
   const { openEditor } = useEditorActions();

@@ -52,7 +52,12 @@ interface TabButtonProps {
   onSelect: (tab: OrderTab) => void;
 }
 
-const TabButton = memo(function TabButton({ tab, count, isSelected, onSelect }: TabButtonProps) {
+const TabButton = memo(function TabButton({
+  tab,
+  count,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation('execution');
   const styles = useStyles();
   const isDesktop = useIsDesktop();

@@ -68,7 +68,7 @@ interface OrderTabNavigatorProps {
 const OrderTabNavigator = memo(function OrderTabNavigator({
   initialTab,
   tabNavigation,
-}: OrderTabNavigatorProps) {
+}: OrderTabNavigatorProps): ReactElement {
   const theme = useTheme();
   const isDesktop = useIsDesktop();
   const styles = useStyles();
