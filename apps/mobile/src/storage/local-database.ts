@@ -11,9 +11,9 @@ import {
   type Checkpoint,
   type ClockSample,
   type IndexJournal,
+  mapResidentTables,
   type QueuedOperation,
   type QueuedUpload,
-  RESIDENT_TABLES,
   type ResidentTable,
   type RetainedOrder,
 } from './records';
@@ -63,12 +63,9 @@ export class LocalDatabase {
     this.counters = this.addCollection(ResidentCollection<number>, 'counters');
     this.clockSamples = this.addCollection(ResidentCollection<ClockSample>, 'clock');
     this.checkpoints = this.addCollection(ResidentCollection<Checkpoint>, 'pulled/checkpoint');
-    this.tables = Object.fromEntries(
-      RESIDENT_TABLES.map((table) => [
-        table,
-        this.addCollection(ResidentCollection<Shard<RootRow>>, `pulled/${table}`, 16),
-      ]),
-    ) as LocalDatabase['tables'];
+    this.tables = mapResidentTables((table) =>
+      this.addCollection(ResidentCollection<Shard<RootRow>>, `pulled/${table}`, 16),
+    );
     this.orders = this.addCollection(LazyCollection<ServiceOrder>, 'pulled/orders');
     this.orderIndex = this.addCollection(OrderIndex, 'pulled/index');
     this.indexJournals = this.addCollection(ResidentCollection<IndexJournal>, 'pulled/journal');

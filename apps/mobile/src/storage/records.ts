@@ -18,6 +18,13 @@ import type { StorageErrorCode } from './storage-error';
 export type ResidentTable = Exclude<RootTable, 'serviceOrders'>;
 export const RESIDENT_TABLES = ROOT_TABLES.filter((table) => table !== 'serviceOrders');
 
+export function mapResidentTables<Value>(
+  getValue: (table: ResidentTable) => Value,
+): Record<ResidentTable, Value> {
+  const entries = RESIDENT_TABLES.map((table) => [table, getValue(table)]);
+  return Object.fromEntries(entries) as Record<ResidentTable, Value>;
+}
+
 /** What a queued item is about, copied at the save because its rows may leave the device. */
 export interface QueueSubject {
   orderId: string | null;

@@ -30,6 +30,24 @@ describe('selectRows', () => {
 
     expect(listClients()).toBe(expectedClients);
   });
+
+  it('follows a rename, an addition and a deletion, apart from the rows of another store', async () => {
+    const { admin: otherAdmin, clientId: renamedId } =
+      await createTestTeam(createMemoryTestServer());
+    const listNames = () =>
+      selectRows(otherAdmin.store.getState(), 'clients').map(({ name }) => name);
+    const deletedId = await createClient(otherAdmin, 'Bar Azul');
+    await createClient(otherAdmin, 'Hotel Sol');
+    const expectedClients = listClients();
+    expect(listNames()).toEqual(['Bar Azul', 'Hotel Sol', 'Padaria Central']);
+
+    await upsertRow(otherAdmin, 'clients', { name: 'Café Central' }, renamedId);
+    await createClient(otherAdmin, 'Escola Nova');
+    await deleteRow(otherAdmin, 'clients', deletedId);
+
+    expect(listNames()).toEqual(['Café Central', 'Escola Nova', 'Hotel Sol']);
+    expect(listClients()).toBe(expectedClients);
+  });
 });
 
 describe('clientSearch', () => {

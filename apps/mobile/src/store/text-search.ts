@@ -1,18 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { createSearchMatcher, normalizeSearchText } from '@suindara/shared/formats/search-text';
 
 const ITEMS_INDEXED_PER_TASK = 200;
-
-/** Caches per object, so that a change to one item of 20,000 builds one text. */
-export function cacheTextByItem<Item extends object>(
-  buildText: (item: Item) => string,
-): (item: Item) => string {
-  const textsByItem = new WeakMap<Item, string>();
-  return (item) => {
-    let text = textsByItem.get(item);
-    if (text === undefined) textsByItem.set(item, (text = buildText(item)));
-    return text;
-  };
-}
 
 export interface TextSearch<Item> {
   /** The items whose text contains every word of `query`; `items` itself for a blank one. */
@@ -24,12 +14,22 @@ export interface TextSearch<Item> {
 export function createTextSearch<Item extends object>(
   getText: (item: Item) => string,
 ): TextSearch<Item> {
-  const getSearchText = cacheTextByItem((item: Item) => normalizeSearchText(getText(item)));
+  // Cached per item, so that a change to one item of 20,000 builds one text.
+  const textsByItem = new WeakMap<Item, string>();
+  function getSearchText(item: Item): string {
+    let text = textsByItem.get(item);
+    if (text === undefined) textsByItem.set(item, (text = normalizeSearchText(getText(item))));
+    return text;
+  }
+  // Cached per list too, because the lookups cost as much as the matching.
+  const listSearchTexts = weakMapMemoize((items: readonly Item[]) => items.map(getSearchText));
+
   return {
     filterItems(items, query) {
       if (!query.trim()) return items;
       const matchesQuery = createSearchMatcher(query);
-      return items.filter((item) => matchesQuery(getSearchText(item)));
+      const texts = listSearchTexts(items);
+      return items.filter((_item, index) => matchesQuery(texts[index] as string));
     },
     indexItems(items) {
       let timer: ReturnType<typeof setTimeout>;

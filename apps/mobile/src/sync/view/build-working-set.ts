@@ -9,7 +9,7 @@ import type { RootRow } from '@suindara/shared/schemas/tables';
 
 import type { LocalDatabase } from '../../storage/local-database';
 import { type OrderSummary, summarizeOrder } from '../../storage/order-summary';
-import { RESIDENT_TABLES, type ResidentTable } from '../../storage/records';
+import { mapResidentTables, RESIDENT_TABLES } from '../../storage/records';
 import type { Shard } from '../../storage/shards';
 import { listUnsettledItems } from '../queue';
 import { createQueueReplayer } from './queue-replayer';
@@ -20,11 +20,6 @@ type Entries<Value> = (readonly [id: string, value: Value])[];
 const EMPTY_MAP: ReadonlyMap<string, never> = new Map<string, never>();
 
 const getSummary = weakMapMemoize(summarizeOrder);
-
-function mapTables<Value>(getValue: (table: ResidentTable) => Value): Record<ResidentTable, Value> {
-  const entries = RESIDENT_TABLES.map((table) => [table, getValue(table)]);
-  return Object.fromEntries(entries) as Record<ResidentTable, Value>;
-}
 
 function joinShards(shards: ReadonlyMap<string, Shard<RootRow>>): ReadonlyMap<string, RootRow> {
   const rows = new Map<string, RootRow>();
@@ -58,8 +53,8 @@ export function createWorkingSetBuilder(
   signInMember: Member,
 ): () => WorkingSet {
   const getQueue = lruMemoize(listUnsettledItems);
-  const shardJoiners = mapTables(() => lruMemoize(joinShards));
-  const tableMergers = mapTables(createMapMerger<RootRow>);
+  const shardJoiners = mapResidentTables(() => lruMemoize(joinShards));
+  const tableMergers = mapResidentTables(createMapMerger<RootRow>);
   const mergeOrders = createMapMerger<ServiceOrder>();
   const mergeSummaries = createMapMerger<OrderSummary>();
   const stabilizeCompany = lruMemoize((company: Company | null) => company, isDeepEqual);
@@ -71,7 +66,7 @@ export function createWorkingSetBuilder(
     const checkpoint = database.getCheckpoint();
     const queue = getQueue(database.operations.records, checkpoint?.settlementCount ?? 0);
     const tables = stabilizeConfirmedTables(
-      mapTables((table) => shardJoiners[table](database.tables[table].records)) as Tables,
+      mapResidentTables((table) => shardJoiners[table](database.tables[table].records)) as Tables,
     );
     const confirmedOrders = database.orders.records;
     const retainedOrders = database.retainedOrders.records;
@@ -88,7 +83,7 @@ export function createWorkingSetBuilder(
       publicUrl: checkpoint?.publicUrl ?? '',
       historyProgress: checkpoint?.progress ?? null,
       tables: stabilizeTables(
-        mapTables((table) =>
+        mapResidentTables((table) =>
           tableMergers[table](
             changedRows.listRows(table).map((row) => [row.id, row]),
             tables[table],
