@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Client } from '@suindara/shared/schemas/client';
 import type { RootRows } from '@suindara/shared/schemas/tables';
@@ -8,16 +8,21 @@ import { createRowLookup } from '../sync/view/working-set';
 import type { RootState } from './app-store';
 import { createRowSorter } from './row-sorter';
 import { selectWorkingSet } from './session-selectors';
+import type { SessionState } from './session-slice';
 import { createTextSearch } from './text-search';
 
-const ROW_SORTERS = mapResidentTables(createRowSorter);
+/** Per session, because a sorter holds its rows, which must leave memory at sign-out. */
+const getRowSorters = weakMapMemoize((_session: SessionState) =>
+  mapResidentTables(createRowSorter),
+);
 
 /** The rows that are neither deleted nor removed, sorted by name or else by number. */
 export function selectRows<Table extends ResidentTable>(
   state: RootState,
   table: Table,
 ): RootRows[Table][] {
-  return ROW_SORTERS[table](selectWorkingSet(state).tables[table]) as RootRows[Table][];
+  const sortRows = getRowSorters(state.session)[table];
+  return sortRows(selectWorkingSet(state).tables[table]) as RootRows[Table][];
 }
 
 export const selectRowReader = createSelector(
